@@ -1,0 +1,30 @@
+import type {Coordinates} from '@townbell/domain/geo/coordinates';
+
+import type {Unsubscribe} from './subscription';
+
+export interface Position extends Coordinates {
+  accuracyM: number;
+}
+
+export interface LocationService {
+  /**
+   * Reports the current position and each change, and never prompts for permission. Any number of callers can watch.
+   * `onError` means that no position is available for now; the watch continues.
+   */
+  watchPosition(
+    onPosition: (position: Position) => void,
+    onError: () => void,
+  ): Unsubscribe;
+}
+
+/** Z-X'-Y'' Euler angles in radians, in the W3C device orientation convention, relative to magnetic north. */
+export interface DeviceRotation {
+  alpha: number;
+  beta: number;
+  gamma: number;
+}
+
+export interface OrientationService {
+  isAvailable(): Promise<boolean>;
+  watchRotation(listener: (rotation: DeviceRotation) => void): Unsubscribe;
+}

@@ -1,0 +1,58 @@
+import * as z from 'zod';
+
+import {latitudeSchema, longitudeSchema} from '../geo/coordinates';
+import {
+  hoursExceptionSchema,
+  MAX_HOURS_EXCEPTION_COUNT,
+  weeklyHoursSchema,
+} from '../hours/openingHours';
+import {
+  createOptionalSchema,
+  createTextSchema,
+  idSchema,
+  mediaUrlSchema,
+  webUrlSchema,
+} from '../validation/fields';
+import {contentRecordShape} from './contentRecord';
+
+export const PLACE_CATEGORIES = [
+  'sight',
+  'public_facility',
+  'infrastructure',
+  'retail',
+  'business',
+  'gastronomy',
+] as const;
+export const MAX_PLACE_PHOTO_COUNT = 10;
+
+export const placeInputSchema = z.object({
+  name: createTextSchema(1, 200),
+  category: z.enum(PLACE_CATEGORIES),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  address: createTextSchema(0, 300).default(''),
+  phone: createOptionalSchema(createTextSchema(1, 60)),
+  website: createOptionalSchema(webUrlSchema),
+  description: createTextSchema(0, 5000).default(''),
+  photoUrls: z.array(mediaUrlSchema).max(MAX_PLACE_PHOTO_COUNT).default([]),
+  hours: weeklyHoursSchema.default([]),
+  hoursExceptions: z
+    .array(hoursExceptionSchema)
+    .max(MAX_HOURS_EXCEPTION_COUNT)
+    .default([]),
+  panoramaTourId: createOptionalSchema(idSchema),
+});
+
+/** The fields that a business may change on its own places. */
+export const ownPlaceInputSchema = placeInputSchema.pick({
+  hours: true,
+  hoursExceptions: true,
+  phone: true,
+  website: true,
+});
+
+export const placeSchema = placeInputSchema.extend(contentRecordShape);
+
+export type PlaceCategory = (typeof PLACE_CATEGORIES)[number];
+export type PlaceInput = z.output<typeof placeInputSchema>;
+export type Place = z.output<typeof placeSchema>;
