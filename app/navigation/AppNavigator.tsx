@@ -1,0 +1,29 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {StatusBar} from 'react-native';
+
+import {useTheme} from '../styles/theme';
+import {getNavigationTheme} from './getNavigationTheme';
+import {MainTabs} from './MainTabs';
+import {navigationRef} from './navigationRef';
+import {RootStack} from './RootStack';
+
+export function AppNavigator({onReady}: {onReady?: () => void}) {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => getNavigationTheme(theme), [theme]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{enabled: false}}
+      onReady={onReady}>
+      <StatusBar
+        barStyle={navigationTheme.dark ? 'light-content' : 'dark-content'}
+      />
+      <RootStack.Navigator screenOptions={{headerShown: false}}>
+        <RootStack.Screen name="Tabs" component={MainTabs} />
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}
