@@ -1,6 +1,9 @@
+import type {DeviceRotation} from '@townbell/domain/ar/cameraDirection';
 import type {Coordinates} from '@townbell/domain/geo/coordinates';
 
 import type {Unsubscribe} from './subscription';
+
+export type {DeviceRotation};
 
 export interface Position extends Coordinates {
   accuracyM: number;
@@ -15,13 +18,6 @@ export interface LocationService {
     onPosition: (position: Position) => void,
     onError: () => void,
   ): Unsubscribe;
-}
-
-/** Z-X'-Y'' Euler angles in radians, in the W3C device orientation convention, relative to magnetic north. */
-export interface DeviceRotation {
-  alpha: number;
-  beta: number;
-  gamma: number;
 }
 
 export interface OrientationService {
