@@ -1,0 +1,13 @@
+import {Command} from 'commander';
+
+import {reportFatalError} from '../reportFatalError';
+import {addPlacesCommand} from './placesCommand';
+
+const program = new Command('admin')
+  .description('Administer a Townbell server. Reads DATABASE_URL and MUNICIPALITY_FILE.')
+  .option('--json', 'print the result as JSON')
+  .configureHelp({showGlobalOptions: true});
+
+addPlacesCommand(program);
+
+await program.parseAsync().catch(reportFatalError);
