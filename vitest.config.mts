@@ -4,6 +4,7 @@ export default defineConfig({
   test: {
     include: ['{domain,server,dev,scripts,benchmarks}/**/*.test.ts'],
     setupFiles: ['domain/testing/seedPropertyTests.ts'],
+    globalSetup: ['server/testing/globalSetup.ts'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

@@ -4,7 +4,7 @@ import type {Logger} from 'pino';
 import type {Database} from './database/database';
 import type {JobQueue} from './jobs/JobQueue';
 import type {SessionTokens} from './modules/auth/sessionTokens';
-import type {Mailer} from './modules/mail/Mailer';
+import type {Mailer} from './modules/mail/mailer';
 import type {MunicipalityConfig} from './municipalityConfig';
 
 /** The dependencies that both the server and the CLI have. */

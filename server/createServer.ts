@@ -4,7 +4,7 @@ import {registerOpenApi} from './http/openApi';
 import {JobQueue} from './jobs/JobQueue';
 import {registerAccessControl} from './modules/auth/accessControl';
 import {createSessionTokens} from './modules/auth/sessionTokens';
-import type {Mailer} from './modules/mail/Mailer';
+import type {Mailer} from './modules/mail/mailer';
 import {SERVER_MODULES} from './modules/serverModules';
 import {publishMunicipality} from './modules/sync/publishMunicipality';
 
@@ -20,13 +20,21 @@ export interface Server {
 }
 
 /** Builds the server on a migrated database. It neither listens nor runs jobs yet; `startServer` does both. */
-export async function createServer({sessionSecret, trustProxy, ...dependencies}: ServerOptions): Promise<Server> {
+export async function createServer({
+  sessionSecret,
+  trustProxy,
+  ...dependencies
+}: ServerOptions): Promise<Server> {
   const api = await createApi(dependencies.logger, trustProxy);
   const jobs = SERVER_MODULES.flatMap(serverModule => serverModule.jobs ?? []);
   const context: ServerContext = {
     ...dependencies,
     jobQueue: new JobQueue(dependencies, jobs),
-    sessionTokens: await createSessionTokens(api, sessionSecret, dependencies.clock),
+    sessionTokens: await createSessionTokens(
+      api,
+      sessionSecret,
+      dependencies.clock,
+    ),
   };
 
   await context.jobQueue.install();
@@ -36,7 +44,9 @@ export async function createServer({sessionSecret, trustProxy, ...dependencies}:
   registerAccessControl(api, context);
   await registerOpenApi(api);
   for (const serverModule of SERVER_MODULES) {
-    await api.register(async (scope: Api) => serverModule.registerRoutes?.(scope, context));
+    await api.register(async (scope: Api) =>
+      serverModule.registerRoutes?.(scope, context),
+    );
   }
   await api.ready();
   return {api, context};

@@ -6,6 +6,7 @@ import {
   fastify,
   type FastifyBaseLogger,
   type FastifyInstance,
+  LogController,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
   type RawServerDefault,
@@ -21,23 +22,41 @@ const REQUEST_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 const CORS_MAX_AGE_SECONDS = 7200;
 
 /** A Fastify instance whose routes take their types from zod schemas. */
-export type Api = FastifyInstance<RawServerDefault, RawRequestDefaultExpression, RawReplyDefaultExpression, FastifyBaseLogger, ZodTypeProvider>;
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
 
 function useZodSchemas(api: Api): void {
   api.setValidatorCompiler<z.ZodType>(({schema}) => input => {
     const result = schema.safeParse(input);
-    return result.success ? {value: result.data} : {error: createValidationError(result.error)};
+    return result.success
+      ? {value: result.data}
+      : {error: createValidationError(result.error)};
   });
   // Parsing removes every field that the response schema does not name.
-  api.setSerializerCompiler<z.ZodType>(({schema}) => body => JSON.stringify(schema.parse(body)));
+  api.setSerializerCompiler<z.ZodType>(
+    ({schema}) =>
+      body =>
+        JSON.stringify(schema.parse(body)),
+  );
 }
 
 /** Logs the route pattern only: a URL can hold a position or a search text, and an address identifies a person. */
 function logResponses(api: Api): void {
   api.addHook('onResponse', (request, reply, done) => {
-    const level = request.method === 'GET' && reply.statusCode < 400 ? 'debug' : 'info';
+    const level =
+      request.method === 'GET' && reply.statusCode < 400 ? 'debug' : 'info';
     request.log[level](
-      {method: request.method, route: request.routeOptions.url, statusCode: reply.statusCode, durationMs: Math.round(reply.elapsedTime)},
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        statusCode: reply.statusCode,
+        durationMs: Math.round(reply.elapsedTime),
+      },
       'Request completed',
     );
     done();
@@ -45,10 +64,13 @@ function logResponses(api: Api): void {
 }
 
 /** Returns the HTTP layer without routes: validation, errors, logging, CORS and security headers. */
-export async function createApi(logger: FastifyBaseLogger, trustProxy: boolean | string): Promise<Api> {
+export async function createApi(
+  logger: FastifyBaseLogger,
+  trustProxy: boolean | string,
+): Promise<Api> {
   const api = fastify({
     loggerInstance: logger,
-    disableRequestLogging: true,
+    logController: new LogController({disableRequestLogging: true}),
     trustProxy,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -59,13 +81,22 @@ export async function createApi(logger: FastifyBaseLogger, trustProxy: boolean |
   logResponses(api);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(request => {
-    throw new ApiError('not_found', `No ${request.method} route matches this path`);
+    throw new ApiError(
+      'not_found',
+      `No ${request.method} route matches this path`,
+    );
   });
 
   // Callers authenticate with Bearer tokens and never with cookies, so every origin may call the API.
-  await api.register(cors, {methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: CORS_MAX_AGE_SECONDS});
+  await api.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    maxAge: CORS_MAX_AGE_SECONDS,
+  });
   await api.register(helmet, {
-    contentSecurityPolicy: {useDefaults: false, directives: {defaultSrc: ["'none'"]}},
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {defaultSrc: ["'none'"]},
+    },
     crossOriginResourcePolicy: {policy: 'cross-origin'},
   });
   await api.register(multipart);

@@ -2,7 +2,7 @@ import {buildMunicipality, TEST_NOW} from '@townbell/domain/testing/builders';
 import type {Clock} from '@townbell/domain/time/clock';
 import sharp from 'sharp';
 
-import type {Mailer, MailMessage} from '../modules/mail/Mailer';
+import type {Mailer, Mail} from '../modules/mail/mailer';
 import type {MunicipalityConfig} from '../municipalityConfig';
 
 export class FakeClock implements Clock {
@@ -22,15 +22,17 @@ export class FakeClock implements Clock {
 }
 
 export class RecordingMailer implements Mailer {
-  readonly messages: MailMessage[] = [];
+  readonly messages: Mail[] = [];
 
-  sendMail(message: MailMessage): Promise<void> {
+  send(message: Mail): Promise<void> {
     this.messages.push(message);
     return Promise.resolve();
   }
 }
 
-export function buildMunicipalityConfig(overrides: Partial<MunicipalityConfig> = {}): MunicipalityConfig {
+export function buildMunicipalityConfig(
+  overrides: Partial<MunicipalityConfig> = {},
+): MunicipalityConfig {
   const municipality = buildMunicipality();
   const {standard, satellite} = municipality.tileSources;
   return {
@@ -40,13 +42,25 @@ export function buildMunicipalityConfig(overrides: Partial<MunicipalityConfig> =
     reportNotificationEmail: 'reports@town.example',
     eventFeeds: [],
     tileSources: {
-      standard: {...standard, urlTemplate: 'https://tiles.invalid/standard/{z}/{x}/{y}.png'},
-      satellite: {...satellite, urlTemplate: 'https://tiles.invalid/satellite/{z}/{x}/{y}.png'},
+      standard: {
+        ...standard,
+        urlTemplate: 'https://tiles.invalid/standard/{z}/{x}/{y}.png',
+      },
+      satellite: {
+        ...satellite,
+        urlTemplate: 'https://tiles.invalid/satellite/{z}/{x}/{y}.png',
+      },
     },
     ...overrides,
   };
 }
 
-export function buildJpeg({width = 64, height = 32, color = 'teal'} = {}): Promise<Buffer> {
-  return sharp({create: {width, height, channels: 3, background: color}}).jpeg().toBuffer();
+export function buildJpeg({
+  width = 64,
+  height = 32,
+  color = 'teal',
+} = {}): Promise<Buffer> {
+  return sharp({create: {width, height, channels: 3, background: color}})
+    .jpeg()
+    .toBuffer();
 }
