@@ -1,4 +1,5 @@
 import path from 'node:path';
+import {fileURLToPath} from 'node:url';
 
 import sharp from 'sharp';
 
@@ -48,7 +49,7 @@ export const ILLUSTRATION_NAMES = [
 
 export type IllustrationName = (typeof ILLUSTRATION_NAMES)[number];
 
-const SVG_DIRECTORY = path.join(__dirname, 'svg');
+const SVG_DIRECTORY = fileURLToPath(new URL('svg', import.meta.url));
 /** Twice the 72 dpi at which sharp reads an SVG. */
 const DENSITY_DPI = 144;
 
