@@ -1,0 +1,4 @@
+import type {SyncTask} from './syncEngine';
+
+/** Each feature's sync task. The mounted app and the background task both run them. */
+export const SYNC_TASKS: readonly SyncTask[] = [];
