@@ -1,4 +1,5 @@
 import type {Clock} from '@townbell/domain/time/clock';
+import type {AxiosAdapter} from 'axios';
 import type {BaseSQLiteDatabase} from 'drizzle-orm/sqlite-core';
 
 import type {PlatformComponents} from './components';
@@ -25,6 +26,8 @@ export type LocalDatabase = BaseSQLiteDatabase<'sync', unknown>;
 export interface PlatformServices {
   /** The server's address, without a trailing slash. */
   apiUrl: string;
+  /** The transport of API requests. The default is axios's adapter for the runtime. */
+  httpAdapter?: AxiosAdapter;
   clock: Clock;
   database: LocalDatabase;
   files: FileStore;
