@@ -1,19 +1,23 @@
 import deCommon from './de/common.json';
+import deErrors from './de/errors.json';
 import deFailure from './de/failure.json';
 import deNavigation from './de/navigation.json';
 import enCommon from './en/common.json';
+import enErrors from './en/errors.json';
 import enFailure from './en/failure.json';
 import enNavigation from './en/navigation.json';
 
 /** Each namespace is one JSON file per language, and the first segment of its keys: `t('common.cancel')`. */
 export const en = {
   common: enCommon,
+  errors: enErrors,
   failure: enFailure,
   navigation: enNavigation,
 };
 
 export const de: typeof en = {
   common: deCommon,
+  errors: deErrors,
   failure: deFailure,
   navigation: deNavigation,
 };

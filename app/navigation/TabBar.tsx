@@ -1,4 +1,8 @@
-import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -22,9 +26,13 @@ const MAX_LABEL_FONT_SCALE = 1.25;
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      role="tablist"
+      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
         const isSelected = index === state.index;

@@ -1,5 +1,14 @@
 import type {PropsWithChildren} from 'react';
 
+import {PromptProvider} from './sheets/PromptProvider';
+import {ToastHost} from './ToastHost';
+
+/** Hosts the prompts and toasts that any screen can show. */
 export function UiProvider({children}: PropsWithChildren) {
-  return children;
+  return (
+    <PromptProvider>
+      {children}
+      <ToastHost />
+    </PromptProvider>
+  );
 }

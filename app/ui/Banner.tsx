@@ -1,0 +1,93 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import type {Tone} from '../styles/colors';
+import {spacing} from '../styles/tokens';
+import type {Action} from './action';
+import {Button} from './Button';
+import {Card} from './Card';
+import {Icon, type IconName} from './Icon';
+import {IconButton} from './IconButton';
+import {Row, Stack} from './Stack';
+import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle-outline',
+  primary: 'information-circle-outline',
+  info: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+};
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Announces the message to screen readers when it appears. */
+  isAlert?: boolean;
+  /** Makes the whole banner a button. Do not combine it with `action` or `onDismiss`. */
+  onPress?: () => void;
+  action?: Action;
+  onDismiss?: () => void;
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'neutral',
+  icon = TONE_ICONS[tone],
+  isAlert = false,
+  onPress,
+  action,
+  onDismiss,
+}: BannerProps) {
+  const {t} = useTranslation();
+  useAnnouncement(isAlert ? message : null);
+
+  return (
+    <Card tone={tone} onPress={onPress}>
+      <Row align="flex-start">
+        <Icon name={icon} color={tone} />
+        <Stack gap="xxs" align="flex-start" fill>
+          {title ? (
+            <Text variant="smallStrong" color={tone}>
+              {title}
+            </Text>
+          ) : null}
+          <Text
+            role={isAlert ? 'alert' : undefined}
+            variant="small"
+            color={title ? 'text' : tone}>
+            {message}
+          </Text>
+          {action && (
+            <Button
+              variant="text"
+              color={tone}
+              style={styles.action}
+              {...action}
+            />
+          )}
+        </Stack>
+        {onPress && <Icon name="chevron-forward" color={tone} />}
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            color={tone}
+            accessibilityLabel={t('common.dismiss')}
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {marginTop: -spacing.sm, marginBottom: -spacing.md},
+  dismiss: {margin: -spacing.md, marginLeft: -spacing.sm},
+});

@@ -1,0 +1,59 @@
+import type {ReactNode} from 'react';
+
+import {Card, type CardProps} from './Card';
+import {Icon} from './Icon';
+import {Row, Stack} from './Stack';
+import {Text} from './Text';
+
+interface RowCardProps extends Pick<
+  CardProps,
+  'onPress' | 'accessibilityLabel' | 'tone' | 'style'
+> {
+  title: string;
+  subtitle?: string;
+  /** A ContentImage, a GlyphTile or a badge. */
+  leading?: ReactNode;
+  /** Above the title, such as a discount badge. */
+  overline?: ReactNode;
+  /** Below the subtitle, such as a status badge. */
+  children?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+}
+
+export function RowCard({
+  title,
+  subtitle,
+  leading,
+  overline,
+  children,
+  trailing,
+  hasChevron = false,
+  ...cardProps
+}: RowCardProps) {
+  return (
+    <Card {...cardProps}>
+      <Row gap="md">
+        {leading}
+        <Stack gap="xs" fill>
+          {overline}
+          <Stack gap="xxs">
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="small" color="textSecondary" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Stack>
+          {children}
+        </Stack>
+        {trailing}
+        {hasChevron && (
+          <Icon name="chevron-forward" size={18} color="textSecondary" />
+        )}
+      </Row>
+    </Card>
+  );
+}

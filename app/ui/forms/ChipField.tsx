@@ -1,0 +1,61 @@
+import type {FieldValues} from 'react-hook-form';
+import {StyleSheet} from 'react-native';
+
+import {spacing} from '../../styles/tokens';
+import {Chip} from '../Chip';
+import type {Option, OptionValue} from '../option';
+import {Row} from '../Stack';
+import {Field} from './Field';
+import {type ControlledFieldProps, useField} from './useField';
+
+interface ChipFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends ControlledFieldProps<Values, Output> {
+  options: readonly (Option<OptionValue> & {iconTintColor?: string})[];
+}
+
+/** Selects one option, or toggles several when the form's value is an array. */
+export function ChipField<Values extends FieldValues, Output>({
+  options,
+  ...props
+}: ChipFieldProps<Values, Output>) {
+  const {value, onChange, fieldProps} = useField(props);
+  const isMultiple = Array.isArray(value);
+  const selectedValues: unknown[] = isMultiple ? value : [value];
+
+  function selectOption(optionValue: OptionValue) {
+    if (!isMultiple) onChange(optionValue);
+    else if (selectedValues.includes(optionValue))
+      onChange(selectedValues.filter(selected => selected !== optionValue));
+    else onChange([...selectedValues, optionValue]);
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <Row
+        wrap
+        gap="none"
+        role={isMultiple ? 'group' : 'radiogroup'}
+        aria-label={props.label}
+        style={styles.chips}>
+        {options.map(option => (
+          <Chip
+            key={String(option.value)}
+            variant="input"
+            role={isMultiple ? 'checkbox' : 'radio'}
+            label={option.label}
+            icon={option.icon}
+            iconTintColor={option.iconTintColor}
+            isSelected={selectedValues.includes(option.value)}
+            onPress={() => selectOption(option.value)}
+          />
+        ))}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {columnGap: spacing.sm, marginVertical: -spacing.xs},
+});

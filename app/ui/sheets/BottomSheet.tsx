@@ -1,0 +1,106 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Animated, {FadeIn, FadeInDown} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {createThemedStyles} from '../../styles/createThemedStyles';
+import {spacing, TRANSITION_DURATION_MS} from '../../styles/tokens';
+import {IconButton} from '../IconButton';
+import {Row} from '../Stack';
+import {Text} from '../Text';
+
+export interface BottomSheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Gives the children the full height and no padding, for a list or a map that scrolls by itself. */
+  isFullHeight?: boolean;
+}
+
+/** Reanimated skips the entering animations when the system asks for reduced motion. */
+export function BottomSheet({
+  isVisible,
+  title,
+  onClose,
+  children,
+  isFullHeight = false,
+}: BottomSheetProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!isVisible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
+      <Animated.View
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, {marginTop: insets.top + spacing.xl}]}>
+        <Animated.View
+          entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, isFullHeight && styles.fullHeight]}>
+          <Row style={styles.header}>
+            <Text variant="heading" fill>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          {isFullHeight ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.content,
+                {paddingBottom: insets.bottom + spacing.lg},
+              ]}>
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({colors, radius}) => ({
+  fill: {flex: 1},
+  backdrop: {backgroundColor: colors.backdrop},
+  container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  sheet: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: {flexGrow: 1, backgroundColor: colors.background},
+  header: {
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.xs,
+  },
+  content: {gap: spacing.md, paddingHorizontal: spacing.gutter},
+}));
