@@ -1,0 +1,75 @@
+import type {Coordinates} from '@townbell/domain/geo/coordinates';
+import {memo, useMemo} from 'react';
+import {type LatLng, Marker, Polyline, UrlTile} from 'react-native-maps';
+
+import type {MapMarker, MapPolyline, MapTileLayer} from '../map';
+import {fileStore} from './fileStore';
+
+const TILE_MAX_AGE_SECONDS = 30 * 24 * 60 * 60;
+
+function toLatLng({lat, lon}: Coordinates): LatLng {
+  return {latitude: lat, longitude: lon};
+}
+
+export function TileOverlay({layer}: {layer: MapTileLayer}) {
+  const tileCachePath = useMemo(
+    () => fileStore.getUri(layer.cacheDirectory),
+    [layer.cacheDirectory],
+  );
+  return (
+    <UrlTile
+      urlTemplate={layer.urlTemplate}
+      tileCachePath={tileCachePath}
+      tileCacheMaxAge={TILE_MAX_AGE_SECONDS}
+      maximumNativeZ={layer.maxZoom}
+      offlineMode={layer.isOffline}
+      shouldReplaceMapContent
+      zIndex={-1}
+    />
+  );
+}
+
+export function PolylineOverlay({
+  polyline,
+  zIndex,
+}: {
+  polyline: MapPolyline;
+  zIndex: number;
+}) {
+  const coordinates = useMemo(
+    () => polyline.points.map(toLatLng),
+    [polyline.points],
+  );
+  return (
+    <Polyline
+      coordinates={coordinates}
+      strokeColor={polyline.color}
+      strokeWidth={polyline.width}
+      lineCap="round"
+      lineJoin="round"
+      zIndex={zIndex}
+    />
+  );
+}
+
+/** Uses `image`, because Android redraws a marker's child views into a bitmap every 40 ms. */
+export const MarkerOverlay = memo(function MarkerOverlay({
+  marker,
+}: {
+  marker: MapMarker;
+}) {
+  const isAnchoredAtBottom = marker.icon.anchor === 'bottom';
+  return (
+    <Marker
+      identifier={marker.id}
+      coordinate={toLatLng(marker)}
+      image={marker.icon.source}
+      // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+      anchor={{x: 0.5, y: isAnchoredAtBottom ? 1 : 0.5}}
+      centerOffset={{x: 0, y: isAnchoredAtBottom ? -marker.icon.height / 2 : 0}}
+      zIndex={marker.zIndex}
+      tracksViewChanges={false}
+      accessibilityLabel={marker.accessibilityLabel}
+    />
+  );
+});

@@ -1,0 +1,13 @@
+import {registerRootComponent} from 'expo';
+import {createElement} from 'react';
+
+import {App} from './app/App';
+import {registerBackgroundTask} from './app/platform/native/backgroundTask';
+import {createNativePlatform} from './app/platform/native/createNativePlatform';
+import {runBackgroundTask} from './app/services/runBackgroundTask';
+
+// The system also loads this bundle with no screen, so everything is registered here and not in a component.
+const platform = createNativePlatform();
+
+void registerBackgroundTask(() => runBackgroundTask(platform));
+registerRootComponent(() => createElement(App, {platform}));
