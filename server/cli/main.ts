@@ -1,13 +1,17 @@
 import {Command} from 'commander';
 
 import {reportFatalError} from '../reportFatalError';
+import {addBusinessCommand} from './businessCommand';
 import {addPlacesCommand} from './placesCommand';
 
 const program = new Command('admin')
-  .description('Administer a Townbell server. Reads DATABASE_URL and MUNICIPALITY_FILE.')
+  .description(
+    'Administer a Townbell server. Reads DATABASE_URL and MUNICIPALITY_FILE.',
+  )
   .option('--json', 'print the result as JSON')
   .configureHelp({showGlobalOptions: true});
 
+addBusinessCommand(program);
 addPlacesCommand(program);
 
 await program.parseAsync().catch(reportFatalError);

@@ -3,9 +3,7 @@ import type {Command} from 'commander';
 import {destination} from 'pino';
 
 import {loadEnvironment, readCoreConfig} from '../config';
-import {ConfigError} from '../ConfigError';
 import type {CoreContext} from '../context';
-import {describeUnreachableDatabase, isConnectionError} from '../database/connectionErrors';
 import {closeDatabase, openDatabase} from '../database/database';
 import {migrateDatabase} from '../database/migrateDatabase';
 import {createLogger} from '../logger';
@@ -17,17 +15,25 @@ export interface CommandOutput {
 }
 
 /** Migrates the database, runs `action`, and prints its output in the format that the operator chose. */
-export async function runCommand(command: Command, action: (context: CoreContext) => Promise<CommandOutput>): Promise<void> {
+export async function runCommand(
+  command: Command,
+  action: (context: CoreContext) => Promise<CommandOutput>,
+): Promise<void> {
   const {databaseUrl, municipality} = readCoreConfig(loadEnvironment());
   // Logs go to stderr, so that stdout holds only the command's output.
   const logger = createLogger('warn', destination(process.stderr.fd));
   const database = openDatabase(databaseUrl, logger);
   try {
-    await migrateDatabase(database).catch((error: unknown) => {
-      throw isConnectionError(error) ? new ConfigError(describeUnreachableDatabase(databaseUrl)) : error;
+    await migrateDatabase(database);
+    const {json, text} = await action({
+      database,
+      logger,
+      municipality,
+      clock: systemClock,
     });
-    const {json, text} = await action({database, logger, municipality, clock: systemClock});
-    const output = command.optsWithGlobals<{json?: boolean}>().json ? JSON.stringify(json, null, 2) : text;
+    const output = command.optsWithGlobals<{json?: boolean}>().json
+      ? JSON.stringify(json, null, 2)
+      : text;
     process.stdout.write(output.endsWith('\n') ? output : `${output}\n`);
   } finally {
     await closeDatabase(database);

@@ -75,6 +75,8 @@ export async function createApi(
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    // During shutdown, a request on an open connection is still answered, and the connection then closes.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   useZodSchemas(api);
