@@ -47,15 +47,34 @@ export const ILLUSTRATION_NAMES = [
   'brokenBench',
 ] as const;
 
+export const PANORAMA_NAMES = [
+  'marketSquarePanorama',
+  'churchGardenPanorama',
+  'riversidePanorama',
+  'castleGatePanorama',
+  'castleCourtyardPanorama',
+  'castleTowerPanorama',
+] as const;
+
 export type IllustrationName = (typeof ILLUSTRATION_NAMES)[number];
+export type PanoramaName = (typeof PANORAMA_NAMES)[number];
 
 const SVG_DIRECTORY = fileURLToPath(new URL('svg', import.meta.url));
-/** Twice the 72 dpi at which sharp reads an SVG. */
-const DENSITY_DPI = 144;
 
-/** Returns a 1200 × 800 JPEG. Each subject stays inside both the central square and the central 2:1 band. */
-export function renderIllustration(name: IllustrationName): Promise<Buffer> {
-  return sharp(path.join(SVG_DIRECTORY, `${name}.svg`), {density: DENSITY_DPI})
-    .jpeg({quality: 92, chromaSubsampling: '4:4:4'})
+/** sharp reads the file by path, so that its references to parts.svg resolve. */
+function renderSvg(name: string, widthPx: number): Promise<Buffer> {
+  return sharp(path.join(SVG_DIRECTORY, `${name}.svg`))
+    .resize({width: widthPx})
+    .jpeg({quality: 95, chromaSubsampling: '4:4:4', optimiseCoding: false})
     .toBuffer();
+}
+
+/** Returns a 1200 × 800 JPEG, composed to be cropped to a square or to 2:1 around its centre. */
+export function renderIllustration(name: IllustrationName): Promise<Buffer> {
+  return renderSvg(name, 1200);
+}
+
+/** Returns an equirectangular 4096 × 2048 JPEG. */
+export function renderPanorama(name: PanoramaName): Promise<Buffer> {
+  return renderSvg(name, 4096);
 }
