@@ -17,7 +17,7 @@ export const GASTRONOMY: DemoPlace[] = [
   {
     id: 'pizzeria',
     name: 'Pizzeria Da Lucia',
-    position: [-410, -40],
+    position: [-530, -40],
     description: 'Stone-oven pizza and fresh pasta, to eat in or take away.',
     photos: ['pizza', 'wine'],
     hours: 'Tu-Su 11:30-14:00,17:30-22:30',

@@ -46,6 +46,7 @@ export const INFRASTRUCTURE: DemoPlace[] = [
     id: 'glass-containers',
     name: 'Glass containers, Mühlweg',
     position: [-790, 640],
+    address: 'Mühlweg',
     hours: 'Mo-Sa 07:00-20:00',
   },
   {
@@ -73,5 +74,6 @@ export const INFRASTRUCTURE: DemoPlace[] = [
     id: 'drinking-fountain',
     name: 'Drinking fountain, Lindensteg',
     position: [-310, 330],
+    address: 'Lindensteg',
   },
 ];

@@ -55,7 +55,7 @@ export const SHOPS: DemoPlace[] = [
   {
     id: 'boutique',
     name: 'Modehaus Faden',
-    position: [310, -260],
+    position: [430, -330],
     description: 'Fairly made clothes, with alterations done in the shop.',
     photos: ['fashion'],
     hours: 'Mo-Fr 10:00-19:00; Sa 10:00-16:00',
@@ -89,7 +89,7 @@ export const SHOPS: DemoPlace[] = [
   {
     id: 'toy-shop',
     name: 'Spielkiste',
-    position: [-550, -60],
+    position: [-660, -160],
     description: 'Wooden toys, kites and board games.',
     hours: 'Mo-Sa 10:00-18:00',
   },

@@ -16,6 +16,7 @@ export const SIGHTS: DemoPlace[] = [
     id: 'st-martins',
     name: 'St. Martin’s Church',
     position: [-70, -290],
+    address: 'Kirchgasse 2',
     description:
       'The 58-metre tower is the town’s landmark. Climb its 204 steps for a view along the valley.',
     photos: ['church'],
@@ -26,6 +27,7 @@ export const SIGHTS: DemoPlace[] = [
     id: 'castle',
     name: 'Lindenbrück Castle',
     position: [900, -1610],
+    address: 'Schlosssteige 1',
     description:
       'Built around 1230 to guard the river crossing. The keep, the knights’ hall and the courtyard are open to visitors.',
     photos: ['castle', 'museum', 'music'],
@@ -46,6 +48,7 @@ export const SIGHTS: DemoPlace[] = [
     id: 'old-bridge',
     name: 'Old Bridge',
     position: [45, 245],
+    address: 'Hauptstraße',
     description:
       'Three sandstone arches from 1487 gave the town its name. Flood marks are cut into the northern pier.',
     photos: ['bridge'],
@@ -56,6 +59,7 @@ export const SIGHTS: DemoPlace[] = [
     id: 'old-mill',
     name: 'Old Mill',
     position: [-770, -360],
+    address: 'Mühlweg 7',
     description:
       'The last working water mill on the Linde. Volunteers grind spelt on the first Sunday of the month.',
     photos: ['mill'],
@@ -77,6 +81,7 @@ export const SIGHTS: DemoPlace[] = [
     id: 'lindensee',
     name: 'Lindensee',
     position: [-1420, 1100],
+    address: 'Seeweg',
     description:
       'A spring-fed lake with a jetty, a bathing meadow and a level path all the way round.',
     photos: ['lake', 'forest'],
@@ -94,6 +99,7 @@ export const SIGHTS: DemoPlace[] = [
     id: 'vineyard-view',
     name: 'Vineyard viewpoint',
     position: [1490, -1200],
+    address: 'Weinbergweg',
     description:
       'A bench among the vines with the best evening view of the town.',
     photos: ['vineyard'],
