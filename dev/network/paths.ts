@@ -1,0 +1,1 @@
+export const CONNECTIVITY_PATH = '/_preview/connectivity';

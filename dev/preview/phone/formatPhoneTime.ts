@@ -1,0 +1,3 @@
+export function formatPhoneTime(now: Date): string {
+  return now.toLocaleTimeString('en-GB', {timeStyle: 'short'});
+}
