@@ -1,13 +1,12 @@
 import {useContext, useEffect, useMemo} from 'react';
-import {ScrollView} from 'react-native';
+import {View} from 'react-native';
 
 import {createI18n} from '../locales/createI18n';
 import {resolveLocale} from '../locales/resolveLocale';
 import type {PlatformServices} from '../platform/PlatformServices';
 import {ServicesContext} from '../services/ServicesContext';
 import {createThemedStyles} from '../styles/createThemedStyles';
-import {Text} from '../ui/Text';
-import {Touchable} from '../ui/Touchable';
+import {EmptyState} from '../ui/states/EmptyState';
 
 interface FailureScreenProps {
   cause: 'startUp' | 'screen';
@@ -31,28 +30,18 @@ export function FailureScreen({cause, platform, onRetry}: FailureScreenProps) {
   }, [platform]);
 
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
-      <Text variant="title" align="center">
-        {t(`failure.${cause}.title`)}
-      </Text>
-      <Text color="textSecondary" align="center">
-        {t(`failure.${cause}.message`)}
-      </Text>
-      <Touchable onPress={onRetry}>
-        <Text color="primary">{t('failure.retry')}</Text>
-      </Touchable>
-    </ScrollView>
+    <View style={styles.screen}>
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t(`failure.${cause}.title`)}
+        message={t(`failure.${cause}.message`)}
+        action={{label: t('failure.retry'), onPress: onRetry}}
+      />
+    </View>
   );
 }
 
-const useStyles = createThemedStyles(({colors, spacing}) => ({
-  screen: {backgroundColor: colors.background},
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.lg,
-    paddingHorizontal: spacing.xl,
-    paddingVertical: 2 * spacing.xxl,
-  },
+const useStyles = createThemedStyles(({colors}) => ({
+  screen: {flex: 1, backgroundColor: colors.background},
 }));

@@ -95,6 +95,7 @@ export function createApiClient(
           timeoutMs ?? (isUpload ? UPLOAD_TIMEOUT_MS : DEFAULT_TIMEOUT_MS),
         headers: {
           ...(token && {Authorization: `Bearer ${token}`}),
+          // Replaces axios's URL-encoded default. The transport adds the boundary.
           ...(isUpload && {'Content-Type': 'multipart/form-data'}),
         },
       },

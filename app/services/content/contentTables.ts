@@ -23,64 +23,75 @@ function createItemColumn<Type extends keyof ContentByType>() {
   return text('item', {mode: 'json'}).$type<ContentByType[Type]>().notNull();
 }
 
-export const places = sqliteTable('places', {
-  ...createSharedColumns(),
-  name: text('name').notNull(),
-  category: text('category').$type<PlaceCategory>().notNull(),
-  address: text('address').notNull(),
-  lat: real('lat').notNull(),
-  lon: real('lon').notNull(),
-  item: createItemColumn<'place'>(),
-});
+export function createPlaceColumns() {
+  return {
+    ...createSharedColumns(),
+    name: text('name').notNull(),
+    category: text('category').$type<PlaceCategory>().notNull(),
+    address: text('address').notNull(),
+    lat: real('lat').notNull(),
+    lon: real('lon').notNull(),
+    item: createItemColumn<'place'>(),
+  };
+}
 
-export const news = sqliteTable(
-  'news',
-  {
+export const places = sqliteTable('places', createPlaceColumns());
+
+export function createNewsColumns() {
+  return {
     ...createSharedColumns(),
     publishedAt: text('published_at').notNull(),
     warningExpiresAt: text('warning_expires_at'),
     item: createItemColumn<'news'>(),
-  },
-  table => [
-    index('news_published_at').on(table.publishedAt, table.id),
-    index('news_warning_expires_at').on(table.warningExpiresAt),
-  ],
-);
+  };
+}
 
-export const events = sqliteTable(
-  'events',
-  {
+export const news = sqliteTable('news', createNewsColumns(), table => [
+  index('news_published_at').on(table.publishedAt, table.id),
+  index('news_warning_expires_at').on(table.warningExpiresAt),
+]);
+
+export function createEventColumns() {
+  return {
     ...createSharedColumns(),
     startsAt: text('starts_at').notNull(),
     endsAt: text('ends_at').notNull(),
     category: text('category').notNull(),
     placeId: text('place_id'),
     item: createItemColumn<'event'>(),
-  },
-  table => [
-    index('events_starts_at').on(table.startsAt, table.endsAt),
-    index('events_place_id').on(table.placeId),
-  ],
-);
+  };
+}
 
-export const routes = sqliteTable('routes', {
-  ...createSharedColumns(),
-  name: text('name').notNull(),
-  type: text('type').$type<RouteType>().notNull(),
-  lengthKm: real('length_km').notNull(),
-  ascentM: real('ascent_m').notNull(),
-  item: createItemColumn<'route'>(),
-});
+export const events = sqliteTable('events', createEventColumns(), table => [
+  index('events_starts_at').on(table.startsAt, table.endsAt),
+  index('events_place_id').on(table.placeId),
+]);
 
-export const tours = sqliteTable('tours', {
-  ...createSharedColumns(),
-  name: text('name').notNull(),
-  item: createItemColumn<'tour'>(),
-});
+export function createRouteColumns() {
+  return {
+    ...createSharedColumns(),
+    name: text('name').notNull(),
+    type: text('type').$type<RouteType>().notNull(),
+    lengthKm: real('length_km').notNull(),
+    ascentM: real('ascent_m').notNull(),
+    item: createItemColumn<'route'>(),
+  };
+}
 
-export const offers = sqliteTable(
-  'offers',
-  {
+export const routes = sqliteTable('routes', createRouteColumns());
+
+export function createTourColumns() {
+  return {
+    ...createSharedColumns(),
+    name: text('name').notNull(),
+    item: createItemColumn<'tour'>(),
+  };
+}
+
+export const tours = sqliteTable('tours', createTourColumns());
+
+export function createOfferColumns() {
+  return {
     ...createSharedColumns(),
     placeId: text('place_id').notNull(),
     startsAt: text('starts_at').notNull(),
@@ -88,12 +99,13 @@ export const offers = sqliteTable(
     lat: real('lat').notNull(),
     lon: real('lon').notNull(),
     item: createItemColumn<'offer'>(),
-  },
-  table => [
-    index('offers_place_id').on(table.placeId),
-    index('offers_ends_at').on(table.endsAt),
-  ],
-);
+  };
+}
+
+export const offers = sqliteTable('offers', createOfferColumns(), table => [
+  index('offers_place_id').on(table.placeId),
+  index('offers_ends_at').on(table.endsAt),
+]);
 
 export const CONTENT_TABLES = {
   place: places,

@@ -1,8 +1,11 @@
-import type {PlatformServices} from '../../platform/PlatformServices';
 import type {ApiClient} from '../api/apiClient';
 import {ApiError} from '../api/ApiError';
 import {fetchSyncPage} from './fetchSyncPage';
-import {getSyncCheckpoint, storeSyncPage} from './syncStorage';
+import {
+  getSyncCheckpoint,
+  storeSyncPage,
+  type SyncPlatform,
+} from './syncStorage';
 
 /** `server` is a refusal or an invalid page. `storage` is a failed write, as on a full disk. */
 export type SyncFailure = 'unreachable' | 'server' | 'storage';
@@ -20,11 +23,7 @@ function getSyncFailure(error: unknown): SyncFailure {
 
 /** Fetches and stores every page after the stored cursor. It never rejects, and must not run concurrently. */
 export async function downloadChanges(
-  {
-    database,
-    lifecycle,
-    clock,
-  }: Pick<PlatformServices, 'database' | 'lifecycle' | 'clock'>,
+  platform: SyncPlatform,
   api: ApiClient,
   onPageStored?: (entryCount: number) => void,
 ): Promise<SyncResult> {
@@ -32,9 +31,9 @@ export async function downloadChanges(
   try {
     let hasMore = true;
     while (hasMore) {
-      const {cursor} = getSyncCheckpoint(database);
-      const page = await fetchSyncPage(api, lifecycle, cursor);
-      const pageResult = storeSyncPage(database, page, clock.getNow());
+      const {cursor} = getSyncCheckpoint(platform.database);
+      const page = await fetchSyncPage(api, platform.lifecycle, cursor);
+      const pageResult = await storeSyncPage(platform, page);
       hasChanges ||= pageResult.hasChanges;
       hasMore = page.hasMore;
       onPageStored?.(page.entryCount);

@@ -6,24 +6,37 @@ import {CONTENT_TABLES} from '../content/contentTables';
 import {mapContentTypes} from '../content/mapContentTypes';
 import {defineStatements} from '../database/defineStatements';
 import {getExcludedColumns} from '../database/getExcludedColumns';
+import {STAGING_TABLES} from './stagingTables';
 import {municipalities, syncCheckpoints} from './syncTables';
 
 const SINGLE_ROW_ID = 1;
 
-/** `rows` and `ids` are JSON arrays that SQLite unpacks, so a page costs one native call per table, not per row. */
+/** `rows` and `ids` are JSON arrays that SQLite unpacks, so a batch costs one native call, not one per row. */
 function prepareContentStatements(database: LocalDatabase, type: ContentType) {
   const table = CONTENT_TABLES[type];
+  const stagingTable = STAGING_TABLES[type];
   const columnValues = Object.keys(getTableColumns(table)).map(property =>
     property === 'generation'
       ? sql`${sql.placeholder('generation')}`
       : sql.raw(`json_extract(value, '$.${property}')`),
   );
   return {
-    upsertRows: database
+    stageRows: database
+      .insert(stagingTable)
+      .select(
+        sql`select ${sql.join(columnValues, sql`, `)} from json_each(${sql.placeholder('rows')})`,
+      )
+      .prepare(),
+    clearStagedRows: database.delete(stagingTable).prepare(),
+    upsertStagedRows: database
       .insert(table)
       // Without a `where`, SQLite parses `on conflict` as a join constraint.
       .select(
-        sql`select ${sql.join(columnValues, sql`, `)} from json_each(${sql.placeholder('rows')}) where true`,
+        database
+          .select()
+          .from(stagingTable)
+          .where(sql`true`)
+          .getSQL(),
       )
       .onConflictDoUpdate({target: table.id, set: getExcludedColumns(table)})
       .prepare(),

@@ -82,6 +82,75 @@ CREATE TABLE `settings` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `staged_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`generation` integer NOT NULL,
+	`search_key` text NOT NULL,
+	`image_urls` text NOT NULL,
+	`starts_at` text NOT NULL,
+	`ends_at` text NOT NULL,
+	`category` text NOT NULL,
+	`place_id` text,
+	`item` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `staged_news` (
+	`id` text PRIMARY KEY NOT NULL,
+	`generation` integer NOT NULL,
+	`search_key` text NOT NULL,
+	`image_urls` text NOT NULL,
+	`published_at` text NOT NULL,
+	`warning_expires_at` text,
+	`item` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `staged_offers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`generation` integer NOT NULL,
+	`search_key` text NOT NULL,
+	`image_urls` text NOT NULL,
+	`place_id` text NOT NULL,
+	`starts_at` text NOT NULL,
+	`ends_at` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`item` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `staged_places` (
+	`id` text PRIMARY KEY NOT NULL,
+	`generation` integer NOT NULL,
+	`search_key` text NOT NULL,
+	`image_urls` text NOT NULL,
+	`name` text NOT NULL,
+	`category` text NOT NULL,
+	`address` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`item` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `staged_routes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`generation` integer NOT NULL,
+	`search_key` text NOT NULL,
+	`image_urls` text NOT NULL,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`length_km` real NOT NULL,
+	`ascent_m` real NOT NULL,
+	`item` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `staged_tours` (
+	`id` text PRIMARY KEY NOT NULL,
+	`generation` integer NOT NULL,
+	`search_key` text NOT NULL,
+	`image_urls` text NOT NULL,
+	`name` text NOT NULL,
+	`item` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `municipalities` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`item` text NOT NULL
