@@ -1,4 +1,5 @@
 import {buildPlace} from '@townbell/domain/testing/builders';
+import {MS_PER_HOUR} from '@townbell/domain/time/durations';
 
 import {expect, test} from './support/test';
 
@@ -33,4 +34,13 @@ test('keeps synced content across an offline restart', async ({
     window.phone.platform.database.values('select name from places'),
   );
   expect(placeNames).toEqual([['Library']]);
+});
+
+test('syncs again after six hours in the foreground', async ({phone}) => {
+  await phone.open({hasFakeTimers: true});
+  phone.network.requestLog.length = 0;
+
+  await phone.advanceTime(6 * MS_PER_HOUR);
+
+  expect(phone.network.requestLog).toContain('GET /sync');
 });

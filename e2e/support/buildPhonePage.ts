@@ -1,17 +1,11 @@
 import {once} from 'node:events';
 import {existsSync} from 'node:fs';
-import {
-  appendFile,
-  cp,
-  readdir,
-  readFile,
-  stat,
-  utimes,
-} from 'node:fs/promises';
+import {appendFile, cp, readFile, stat, utimes} from 'node:fs/promises';
 import path from 'node:path';
 import {text} from 'node:stream/consumers';
 
 import {PROJECT_DIRECTORY, spawnExpo} from '../../dev/expoCli';
+import {listSourceFiles} from './listSourceFiles';
 
 export const BUILD_DIRECTORY = path.join(PROJECT_DIRECTORY, 'e2e/dist');
 const BUNDLE_PATH = path.join(BUILD_DIRECTORY, 'dev/phone.bundle');
@@ -20,16 +14,10 @@ const SOURCE_DIRECTORIES = ['app', 'dev', 'domain'];
 async function isBundleCurrent(): Promise<boolean> {
   if (!existsSync(BUNDLE_PATH)) return false;
   if (process.env.REUSE_BUILD) return true;
-  const sourcePaths = [path.join(PROJECT_DIRECTORY, 'package-lock.json')];
-  for (const directory of SOURCE_DIRECTORIES) {
-    const root = path.join(PROJECT_DIRECTORY, directory);
-    const names = await readdir(root, {recursive: true});
-    sourcePaths.push(
-      ...names
-        .filter(name => !/node_modules|\.test\./.test(name))
-        .map(name => path.join(root, name)),
-    );
-  }
+  const sourcePaths = [
+    path.join(PROJECT_DIRECTORY, 'package-lock.json'),
+    ...(await listSourceFiles(SOURCE_DIRECTORIES)),
+  ];
   const {mtimeMs: builtAtMs} = await stat(BUNDLE_PATH);
   const sources = await Promise.all(
     sourcePaths.map(sourcePath => stat(sourcePath)),
