@@ -1,7 +1,14 @@
+import type {Page} from '@playwright/test';
 import {buildPlace} from '@townbell/domain/testing/builders';
 import {MS_PER_HOUR} from '@townbell/domain/time/durations';
 
 import {expect, test} from './support/test';
+
+function getStoredPlaceNames(page: Page) {
+  return page.evaluate(() =>
+    window.phone.platform.database.values('select name from places').flat(),
+  );
+}
 
 test('launches on the Home tab', async ({phone, page}) => {
   await phone.open();
@@ -30,10 +37,7 @@ test('keeps synced content across an offline restart', async ({
   await phone.goOffline();
   await phone.restart();
 
-  const placeNames = await page.evaluate(() =>
-    window.phone.platform.database.values('select name from places'),
-  );
-  expect(placeNames).toEqual([['Library']]);
+  expect(await getStoredPlaceNames(page)).toEqual(['Library']);
 });
 
 test('syncs again after six hours in the foreground', async ({phone}) => {
@@ -43,4 +47,18 @@ test('syncs again after six hours in the foreground', async ({phone}) => {
   await phone.advanceTime(6 * MS_PER_HOUR);
 
   expect(phone.network.requestLog).toContain('GET /sync');
+});
+
+test('stores a change that arrives after the first sync', async ({
+  town,
+  phone,
+  page,
+}) => {
+  const place = await town.saveItem('place', buildPlace({name: 'Library'}));
+  await phone.open();
+  await town.saveItem('place', {...place, name: 'Town library'});
+
+  await phone.sync();
+
+  expect(await getStoredPlaceNames(page)).toEqual(['Town library']);
 });

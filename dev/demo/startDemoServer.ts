@@ -29,6 +29,11 @@ export async function startDemoServer({
   port: number;
 }): Promise<DemoServer> {
   const server = Fastify({forceCloseConnections: true});
+  // The preview's web view reads the pages in order to observe their links.
+  server.addHook('onRequest', (_request, reply, done) => {
+    reply.header('access-control-allow-origin', '*');
+    done();
+  });
 
   for (const layer of TILE_LAYERS) {
     server.get<{Params: TileAddress}>(
