@@ -3,7 +3,7 @@ import {memo, useMemo} from 'react';
 import {type LatLng, Marker, Polyline, UrlTile} from 'react-native-maps';
 
 import type {MapMarker, MapPolyline, MapTileLayer} from '../map';
-import {fileStore} from './fileStore';
+import {getFileUri} from './fileStore';
 
 const TILE_MAX_AGE_SECONDS = 30 * 24 * 60 * 60;
 
@@ -13,7 +13,7 @@ function toLatLng({lat, lon}: Coordinates): LatLng {
 
 export function TileOverlay({layer}: {layer: MapTileLayer}) {
   const tileCachePath = useMemo(
-    () => fileStore.getUri(layer.cacheDirectory),
+    () => getFileUri(layer.cacheDirectory),
     [layer.cacheDirectory],
   );
   return (

@@ -8,8 +8,9 @@ interface SourceCodeModule extends TurboModule {
 
 /** Returns the configured address. Without one, a debug build uses the development API on Metro's host. */
 export function getApiUrl(): string {
-  const configuredUrl = process.env.EXPO_PUBLIC_API_URL;
-  if (configuredUrl) return configuredUrl.replace(/\/+$/, '');
+  const configuredUrl: unknown = process.env.EXPO_PUBLIC_API_URL;
+  if (typeof configuredUrl === 'string' && configuredUrl)
+    return configuredUrl.replace(/\/+$/, '');
   if (!__DEV__)
     throw new Error('EXPO_PUBLIC_API_URL must be set in a release build');
 

@@ -10,7 +10,7 @@ import {createConnectivity} from './connectivity';
 import {openDatabase} from './database';
 import {createDeviceInfo} from './deviceInfo';
 import {documentPicker} from './documentPicker';
-import {fileStore} from './fileStore';
+import {createFileStore} from './fileStore';
 import {ImageViewer} from './ImageViewer';
 import {IosDateTimePicker} from './IosDateTimePicker';
 import {lifecycle} from './lifecycle';
@@ -30,7 +30,7 @@ export function createNativePlatform(): PlatformServices {
     apiUrl: getApiUrl(),
     clock: systemClock,
     database: openDatabase(),
-    files: fileStore,
+    files: createFileStore(lifecycle),
     secureStorage,
     device: createDeviceInfo(),
     lifecycle,

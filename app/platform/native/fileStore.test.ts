@@ -1,6 +1,9 @@
 import {File, Paths} from 'expo-file-system';
 
-import {fileStore} from './fileStore';
+import {createFakeLifecycle} from '../../../dev/platform/fakeLifecycle';
+import {createFileStore} from './fileStore';
+
+const fileStore = createFileStore(createFakeLifecycle());
 
 jest.mock('expo-crypto', () => ({randomUUID: () => 'temporary'}));
 

@@ -39,8 +39,10 @@ function startSystemWatch({onPosition, onError}: Watcher): () => void {
     const handleError = () => {
       Geolocation.clearWatch(watchId);
       // Android refuses high accuracy when the user granted only an approximate location.
-      if (enableHighAccuracy && Platform.OS === 'android')
-        return startWatch(false);
+      if (enableHighAccuracy && Platform.OS === 'android') {
+        startWatch(false);
+        return;
+      }
       // A failed watch does not resume by itself when location is switched on.
       restartTimer = setTimeout(() => startWatch(true), RESTART_DELAY_MS);
       onError();

@@ -1,4 +1,7 @@
-import {fileStore} from './fileStore';
+import {createFakeLifecycle} from '../../../dev/platform/fakeLifecycle';
+import {createFileStore} from './fileStore';
+
+const fileStore = createFileStore(createFakeLifecycle());
 
 const PHOTO = {
   uri: 'file:///documents/photo.jpg',
