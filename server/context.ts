@@ -1,3 +1,4 @@
+import type {PushSender} from '@townbell/domain/push/pushGateway';
 import type {Clock} from '@townbell/domain/time/clock';
 import type {Logger} from 'pino';
 
@@ -19,5 +20,6 @@ export interface CoreContext {
 export interface ServerContext extends CoreContext {
   jobQueue: JobQueue;
   mailer: Mailer;
+  pushGateway: PushSender;
   sessionTokens: SessionTokens;
 }

@@ -1,3 +1,5 @@
+import type {PushSender} from '@townbell/domain/push/pushGateway';
+
 import type {CoreContext, ServerContext} from './context';
 import {type Api, createApi} from './http/createApi';
 import {registerOpenApi} from './http/openApi';
@@ -5,11 +7,14 @@ import {JobQueue} from './jobs/JobQueue';
 import {registerAccessControl} from './modules/auth/accessControl';
 import {createSessionTokens} from './modules/auth/sessionTokens';
 import type {Mailer} from './modules/mail/mailer';
+import {createDatabasePushSender} from './modules/push/databasePushSender';
 import {SERVER_MODULES} from './modules/serverModules';
 import {publishMunicipality} from './modules/sync/publishMunicipality';
 
 export interface ServerOptions extends CoreContext {
   mailer: Mailer;
+  /** Defaults to the built-in transport. */
+  pushGateway?: PushSender;
   sessionSecret: string;
   trustProxy: boolean | string;
 }
@@ -23,12 +28,16 @@ export interface Server {
 export async function createServer({
   sessionSecret,
   trustProxy,
+  pushGateway,
   ...dependencies
 }: ServerOptions): Promise<Server> {
   const api = await createApi(dependencies.logger, trustProxy);
   const jobs = SERVER_MODULES.flatMap(serverModule => serverModule.jobs ?? []);
   const context: ServerContext = {
     ...dependencies,
+    pushGateway:
+      pushGateway ??
+      createDatabasePushSender(dependencies.database, dependencies.clock),
     jobQueue: new JobQueue(dependencies, jobs),
     sessionTokens: await createSessionTokens(
       api,

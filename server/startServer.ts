@@ -4,7 +4,8 @@ import {closeDatabase, openDatabase} from './database/database';
 import {migrateDatabase} from './database/migrateDatabase';
 import {createLogger} from './logger';
 
-export type StartOptions = Omit<ServerConfig, 'smtpUrl' | 'mailFrom'> & Pick<ServerOptions, 'mailer' | 'clock'>;
+export type StartOptions = Omit<ServerConfig, 'smtpUrl' | 'mailFrom'> &
+  Pick<ServerOptions, 'mailer' | 'pushGateway' | 'clock'>;
 
 export interface RunningServer extends Server {
   /** Such as `http://127.0.0.1:3000`. */
@@ -14,7 +15,13 @@ export interface RunningServer extends Server {
 }
 
 /** Migrates the database, starts the jobs and listens. Port 0 selects a free port. */
-export async function startServer({databaseUrl, host, port, logLevel, ...options}: StartOptions): Promise<RunningServer> {
+export async function startServer({
+  databaseUrl,
+  host,
+  port,
+  logLevel,
+  ...options
+}: StartOptions): Promise<RunningServer> {
   const logger = createLogger(logLevel);
   const database = openDatabase(databaseUrl, logger);
   let server: Server | undefined;

@@ -1,14 +1,9 @@
+import {buildOutgoingPush} from '@townbell/domain/testing/pushBuilders';
 import {expect, it, vi} from 'vitest';
 
 import {FakePushGateway} from './fakePushGateway';
 
-const push = {
-  idempotencyKey: 'key-1',
-  channel: 'news',
-  title: 'River path reopens',
-  body: 'The repairs are finished.',
-  payload: {type: 'news', targetId: 'news-1'},
-} as const;
+const push = buildOutgoingPush();
 
 it('sends a topic message to its subscribers only', async () => {
   const gateway = new FakePushGateway();

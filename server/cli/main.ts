@@ -2,7 +2,9 @@ import {Command} from 'commander';
 
 import {reportFatalError} from '../reportFatalError';
 import {addBusinessCommand} from './businessCommand';
+import {addExportCommand} from './exportCommand';
 import {addPlacesCommand} from './placesCommand';
+import {addStaffCommand} from './staffCommand';
 
 const program = new Command('admin')
   .description(
@@ -12,6 +14,8 @@ const program = new Command('admin')
   .configureHelp({showGlobalOptions: true});
 
 addBusinessCommand(program);
+addStaffCommand(program);
 addPlacesCommand(program);
+addExportCommand(program);
 
 await program.parseAsync().catch(reportFatalError);

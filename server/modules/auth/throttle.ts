@@ -1,4 +1,4 @@
-import {lte, sql} from 'drizzle-orm';
+import {eq, lte, sql} from 'drizzle-orm';
 
 import type {CoreContext} from '../../context';
 import {ApiError} from '../../http/ApiError';
@@ -12,13 +12,25 @@ export interface ThrottleRule {
   windowMs: number;
 }
 
+function getKeyHash(rule: ThrottleRule, subject: string): string {
+  return hashSecret(`${rule.name}:${subject}`);
+}
+
 /** Counts an attempt by `subject` across all instances, and throws `too_many_requests` past the limit of `rule`. */
-export async function countAttempt({database, clock}: CoreContext, rule: ThrottleRule, subject: string): Promise<void> {
+export async function countAttempt(
+  {database, clock}: CoreContext,
+  rule: ThrottleRule,
+  subject: string,
+): Promise<void> {
   const now = clock.getNow();
   const isExpired = lte(throttleCounters.expiresAt, now);
   const [counter] = await database
     .insert(throttleCounters)
-    .values({keyHash: hashSecret(`${rule.name}:${subject}`), attemptCount: 1, expiresAt: new Date(now.getTime() + rule.windowMs)})
+    .values({
+      keyHash: getKeyHash(rule, subject),
+      attemptCount: 1,
+      expiresAt: new Date(now.getTime() + rule.windowMs),
+    })
     .onConflictDoUpdate({
       target: throttleCounters.keyHash,
       set: {
@@ -29,14 +41,29 @@ export async function countAttempt({database, clock}: CoreContext, rule: Throttl
     .returning();
 
   if (counter && counter.attemptCount > rule.maxAttemptCount) {
-    throw new ApiError('too_many_requests', `More than ${rule.maxAttemptCount} attempts; retry after ${counter.expiresAt.toISOString()}`);
+    throw new ApiError(
+      'too_many_requests',
+      `More than ${rule.maxAttemptCount} attempts; retry after ${counter.expiresAt.toISOString()}`,
+    );
   }
+}
+
+export async function resetAttempts(
+  {database}: CoreContext,
+  rule: ThrottleRule,
+  subject: string,
+): Promise<void> {
+  await database
+    .delete(throttleCounters)
+    .where(eq(throttleCounters.keyHash, getKeyHash(rule, subject)));
 }
 
 export const deleteExpiredCountersJob: ScheduledJob = {
   name: 'delete-expired-throttle-counters',
   cron: '7 * * * *',
   async run({database, clock}) {
-    await database.delete(throttleCounters).where(lte(throttleCounters.expiresAt, clock.getNow()));
+    await database
+      .delete(throttleCounters)
+      .where(lte(throttleCounters.expiresAt, clock.getNow()));
   },
 };
