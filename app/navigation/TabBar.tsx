@@ -1,5 +1,5 @@
 import {
-  BottomTabBarHeightCallbackContext,
+  TabBarLayoutCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
@@ -26,12 +26,12 @@ const MAX_LABEL_FONT_SCALE = 1.25;
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
 
   return (
     <View
       role="tablist"
-      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={event => reportLayout?.(event.nativeEvent.layout)}
       style={[styles.bar, {paddingBottom: insets.bottom}]}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;

@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   },
   pill: {
     minHeight: 50,
-    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radius.pill,
   },

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import type {Tone} from '../styles/colors';
 import {getToneTint, useTheme} from '../styles/theme';
@@ -28,7 +28,7 @@ export function Card({
   style,
 }: CardProps) {
   const theme = useTheme();
-  const cardStyle = [
+  const cardStyle = StyleSheet.flatten<ViewStyle>([
     {
       gap: theme.spacing[gap],
       padding: theme.spacing[padding],
@@ -39,7 +39,7 @@ export function Card({
       : {backgroundColor: theme.colors.surface, boxShadow: theme.shadows.card},
     padding === 'none' && ({overflow: 'hidden'} as const),
     style,
-  ];
+  ]);
 
   if (!onPress) return <View style={cardStyle}>{children}</View>;
   return (

@@ -8,6 +8,8 @@ import type {ToastType} from './showToast';
 import {Row} from './Stack';
 import {Text} from './Text';
 
+const BOTTOM_BAR_CLEARANCE = 88;
+
 function ToastCard({icon, message}: {icon: IconName; message: string}) {
   const styles = useStyles();
   return (
@@ -34,13 +36,19 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+    />
+  );
 }
 
 const useStyles = createThemedStyles(({colors, radius, shadows}) => ({
   toast: {
-    // Leaves the header's buttons on both sides uncovered.
-    marginHorizontal: 52,
+    marginHorizontal: spacing.gutter,
+    pointerEvents: 'none',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.panel,

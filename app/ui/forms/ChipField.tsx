@@ -1,10 +1,9 @@
 import type {FieldValues} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../styles/tokens';
 import {Chip} from '../Chip';
 import type {Option, OptionValue} from '../option';
-import {Row} from '../Stack';
 import {Field} from './Field';
 import {type ControlledFieldProps, useField} from './useField';
 
@@ -33,9 +32,7 @@ export function ChipField<Values extends FieldValues, Output>({
 
   return (
     <Field {...fieldProps}>
-      <Row
-        wrap
-        gap="none"
+      <View
         role={isMultiple ? 'group' : 'radiogroup'}
         aria-label={props.label}
         style={styles.chips}>
@@ -51,11 +48,16 @@ export function ChipField<Values extends FieldValues, Output>({
             onPress={() => selectOption(option.value)}
           />
         ))}
-      </Row>
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {columnGap: spacing.sm, marginVertical: -spacing.xs},
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

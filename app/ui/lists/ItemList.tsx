@@ -59,10 +59,10 @@ export function ItemList<Item>({
       message={getErrorMessage(query.error, t)}
       action={{
         label: t('common.retry'),
-        onPress: () =>
-          void (query.isFetchNextPageError
-            ? query.fetchNextPage?.()
-            : query.refetch()),
+        onPress: () => {
+          if (query.isFetchNextPageError) query.fetchNextPage?.();
+          else query.refetch();
+        },
       }}
     />
   );

@@ -1,4 +1,4 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
 import {type ReactNode, useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
@@ -15,7 +15,7 @@ interface BottomBarProps {
 export function BottomBar({children, onHeightChange}: BottomBarProps) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height ?? 0;
 
   // The keyboard covers the tab bar and the inset, so the bar rises by that much less than the keyboard's height.
   return (
@@ -40,7 +40,7 @@ const useStyles = createThemedStyles(({colors, spacing}) => ({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,
   },

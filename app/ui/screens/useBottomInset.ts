@@ -1,4 +1,4 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
 import {createContext, useContext} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -8,9 +8,9 @@ export const BottomBarHeightContext = createContext<number | null>(null);
 /** Returns the part of the bottom safe-area inset that neither the tab bar nor a bottom bar covers. */
 export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const tabBarLayout = useContext(TabBarLayoutContext);
   const bottomBarHeight = useContext(BottomBarHeightContext);
-  return tabBarHeight === undefined && bottomBarHeight === null
+  return tabBarLayout === undefined && bottomBarHeight === null
     ? insets.bottom
     : 0;
 }

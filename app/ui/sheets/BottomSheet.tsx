@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {FadeIn, FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -42,17 +42,17 @@ export function BottomSheet({
       onRequestClose={onClose}>
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.fill}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={{
+            flexGrow: isFullHeight ? 0 : 1,
+            minHeight: insets.top + spacing.xl,
+          }}
         />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.container, {marginTop: insets.top + spacing.xl}]}>
         <Animated.View
           entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
           onAccessibilityEscape={onClose}
@@ -88,7 +88,6 @@ export function BottomSheet({
 const useStyles = createThemedStyles(({colors, radius}) => ({
   fill: {flex: 1},
   backdrop: {backgroundColor: colors.backdrop},
-  container: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
   sheet: {
     flexShrink: 1,
     overflow: 'hidden',
@@ -96,7 +95,7 @@ const useStyles = createThemedStyles(({colors, radius}) => ({
     borderTopRightRadius: radius.panel,
     backgroundColor: colors.surface,
   },
-  fullHeight: {flexGrow: 1, backgroundColor: colors.background},
+  fullHeight: {flex: 1, backgroundColor: colors.background},
   header: {
     paddingTop: spacing.sm,
     paddingLeft: spacing.gutter,

@@ -9,8 +9,8 @@ const STREET_Y = 168;
 
 const SCENERY_COLORS = {
   light: {
-    sky: '#FFCDA8',
-    haze: '#FFE3C8',
+    sky: '#FFC39A',
+    haze: '#FFD5B3',
     sun: '#FFF6DC',
     hill: '#A5C4B2',
     window: '#4A6B80',
@@ -33,6 +33,15 @@ const HOUSES = [
   {x: 150, y: 108, wall: '#C9B8DA', roof: '#55535F', awning: '#C2410C'},
 ];
 
+function getRectanglePath(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+): string {
+  return `M${x} ${y}h${width}v${height}h${-width}z`;
+}
+
 function House({
   x,
   y,
@@ -43,23 +52,20 @@ function House({
 }: (typeof HOUSES)[number] & {windowColor: string}) {
   return (
     <G transform={`translate(${x} 0)`}>
-      <Rect y={y} width={HOUSE_WIDTH} height={STREET_Y - y} fill={wall} />
+      <Path d={getRectanglePath(0, y, HOUSE_WIDTH, STREET_Y - y)} fill={wall} />
       <Path d={`M-2 ${y}l27-18 27 18z`} fill={roof} />
       {[8, 21, 34].map(windowX => (
-        <Rect
+        <Path
           key={windowX}
-          x={windowX}
-          y={(y + 133) / 2}
-          width={8}
-          height={12}
-          rx={2}
+          d={getRectanglePath(windowX, (y + 133) / 2, 8, 12)}
+          strokeLinejoin="round"
           fill={windowColor}
           stroke="#FFFFFF"
           strokeWidth={1.5}
         />
       ))}
-      <Rect x={7} y={150} width={23} height={13} rx={1} fill={windowColor} />
-      <Rect x={34} y={150} width={10} height={18} rx={1} fill="#6B4232" />
+      <Path d={getRectanglePath(7, 150, 23, 13)} fill={windowColor} />
+      <Path d={getRectanglePath(34, 150, 10, 18)} fill="#6B4232" />
       <Path d="M4 148h42" stroke="#FFFFFF" strokeWidth={8} />
       <Path
         d="M4 148h42"
@@ -79,7 +85,7 @@ export function TownIllustration() {
     <View aria-hidden style={styles.frame}>
       <Svg width={SIZE} height={SIZE} viewBox="0 0 200 200">
         <Rect width={200} height={200} fill={colors.sky} />
-        <Circle cx={100} cy={190} r={135} fill={colors.haze} />
+        <Circle cx={100} cy={260} r={182} fill={colors.haze} />
         <Circle cx={150} cy={50} r={17} fill={colors.sun} />
         <Path
           d="M32 60a7 7 0 0 1 2-14 10 10 0 0 1 19 1 6.5 6.5 0 0 1 1 13z"
@@ -87,8 +93,8 @@ export function TownIllustration() {
           opacity={0.8}
         />
         <Path d="M0 100q35-32 85 0 65-36 115-8v80H0z" fill={colors.hill} />
-        <Rect x={86} y={54} width={28} height={80} fill="#F6E7CB" />
-        <Rect x={107} y={54} width={7} height={80} fill="#E6D3B0" />
+        <Path d={getRectanglePath(86, 54, 28, 80)} fill="#FFF7E6" />
+        <Path d={getRectanglePath(107, 54, 7, 80)} fill="#E6D3B0" />
         <Path d="M82 55l18-38 18 38z" fill="#4F8576" />
         <Circle
           cx={100}
@@ -108,7 +114,7 @@ export function TownIllustration() {
         {HOUSES.map(house => (
           <House key={house.x} {...house} windowColor={colors.window} />
         ))}
-        <Rect y={STREET_Y} width={200} height={32} fill={colors.street} />
+        <Path d={getRectanglePath(0, STREET_Y, 200, 32)} fill={colors.street} />
       </Svg>
     </View>
   );
