@@ -1,11 +1,13 @@
 import * as z from 'zod';
 
+import {type BoundingBox, isWithinMunicipality} from '../geo/boundingBox';
 import {latitudeSchema, longitudeSchema} from '../geo/coordinates';
 import {
   hoursExceptionSchema,
   MAX_HOURS_EXCEPTION_COUNT,
   weeklyHoursSchema,
 } from '../hours/openingHours';
+import {addFieldIssue} from '../validation/fieldErrors';
 import {
   createOptionalSchema,
   createTextSchema,
@@ -42,6 +44,14 @@ export const placeInputSchema = z.object({
     .default([]),
   panoramaTourId: createOptionalSchema(idSchema),
 });
+
+/** Returns `placeInputSchema` with the rule that the place lies in or near `boundingBox`. */
+export function createPlaceInputSchema(boundingBox: BoundingBox) {
+  return placeInputSchema.superRefine(({lat, lon}, context) => {
+    if (isWithinMunicipality({lat, lon}, boundingBox)) return;
+    addFieldIssue(context, ['lat'], {code: 'outside_municipality'}, `lat (${lat}) and lon (${lon}) must be within the municipality`);
+  });
+}
 
 /** The fields that a business may change on its own places. */
 export const ownPlaceInputSchema = placeInputSchema.pick({

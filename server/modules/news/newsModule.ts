@@ -1,0 +1,30 @@
+import {creationShape} from '@townbell/domain/api/creation';
+import {newsInputSchema, newsItemSchema} from '@townbell/domain/content/news';
+
+import {CONTENT_ROLES} from '../auth/callers';
+import {createItemOnce, saveEditedItem} from '../editing/editItems';
+import {registerDeleteRoute, registerGetRoute, registerListRoute, registerPatchRoute} from '../editing/itemRoutes';
+import type {ServerModule} from '../ServerModule';
+
+const newNewsItemSchema = newsInputSchema.extend(creationShape);
+
+export const newsModule: ServerModule = {
+  registerRoutes(api, context) {
+    registerListRoute(api, context, 'news', 'desc');
+    registerGetRoute(api, context, 'news');
+    registerPatchRoute(api, context, 'news', newsInputSchema);
+    registerDeleteRoute(api, context, 'news');
+
+    api.post(
+      '/news',
+      {config: {access: CONTENT_ROLES}, schema: {summary: 'Publish a news item', body: newNewsItemSchema, response: {200: newsItemSchema, 201: newsItemSchema}}},
+      async ({body: input}, reply) => {
+        const {item, statusCode} = await createItemOnce(context, 'news', input, async (transaction, id) => {
+          const newsItem = await saveEditedItem(transaction, 'news', {...input, id, publishedAt: transaction.now.toISOString()});
+          return newsItem;
+        });
+        return reply.code(statusCode).send(item);
+      },
+    );
+  },
+};
