@@ -1,18 +1,30 @@
 import {authModule} from './auth/authModule';
 import {businessesModule} from './businesses/businessesModule';
 import {contentModule} from './content/contentModule';
+import {eventsModule} from './events/eventsModule';
 import {healthModule} from './health/healthModule';
 import {mediaModule} from './media/mediaModule';
+import {newsModule} from './news/newsModule';
+import {offersModule} from './offers/offersModule';
+import {placesModule} from './places/placesModule';
+import {routesModule} from './routes/routesModule';
 import type {ServerModule} from './ServerModule';
 import {syncModule} from './sync/syncModule';
 import {tilesModule} from './tiles/tilesModule';
+import {toursModule} from './tours/toursModule';
 
 export const SERVER_MODULES: readonly ServerModule[] = [
   authModule,
   businessesModule,
   contentModule,
+  eventsModule,
   healthModule,
   mediaModule,
+  newsModule,
+  offersModule,
+  placesModule,
+  routesModule,
   syncModule,
   tilesModule,
+  toursModule,
 ];
