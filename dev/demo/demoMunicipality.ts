@@ -39,7 +39,6 @@ export function createDemoMunicipality(demoServerUrl: string) {
     ...DEMO_TOWN,
     countryCode: 'de',
     regionName: 'Baden-Württemberg',
-    locale: 'en' as const,
     magneticDeclinationDeg: 3.6,
     websiteUrl: `${demoServerUrl}/`,
     emergencyPhone: '112',

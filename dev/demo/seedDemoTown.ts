@@ -25,7 +25,10 @@ import {
   renderIllustration,
   renderPanorama,
 } from './illustrations/renderIllustration';
+import {seedReports} from './seedReports';
 import {TEST_LOGINS} from './testLogins';
+
+const STAFF_NAME = 'Anna Keller';
 
 async function storeIllustrations(
   context: Pick<CoreContext, 'database' | 'clock'>,
@@ -54,7 +57,7 @@ async function insertAccounts(transaction: ContentTransaction): Promise<void> {
     .values([
       {
         email: TEST_LOGINS.staffEmail,
-        displayName: 'Anna Keller',
+        displayName: STAFF_NAME,
         role: 'staff',
       },
       {
@@ -97,5 +100,6 @@ export async function seedDemoTown({
     await insertAccounts(transaction);
     for (const type of CONTENT_TYPES)
       await saveItems(transaction, type, content[type]);
+    await seedReports(transaction, now, STAFF_NAME);
   });
 }

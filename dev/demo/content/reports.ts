@@ -12,14 +12,14 @@ export interface DemoReport {
   photos?: IllustrationName[];
   contactName?: string;
   contactEmail?: string;
-  /** Staff actions in order. They are spread evenly between receipt and now. */
+  /** Staff actions in order, about a day apart. */
   actions?: {status?: StaffSetStatus; reply?: string; note?: string}[];
 }
 
 /** Oldest first, which is the order of their reference numbers. */
 export const REPORTS: DemoReport[] = [
   {
-    ageHours: 410,
+    ageHours: 411,
     category: 'waste',
     description:
       'The bin at the bus station has been overflowing since the weekend.',

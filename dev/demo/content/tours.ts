@@ -23,7 +23,7 @@ export const TOURS: DemoTour[] = [
         title: 'Market square',
         image: 'marketSquarePanorama',
         hotspots: [
-          {yaw: -66, pitch: -1, targetSceneId: 'church-garden'},
+          {yaw: -28, pitch: -4, targetSceneId: 'church-garden'},
           {yaw: 90, pitch: -5, targetSceneId: 'riverside'},
         ],
       },
