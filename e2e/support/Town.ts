@@ -2,8 +2,10 @@ import {execFile} from 'node:child_process';
 import {writeFile} from 'node:fs/promises';
 import {promisify} from 'node:util';
 
-import type {StaffRole} from '@townbell/domain/auth/session';
-import {tokenResponseSchema} from '@townbell/domain/auth/session';
+import {
+  type StaffRole,
+  tokenResponseSchema,
+} from '@townbell/domain/auth/session';
 import type {ImageKind} from '@townbell/domain/content/media';
 import type {ContentType} from '@townbell/domain/content/contentTypes';
 import {test} from '@playwright/test';
@@ -95,8 +97,7 @@ export class Town {
       {
         cwd: PROJECT_DIRECTORY,
         env: {
-          PATH: process.env.PATH,
-          NODE_ENV: 'test',
+          ...process.env,
           DATABASE_URL: this.databaseUrl,
           MUNICIPALITY_FILE: municipalityPath,
         },

@@ -3,13 +3,15 @@ import path from 'node:path';
 
 import type {LaunchOptions} from '@playwright/test';
 
+import {loadEnvironment} from '../../server/config';
+
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const searchPath: string = process.env.PATH ?? '';
+  const {PATH: searchPath = '', CHROMIUM_PATH} = loadEnvironment();
   const directories = searchPath.split(path.delimiter);
   const executablePath =
-    process.env.CHROMIUM_PATH ??
+    CHROMIUM_PATH ??
     EXECUTABLE_NAMES.flatMap(name =>
       directories.map(directory => path.join(directory, name)),
     ).find(existsSync);

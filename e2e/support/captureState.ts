@@ -4,6 +4,7 @@ import {AxeBuilder} from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 
 import {PROJECT_DIRECTORY} from '../../dev/expoCli';
+import {loadEnvironment} from '../../server/config';
 import type {Phone} from './Phone';
 import {
   DARK_VARIANT,
@@ -41,7 +42,7 @@ export async function writeScreenshots(
   stateName: string,
   {height}: CaptureOptions = {},
 ) {
-  for (const variant of selectVariants(process.env.VARIANTS)) {
+  for (const variant of selectVariants(loadEnvironment().VARIANTS)) {
     await applyVariant(phone, variant, height);
     await phone.page.screenshot({
       path: path.join(

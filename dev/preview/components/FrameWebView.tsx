@@ -41,8 +41,10 @@ function FrameHistory({ref, source, ...props}: WebViewProps) {
   useEffect(() => {
     const entry = history.at(-1);
     if (!entry) return;
-    if ('url' in entry && !connectivity.isConnected())
-      return getProps().onError();
+    if ('url' in entry && !connectivity.isConnected()) {
+      getProps().onError();
+      return;
+    }
     let isCurrent = true;
     getProps().onProgress?.(STARTED_PROGRESS);
     loadFrameAttributes(entry).then(
