@@ -1,0 +1,53 @@
+import {MAX_IMPORT_FILE_BYTES} from '@townbell/domain/imports/importRequest';
+import type {FastifyRequest} from 'fastify';
+
+import {ApiError, createFieldError} from '../../../http/ApiError';
+import {getErrorMessage} from '../importIssues';
+import {cleanText} from '../parsing/importText';
+import type {ImportFile} from '../parsing/parsedFile';
+
+const UPLOAD_LIMITS = {
+  files: 1,
+  fields: 1,
+  fileSize: MAX_IMPORT_FILE_BYTES,
+  fieldSize: 16 * 1024,
+};
+
+async function readParts(
+  request: FastifyRequest,
+): Promise<{file?: ImportFile; options?: unknown}> {
+  let file: ImportFile | undefined;
+  let options: unknown;
+  for await (const part of request.parts({limits: UPLOAD_LIMITS})) {
+    if (part.type === 'file') {
+      const bytes = await part.toBuffer();
+      if (part.fieldname === 'file')
+        file = {bytes, fileName: cleanText(part.filename || '')};
+    } else if (part.fieldname === 'options') {
+      options =
+        typeof part.value === 'string' ? JSON.parse(part.value) : part.value;
+    }
+  }
+  return {file, options};
+}
+
+/** Reads the `file` part, and the `options` part as JSON that the caller validates. */
+export async function readUpload(
+  request: FastifyRequest,
+): Promise<{file: ImportFile; options: unknown}> {
+  const {file, options} = await readParts(request).catch((error: unknown) => {
+    // The plugin's own errors carry a status. Those of its parser and of JSON.parse do not.
+    if (error instanceof Error && 'statusCode' in error) throw error;
+    throw new ApiError(
+      'validation_failed',
+      `multipart body is malformed: ${getErrorMessage(error)}`,
+    );
+  });
+  if (!file)
+    throw createFieldError(
+      'file',
+      {code: 'required'},
+      'multipart part (file) is required',
+    );
+  return {file, options};
+}
