@@ -8,7 +8,10 @@ const OUTPUT_DIRECTORY = 'dist';
 
 await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
 await build({
-  entryPoints: {main: 'main.ts'},
+  entryPoints: {
+    main: 'main.ts',
+    importParser: 'modules/imports/parsing/importParser.ts',
+  },
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
   platform: 'node',
@@ -16,9 +19,13 @@ await build({
   target: 'node20',
   sourcemap: true,
   // Node cannot load the domain's TypeScript source, so it is bundled. Every other package stays in node_modules.
-  external: Object.keys(packageJson.dependencies).filter(name => name !== '@townbell/domain'),
+  external: Object.keys(packageJson.dependencies).filter(
+    name => name !== '@townbell/domain',
+  ),
   tsconfig: 'tsconfig.runtime.json',
   logLevel: 'info',
 });
 // migrateDatabase reads this directory beside its own module, which is now the bundle.
-await cp('database/migrations', `${OUTPUT_DIRECTORY}/migrations`, {recursive: true});
+await cp('database/migrations', `${OUTPUT_DIRECTORY}/migrations`, {
+  recursive: true,
+});

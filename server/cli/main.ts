@@ -3,6 +3,7 @@ import {Command} from 'commander';
 import {reportFatalError} from '../reportFatalError';
 import {addBusinessCommand} from './businessCommand';
 import {addExportCommand} from './exportCommand';
+import {addImportCommand} from './importCommand';
 import {addPlacesCommand} from './placesCommand';
 import {addStaffCommand} from './staffCommand';
 
@@ -16,6 +17,7 @@ const program = new Command('admin')
 addBusinessCommand(program);
 addStaffCommand(program);
 addPlacesCommand(program);
+addImportCommand(program);
 addExportCommand(program);
 
 await program.parseAsync().catch(reportFatalError);

@@ -11,6 +11,7 @@ import {placesModule} from './places/placesModule';
 import {pushModule} from './push/pushModule';
 import {reportsModule} from './reports/reportsModule';
 import {routesModule} from './routes/routesModule';
+import {importsModule} from './imports/importsModule';
 import type {ServerModule} from './ServerModule';
 import {staffModule} from './staff/staffModule';
 import {syncModule} from './sync/syncModule';
@@ -19,6 +20,7 @@ import {toursModule} from './tours/toursModule';
 
 export const SERVER_MODULES: readonly ServerModule[] = [
   authModule,
+  importsModule,
   businessesModule,
   contentModule,
   eventsModule,

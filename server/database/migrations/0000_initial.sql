@@ -62,6 +62,15 @@ CREATE TABLE "devices" (
 	CONSTRAINT "devices_pushToken_unique" UNIQUE("push_token")
 );
 --> statement-breakpoint
+CREATE TABLE "import_runs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"options" json NOT NULL,
+	"file_name" text NOT NULL,
+	"file_bytes" "bytea",
+	"state" json NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "images" (
 	"id" text PRIMARY KEY NOT NULL,
 	"thumbnail" "bytea" NOT NULL,
