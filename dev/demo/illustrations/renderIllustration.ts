@@ -61,7 +61,7 @@ export type PanoramaName = (typeof PANORAMA_NAMES)[number];
 
 const SVG_DIRECTORY = fileURLToPath(new URL('svg', import.meta.url));
 
-/** sharp reads the file by path, so that its references to parts.svg resolve. */
+/** sharp reads the file by path, so that its references to the shared parts resolve. */
 function renderSvg(name: string, widthPx: number): Promise<Buffer> {
   return sharp(path.join(SVG_DIRECTORY, `${name}.svg`))
     .resize({width: widthPx})
