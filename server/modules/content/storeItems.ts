@@ -4,6 +4,7 @@ import {createSearchKey, foldText} from '@townbell/domain/search/searchText';
 import {sql} from 'drizzle-orm';
 
 import {equalsAny} from '../../database/columns';
+import {parseInput} from '../../http/ApiError';
 import {findItems, selectItems} from './contentQueries';
 import {contentItems} from './schema';
 import {type ContentTransaction, markItemsChanged} from './writeContent';
@@ -36,7 +37,7 @@ function compareWithStoredItem<Type extends ContentType>(
   now: Date,
 ): StoredItem<Type> {
   // Parsing also puts the fields in the schema's order, so equal items have equal JSON.
-  const item = CONTENT_SCHEMAS[type].parse({...draft, updatedAt: getNextUpdatedAt(now, previousItem?.updatedAt)}) as ContentByType[Type];
+  const item = parseInput(CONTENT_SCHEMAS[type], {...draft, updatedAt: getNextUpdatedAt(now, previousItem?.updatedAt)}) as ContentByType[Type];
   if (previousItem && JSON.stringify({...item, updatedAt: previousItem.updatedAt}) === JSON.stringify(previousItem)) {
     return {item: previousItem, previousItem, isChanged: false};
   }
