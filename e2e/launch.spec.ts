@@ -62,3 +62,13 @@ test('stores a change that arrives after the first sync', async ({
 
   expect(await getStoredPlaceNames(page)).toEqual(['Town library']);
 });
+
+test('selects a tab through the navigator', async ({phone, page}) => {
+  await phone.open();
+
+  await phone.openTab('Events');
+
+  await expect(
+    page.getByRole('tab', {name: 'Events', selected: true}),
+  ).toBeVisible();
+});
