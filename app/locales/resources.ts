@@ -2,10 +2,12 @@ import deCommon from './de/common.json';
 import deErrors from './de/errors.json';
 import deFailure from './de/failure.json';
 import deNavigation from './de/navigation.json';
+import dePlaces from './de/places.json';
 import enCommon from './en/common.json';
 import enErrors from './en/errors.json';
 import enFailure from './en/failure.json';
 import enNavigation from './en/navigation.json';
+import enPlaces from './en/places.json';
 
 /** Each namespace is one JSON file per language, and the first segment of its keys: `t('common.cancel')`. */
 export const en = {
@@ -13,6 +15,7 @@ export const en = {
   errors: enErrors,
   failure: enFailure,
   navigation: enNavigation,
+  places: enPlaces,
 };
 
 export const de: typeof en = {
@@ -20,4 +23,5 @@ export const de: typeof en = {
   errors: deErrors,
   failure: deFailure,
   navigation: deNavigation,
+  places: dePlaces,
 };

@@ -1,0 +1,69 @@
+import {useMemo, useState} from 'react';
+
+import type {MapCamera, MapMarker, MapViewport} from '../../platform/map';
+import {
+  type Cluster,
+  createClusterIndex,
+  getClusterPoints,
+  getExpansionZoom,
+  getViewportClusters,
+} from './markerClusters';
+import {getClusterIcon} from './markerIcons';
+
+interface MarkerClusterOptions {
+  /** Memoize the array: each new one rebuilds the cluster index. */
+  markers: readonly MapMarker[];
+  getClusterLabel: (markerCount: number) => string;
+  moveCamera: (camera: MapCamera) => void;
+  onMarkerPress: (markerId: string) => void;
+  /** Called for a cluster that no zoom separates. Offer its markers as a list. */
+  onOverlapPress: (markerIds: string[]) => void;
+}
+
+function getClusterMarkerId({clusterId}: Cluster): string {
+  return `cluster/${clusterId}`;
+}
+
+/** Returns the TownMap props that draw `markers` in clusters. A press on a cluster zooms in until it splits. */
+export function useMarkerClusters({
+  markers,
+  getClusterLabel,
+  moveCamera,
+  onMarkerPress,
+  onOverlapPress,
+}: MarkerClusterOptions) {
+  const [viewport, setViewport] = useState<MapViewport | null>(null);
+  const index = useMemo(() => createClusterIndex(markers), [markers]);
+  const {points, clusters} = useMemo(
+    () =>
+      viewport
+        ? getViewportClusters(index, viewport)
+        : {points: [], clusters: []},
+    [index, viewport],
+  );
+  const clusterMarkers = clusters.map(cluster => ({
+    id: getClusterMarkerId(cluster),
+    lat: cluster.lat,
+    lon: cluster.lon,
+    icon: getClusterIcon(cluster.pointCount),
+    accessibilityLabel: getClusterLabel(cluster.pointCount),
+  }));
+
+  function handleMarkerPress(markerId: string): void {
+    const cluster = clusters.find(
+      candidate => getClusterMarkerId(candidate) === markerId,
+    );
+    if (!cluster) return onMarkerPress(markerId);
+
+    const zoom = getExpansionZoom(index, cluster);
+    if (zoom === null)
+      onOverlapPress(getClusterPoints(index, cluster).map(({id}) => id));
+    else moveCamera({center: {lat: cluster.lat, lon: cluster.lon}, zoom});
+  }
+
+  return {
+    markers: [...points, ...clusterMarkers] satisfies MapMarker[],
+    onViewportChange: setViewport,
+    onMarkerPress: handleMarkerPress,
+  };
+}

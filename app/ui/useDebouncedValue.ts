@@ -1,0 +1,14 @@
+import {useEffect, useState} from 'react';
+
+/** Returns `value` once it has not changed for `delayMs`, and its previous state until then. */
+export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+
+  useEffect(() => {
+    if (value === debouncedValue) return;
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, debouncedValue, delayMs]);
+
+  return debouncedValue;
+}
