@@ -6,6 +6,7 @@ import {
 import type {ImportResult} from '@townbell/domain/imports/importResult';
 
 import type {CoreContext} from '../../context';
+import {readBytes} from '../../http/readBytes';
 import {ImportError} from './importIssues';
 import type {ImportFile} from './parsing/parsedFile';
 import {runParser} from './parsing/runParser';
@@ -17,15 +18,10 @@ import {storePlaces, storeRoutes} from './storage/storeLocatedEntries';
 export async function readLimitedBytes(
   chunks: AsyncIterable<Uint8Array>,
 ): Promise<Buffer> {
-  const parts: Uint8Array[] = [];
-  let byteCount = 0;
-  for await (const chunk of chunks) {
-    byteCount += chunk.length;
-    if (byteCount > MAX_IMPORT_FILE_BYTES)
-      throw new ImportError('file_too_large', {limitMb: MAX_IMPORT_FILE_MB});
-    parts.push(chunk);
-  }
-  return Buffer.concat(parts);
+  const bytes = await readBytes(chunks, MAX_IMPORT_FILE_BYTES);
+  if (!bytes)
+    throw new ImportError('file_too_large', {limitMb: MAX_IMPORT_FILE_MB});
+  return bytes;
 }
 
 /** Imports one file, for the CLI and the portal alike. It writes everything, or throws and writes nothing. */

@@ -1,11 +1,17 @@
-import {IMAGE_KINDS, MAX_IMAGE_BYTES, MEDIA_SIZES, uploadedImageSchema} from '@townbell/domain/content/media';
+import {
+  IMAGE_KINDS,
+  MAX_IMAGE_BYTES,
+  MEDIA_SIZES,
+  uploadedImageSchema,
+} from '@townbell/domain/content/media';
 import {MS_PER_DAY} from '@townbell/domain/time/durations';
 import type {FastifyRequest} from 'fastify';
 import * as z from 'zod';
 
-import {ApiError, createFieldError} from '../../http/ApiError';
+import {createFieldError} from '../../http/ApiError';
 import {describeBinaryResponse, idParamsSchema} from '../../http/routeSchemas';
 import {sendBytes} from '../../http/sendBytes';
+import {throwMultipartError} from '../../http/throwMultipartError';
 import {getCaller, SESSION_ROLES} from '../auth/callers';
 import {countAttempt, type ThrottleRule} from '../auth/throttle';
 import type {ServerModule} from '../ServerModule';
@@ -13,19 +19,23 @@ import {deleteUnusedImagesJob} from './deleteUnusedImagesJob';
 import {createImageReader} from './readImage';
 import {storeImage} from './storeImage';
 
-const BUSINESS_UPLOAD_THROTTLE: ThrottleRule = {name: 'business-upload', maxAttemptCount: 100, windowMs: MS_PER_DAY};
+const BUSINESS_UPLOAD_THROTTLE: ThrottleRule = {
+  name: 'business-upload',
+  maxAttemptCount: 100,
+  windowMs: MS_PER_DAY,
+};
 
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  let bytes: Buffer | undefined;
-  try {
-    const file = await request.file({limits: {files: 1, fields: 10, fileSize: MAX_IMAGE_BYTES}});
-    bytes = await file?.toBuffer();
-  } catch (error) {
-    // The multipart plugin gives a status to exceeded limits, but none to the errors of its parser.
-    if (error instanceof Error && 'statusCode' in error) throw error;
-    throw new ApiError('validation_failed', 'The multipart body is malformed');
-  }
-  if (!bytes) throw createFieldError('file', {code: 'required'}, 'The multipart body must contain a file');
+  const bytes = await request
+    .file({limits: {files: 1, fields: 10, fileSize: MAX_IMAGE_BYTES}})
+    .then(file => file?.toBuffer())
+    .catch(throwMultipartError);
+  if (!bytes)
+    throw createFieldError(
+      'file',
+      {code: 'required'},
+      'The multipart body must contain a file',
+    );
   return bytes;
 }
 
@@ -47,7 +57,11 @@ export const mediaModule: ServerModule = {
       },
       async (request, reply) => {
         const bytes = await readImage(request.params.id, request.query.size);
-        sendBytes(reply, {bytes, contentType: 'image/jpeg', cacheControl: 'public, max-age=31536000, immutable'});
+        sendBytes(reply, {
+          bytes,
+          contentType: 'image/jpeg',
+          cacheControl: 'public, max-age=31536000, immutable',
+        });
       },
     );
 
@@ -56,15 +70,21 @@ export const mediaModule: ServerModule = {
       {
         config: {access: SESSION_ROLES},
         schema: {
-          summary: 'Upload a JPEG, PNG or WebP image as the one file of a multipart body',
+          summary:
+            'Upload a JPEG, PNG or WebP image as the one file of a multipart body',
           querystring: z.object({kind: z.enum(IMAGE_KINDS).default('photo')}),
           response: {201: uploadedImageSchema},
         },
       },
       async (request, reply) => {
         const caller = getCaller(request, SESSION_ROLES);
-        if (caller.role === 'business') await countAttempt(context, BUSINESS_UPLOAD_THROTTLE, caller.id);
-        const image = await storeImage(context, await readUploadedFile(request), request.query.kind);
+        if (caller.role === 'business')
+          await countAttempt(context, BUSINESS_UPLOAD_THROTTLE, caller.id);
+        const image = await storeImage(
+          context,
+          await readUploadedFile(request),
+          request.query.kind,
+        );
         return reply.code(201).send(image);
       },
     );

@@ -6,6 +6,7 @@ import {
 import type {FastifyRequest} from 'fastify';
 
 import {ApiError, createFieldError} from '../../http/ApiError';
+import {throwMultipartError} from '../../http/throwMultipartError';
 
 const MAX_FIELD_BYTES = 32 * 1024;
 const MULTIPART_LIMITS = {
@@ -72,11 +73,6 @@ export async function readReportUpload(
         `A photo must have at most ${REPORT_PHOTO_MAX_BYTES} bytes`,
       );
     }
-    // The multipart parser and JSON.parse report a malformed body without an HTTP status.
-    if (!(error instanceof Error) || 'statusCode' in error) throw error;
-    throw new ApiError(
-      'validation_failed',
-      `The body must be multipart with JSON in the part report: ${error.message}`,
-    );
+    throwMultipartError(error);
   }
 }

@@ -1,8 +1,8 @@
 import {MAX_IMPORT_FILE_BYTES} from '@townbell/domain/imports/importRequest';
 import type {FastifyRequest} from 'fastify';
 
-import {ApiError, createFieldError} from '../../../http/ApiError';
-import {getErrorMessage} from '../importIssues';
+import {createFieldError} from '../../../http/ApiError';
+import {throwMultipartError} from '../../../http/throwMultipartError';
 import {cleanText} from '../parsing/importText';
 import type {ImportFile} from '../parsing/parsedFile';
 
@@ -35,14 +35,7 @@ async function readParts(
 export async function readUpload(
   request: FastifyRequest,
 ): Promise<{file: ImportFile; options: unknown}> {
-  const {file, options} = await readParts(request).catch((error: unknown) => {
-    // The plugin's own errors carry a status. Those of its parser and of JSON.parse do not.
-    if (error instanceof Error && 'statusCode' in error) throw error;
-    throw new ApiError(
-      'validation_failed',
-      `multipart body is malformed: ${getErrorMessage(error)}`,
-    );
-  });
+  const {file, options} = await readParts(request).catch(throwMultipartError);
   if (!file)
     throw createFieldError(
       'file',
