@@ -29,6 +29,9 @@ const DELIBERATE_SKIP_CODES: ImportIssueCode[] = [
   'duplicate_entry',
 ];
 
+/** Each occurrence stores its own copy of the description, so a small file can expand beyond the server's memory. */
+const MAX_TOTAL_DESCRIPTION_LENGTH = 50_000_000;
+
 export interface ParsedCalendar extends ParsedFile<EventItem> {
   /** The groups whose upcoming occurrences are all in `entries`, so that any other stored occurrence is obsolete. */
   completeGroupIds: string[];
@@ -112,6 +115,13 @@ export function parseEvents(
       readEventData(() => convertGroup(group, eventContext, addWarning)),
     context,
   );
+
+  const descriptionLength = collected.entries.reduce(
+    (length, {input}) => length + input.description.length,
+    0,
+  );
+  if (descriptionLength > MAX_TOTAL_DESCRIPTION_LENGTH)
+    throw new ImportError('file_too_complex');
 
   const unreadablePositions = new Set(
     collected.skippedRows

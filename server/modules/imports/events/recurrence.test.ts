@@ -130,6 +130,18 @@ describe('recurrences', () => {
     ).toMatchObject([{code: 'recurrence_unsupported'}]);
   });
 
+  it('refuses a calendar whose occurrences hold too much text', () => {
+    const events = Array.from({length: 15}, (_, index) =>
+      buildVEvent(
+        `UID:${index}`,
+        'RRULE:FREQ=DAILY',
+        `DESCRIPTION:${'x'.repeat(10_000)}`,
+      ),
+    );
+
+    expect(() => parseComponents(...events)).toThrow('too much time or memory');
+  });
+
   it('ends a rule that never matches', () => {
     expect(
       listDates(buildVEvent('RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30')),

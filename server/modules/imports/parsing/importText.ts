@@ -1,8 +1,10 @@
+import {stripVTControlCharacters} from 'node:util';
+
 const UNPRINTABLE_CHARACTERS = /[^\P{Cc}\s]|\p{Cs}|[\u200b\ufeff]/gu;
 
 /** Returns `text` as one line of printable, composed characters with single spaces. */
 export function cleanText(text: string): string {
-  return text
+  return stripVTControlCharacters(text)
     .replace(UNPRINTABLE_CHARACTERS, '')
     .replace(/\s+/g, ' ')
     .trim()

@@ -4,7 +4,7 @@ import {ImportError} from '../importIssues';
 
 const DECIMAL_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const DEGREES_MINUTES_SECONDS =
-  /^(-?)(\d+)°(\d+(?:\.\d+)?)['′’](?:(\d+(?:\.\d+)?)(?:["″”]|''))?$/;
+  /^(-?)(\d+)°(\d+(?:\.\d+)?)['′’](?:(\d+(?:\.\d+)?)(?:["”]|['′]{2}))?$/;
 /** `O` is not accepted: it is east in German and west in French. */
 const HEMISPHERE = /^[NSEW]|[NSEW]$/i;
 const WKT_POINT = /^(?:SRID=\d+;)?POINT ?\( ?(\S+) (\S+?) ?\)$/i;
@@ -12,6 +12,7 @@ const WKT_POINT = /^(?:SRID=\d+;)?POINT ?\( ?(\S+) (\S+?) ?\)$/i;
 /** Reads decimal degrees with a point or a comma, or degrees, minutes and seconds. Returns NaN for other text. */
 function parseDegrees(text: string): number {
   const compactText = text
+    .normalize('NFKC')
     .replace(/\s/g, '')
     .replaceAll(',', '.')
     .replace(/^[−–]/, '-');

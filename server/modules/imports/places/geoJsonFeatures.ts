@@ -71,8 +71,13 @@ export function readGeoJsonFeatures(text: string): GeoJsonFeature[] {
   });
 }
 
+/** Converters from spreadsheets write numbers as text. */
+const degreesSchema = z.union([
+  z.number(),
+  z.string().trim().min(1).pipe(z.coerce.number()),
+]);
 const pointSchema = z
-  .tuple([z.number(), z.number()], z.unknown())
+  .tuple([degreesSchema, degreesSchema], z.unknown())
   .transform(([lon, lat]): Coordinates => ({lat, lon}));
 const lineSchema = z.array(pointSchema);
 const outerRingSchema = z

@@ -55,6 +55,17 @@ describe('CSV', () => {
     });
   });
 
+  it.each(['72.379', '72379.0'])(
+    'reads the postcode %s as digits',
+    postcode => {
+      const {entries} = parseCsv(
+        `Name;PLZ;Ort;lat;lon\nRathaus;${postcode};Lindenbrück;48.4;9.2`,
+      );
+
+      expect(entries[0]?.input.address).toBe('72379 Lindenbrück');
+    },
+  );
+
   it('prefers a mapped column to a recognised one', () => {
     const {entries} = parseCsv('name,Objekt,lat,lon\n17,Town hall,48.4,9.2', {
       columns: {name: 'objekt'},

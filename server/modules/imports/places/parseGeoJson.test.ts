@@ -157,6 +157,14 @@ describe('municipal GeoJSON', () => {
     ]);
   });
 
+  it('reads coordinates that are written as text', () => {
+    const {entries} = parseFeatures(
+      buildFeature(MUSEUM_TAGS, {type: 'Point', coordinates: ['9.2', '48.4']}),
+    );
+
+    expect(entries[0]?.input).toMatchObject({lat: 48.4, lon: 9.2});
+  });
+
   it('reports projected coordinates', () => {
     const feature = buildFeature(
       {NOM: 'Fontaine'},

@@ -23,6 +23,9 @@ import {getRowValues, readTableRow, type Table} from './tableRows';
 
 /** The first bytes of a ZIP archive (xlsx, ods) and of a compound file (xls), decoded as Windows-1252. */
 const WORKBOOK_SIGNATURES = ['PK\u0003\u0004', 'ÐÏ\u0011à'];
+const BINARY_CONTENT = /\0.?\0/s;
+/** XML, iCalendar or a JSON array. */
+const OTHER_TEXT_FORMAT = /^\s*(<[?!a-z]|BEGIN:|\[\s*\{)/i;
 
 type PlaceOptions = Pick<PlaceImportOptions, 'category' | 'columns'>;
 
@@ -116,7 +119,7 @@ export function parsePlaces(
   const text = decodeFile(bytes);
   if (WORKBOOK_SIGNATURES.some(signature => text.startsWith(signature)))
     throw new ImportError('spreadsheet_file');
-  if (text.includes('\0') || /^\s*(<[?!a-z]|BEGIN:|\[\s*\{)/i.test(text)) {
+  if (BINARY_CONTENT.test(text) || OTHER_TEXT_FORMAT.test(text)) {
     throw new ImportError('wrong_format', {expectedFormat: 'CSV / GeoJSON'});
   }
   const isGeoJson =

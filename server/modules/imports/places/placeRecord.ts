@@ -35,6 +35,8 @@ const NUMBER_FIRST_COUNTRY_CODES = new Set([
   'nz',
   'us',
 ]);
+/** Projected coordinates are metres from a distant origin. */
+const MIN_PROJECTED_COORDINATE = 1000;
 const HOST_NAME = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?#]|$)/u;
 
 export type PlaceTextField =
@@ -73,7 +75,7 @@ export function validatePosition(
     throw new ImportError('coordinates_missing');
   const {lat, lon} = position;
   const value = `${roundDegrees(lat)}, ${roundDegrees(lon)}`;
-  if (Math.max(Math.abs(lat), Math.abs(lon)) > 180)
+  if (Math.max(Math.abs(lat), Math.abs(lon)) > MIN_PROJECTED_COORDINATE)
     throw new ImportError('coordinates_projected', {value});
   if (!isWithinMunicipality(position, box)) {
     if (isWithinMunicipality({lat: lon, lon: lat}, box))

@@ -46,6 +46,14 @@ export interface Table {
 
 export type RowValues = Partial<Record<PlaceColumnField, string>>;
 
+const DIGIT_FIELDS: PlaceColumnField[] = ['id', 'postcode', 'houseNumber'];
+const FORMATTED_INTEGER = /^(\d{1,3}[,.'\s]\d{3}|\d+)(?:[,.]0{1,2})?$/;
+
+/** Undoes a spreadsheet's number format, as in `72.379` or `12.0`. */
+function removeNumberFormat(cell: string): string {
+  return FORMATTED_INTEGER.exec(cell)?.[1]?.replace(/\D/, '') ?? cell;
+}
+
 export function getRowValues(
   {cells}: TableRow,
   columns: ColumnIndices,
@@ -53,7 +61,10 @@ export function getRowValues(
   const values: RowValues = {};
   for (const field of PLACE_COLUMN_FIELDS) {
     const cell = cells[columns[field] ?? -1]?.trim() ?? '';
-    if (!EMPTY_VALUE.test(cell)) values[field] = cell;
+    if (EMPTY_VALUE.test(cell)) continue;
+    values[field] = DIGIT_FIELDS.includes(field)
+      ? removeNumberFormat(cell)
+      : cell;
   }
   return values;
 }
