@@ -2,12 +2,16 @@ import deCommon from './de/common.json';
 import deErrors from './de/errors.json';
 import deFailure from './de/failure.json';
 import deNavigation from './de/navigation.json';
+import dePin from './de/pin.json';
 import dePlaces from './de/places.json';
+import deReports from './de/reports.json';
 import enCommon from './en/common.json';
 import enErrors from './en/errors.json';
 import enFailure from './en/failure.json';
 import enNavigation from './en/navigation.json';
+import enPin from './en/pin.json';
 import enPlaces from './en/places.json';
+import enReports from './en/reports.json';
 
 /** Each namespace is one JSON file per language, and the first segment of its keys: `t('common.cancel')`. */
 export const en = {
@@ -15,7 +19,9 @@ export const en = {
   errors: enErrors,
   failure: enFailure,
   navigation: enNavigation,
+  pin: enPin,
   places: enPlaces,
+  reports: enReports,
 };
 
 export const de: typeof en = {
@@ -23,5 +29,7 @@ export const de: typeof en = {
   errors: deErrors,
   failure: deFailure,
   navigation: deNavigation,
+  pin: dePin,
   places: dePlaces,
+  reports: deReports,
 };
