@@ -66,18 +66,20 @@ export function runParser<Task extends ParserTask>(
     child.on('message', (message: ParserMessage) => {
       switch (message.type) {
         case 'progress':
-          return onProgress?.(message.completedCount, message.totalCount);
+          onProgress?.(message.completedCount, message.totalCount);
+          break;
         case 'entries':
-          return entries.push(...message.entries);
+          entries.push(...message.entries);
+          break;
         case 'succeeded':
-          return resolve({
+          resolve({
             ...message.summary,
             entries,
           } as ParserOutputs[Task['kind']]);
+          break;
         case 'failed':
-          return reject(
-            new ImportError(message.issue.code, message.issue.params),
-          );
+          reject(new ImportError(message.issue.code, message.issue.params));
+          break;
       }
     });
     child.on('error', reject);

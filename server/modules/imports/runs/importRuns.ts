@@ -110,15 +110,13 @@ export function startImportRun(
     },
   };
   return runTransaction(database, async transaction => {
-    await transaction
-      .insert(importRuns)
-      .values({
-        ...run,
-        options,
-        fileName: file.fileName,
-        fileBytes: Buffer.from(file.bytes),
-        createdAt: clock.getNow(),
-      });
+    await transaction.insert(importRuns).values({
+      ...run,
+      options,
+      fileName: file.fileName,
+      fileBytes: Buffer.from(file.bytes),
+      createdAt: clock.getNow(),
+    });
     await jobQueue.enqueue(transaction, runImportJob, {runId: run.id});
     return run;
   });

@@ -21,8 +21,10 @@ async function readParts(
   for await (const part of request.parts({limits: UPLOAD_LIMITS})) {
     if (part.type === 'file') {
       const bytes = await part.toBuffer();
+      // Despite its type, `filename` is undefined for a binary part that has none.
+      const {filename = ''} = part as {filename?: string};
       if (part.fieldname === 'file')
-        file = {bytes, fileName: cleanText(part.filename || '')};
+        file = {bytes, fileName: cleanText(filename)};
     } else if (part.fieldname === 'options') {
       options =
         typeof part.value === 'string' ? JSON.parse(part.value) : part.value;
