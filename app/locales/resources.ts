@@ -4,6 +4,7 @@ import deFailure from './de/failure.json';
 import deNavigation from './de/navigation.json';
 import dePin from './de/pin.json';
 import dePlaces from './de/places.json';
+import dePortal from './de/portal.json';
 import deReports from './de/reports.json';
 import enCommon from './en/common.json';
 import enErrors from './en/errors.json';
@@ -11,6 +12,7 @@ import enFailure from './en/failure.json';
 import enNavigation from './en/navigation.json';
 import enPin from './en/pin.json';
 import enPlaces from './en/places.json';
+import enPortal from './en/portal.json';
 import enReports from './en/reports.json';
 
 /** Each namespace is one JSON file per language, and the first segment of its keys: `t('common.cancel')`. */
@@ -21,6 +23,7 @@ export const en = {
   navigation: enNavigation,
   pin: enPin,
   places: enPlaces,
+  portal: enPortal,
   reports: enReports,
 };
 
@@ -31,5 +34,6 @@ export const de: typeof en = {
   navigation: deNavigation,
   pin: dePin,
   places: dePlaces,
+  portal: dePortal,
   reports: deReports,
 };

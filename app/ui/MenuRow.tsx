@@ -10,7 +10,7 @@ import {Touchable, type TouchableProps} from './Touchable';
 
 export interface MenuRowProps extends Pick<
   TouchableProps,
-  'role' | 'aria-checked'
+  'role' | 'aria-checked' | 'aria-expanded'
 > {
   label: string;
   description?: string;
@@ -42,7 +42,7 @@ export function MenuRow({
         <Icon
           name={icon}
           size={22}
-          color={color === 'danger' ? color : 'textSecondary'}
+          color={color === 'text' ? 'textSecondary' : color}
         />
       )}
       <Stack gap="none" fill>

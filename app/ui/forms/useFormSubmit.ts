@@ -18,8 +18,11 @@ export interface FormSubmission {
   errorMessage: string | null;
 }
 
+/** `onSubmit` resolves to this when the user declines a confirmation. The form stays unsaved and shows no error. */
+export const SUBMIT_CANCELLED = Symbol('submitCancelled');
+
 interface SubmitHandlers<Output, Result> {
-  onSubmit: (output: Output) => Promise<Result>;
+  onSubmit: (output: Output) => Promise<Result | typeof SUBMIT_CANCELLED>;
   /** Runs once the form counts as saved, so it can navigate away without the discard question. */
   onSuccess?: (result: Result) => void;
 }
@@ -49,13 +52,14 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
   }
 
   async function save(output: Output) {
-    let result: Result;
+    let result: Result | typeof SUBMIT_CANCELLED;
     try {
       result = await onSubmit(output);
     } catch (error) {
       showFailure(error);
       return;
     }
+    if (result === SUBMIT_CANCELLED) return;
     form.reset(form.getValues());
     onSuccess?.(result);
   }

@@ -1,0 +1,94 @@
+import type {OpeningHours} from '@townbell/domain/hours/openingHours';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {spacing} from '../../../styles/tokens';
+import {Chip} from '../../../ui/Chip';
+import {Divider} from '../../../ui/Divider';
+import {useFormatter} from '../../../ui/format/useFormatter';
+import {Text} from '../../../ui/Text';
+import {ExpandableRow} from '../ExpandableRow';
+import {formatIntervals} from './formatIntervals';
+import {getIntervals, setIntervals, WEEKDAYS, WORKDAYS} from './hoursEditing';
+import {IntervalList} from './IntervalList';
+
+/** One row for each weekday. An expanded row edits its intervals and copies them to other days. */
+export function WeeklyHoursRows({
+  hours,
+  onChange,
+}: {
+  hours: OpeningHours[];
+  onChange: (hours: OpeningHours[]) => void;
+}) {
+  const {t} = useTranslation();
+  const {formatWeekday} = useFormatter();
+  const [expandedWeekday, setExpandedWeekday] = useState<number | null>(null);
+
+  function renderCopyActions(weekday: number) {
+    const nextWeekday = (weekday % WEEKDAYS.length) + 1;
+    const targets = [
+      {label: formatWeekday(nextWeekday), weekdays: [nextWeekday]},
+      {label: t('portal.hours.workdays'), weekdays: WORKDAYS},
+      {label: t('portal.hours.everyDay'), weekdays: WEEKDAYS},
+    ];
+    return (
+      <View role="group" aria-label={t('portal.hours.copyTo')}>
+        <Text variant="small" color="textSecondary">
+          {t('portal.hours.copyTo')}
+        </Text>
+        <View style={styles.chips}>
+          {targets.map(({label, weekdays}) => (
+            <Chip
+              key={label}
+              isSelected
+              role="button"
+              variant="input"
+              label={label}
+              onPress={() => {
+                onChange(
+                  setIntervals(hours, weekdays, getIntervals(hours, weekday)),
+                );
+                setExpandedWeekday(weekdays.length === 1 ? nextWeekday : null);
+              }}
+            />
+          ))}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View>
+      {WEEKDAYS.map(weekday => {
+        const intervals = getIntervals(hours, weekday);
+        return (
+          <View key={weekday}>
+            {weekday > 1 && <Divider />}
+            <ExpandableRow
+              label={formatWeekday(weekday)}
+              value={
+                hours.length > 0 ? formatIntervals(intervals, t) : undefined
+              }
+              isExpanded={weekday === expandedWeekday}
+              onToggle={() =>
+                setExpandedWeekday(weekday === expandedWeekday ? null : weekday)
+              }>
+              <IntervalList
+                intervals={intervals}
+                onChange={nextIntervals =>
+                  onChange(setIntervals(hours, [weekday], nextIntervals))
+                }
+              />
+              {intervals.length > 0 && renderCopyActions(weekday)}
+            </ExpandableRow>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+});
