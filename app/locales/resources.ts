@@ -1,6 +1,7 @@
 import deCommon from './de/common.json';
 import deErrors from './de/errors.json';
 import deFailure from './de/failure.json';
+import deMap from './de/map.json';
 import deNavigation from './de/navigation.json';
 import dePin from './de/pin.json';
 import dePlaces from './de/places.json';
@@ -9,6 +10,7 @@ import deReports from './de/reports.json';
 import enCommon from './en/common.json';
 import enErrors from './en/errors.json';
 import enFailure from './en/failure.json';
+import enMap from './en/map.json';
 import enNavigation from './en/navigation.json';
 import enPin from './en/pin.json';
 import enPlaces from './en/places.json';
@@ -20,6 +22,7 @@ export const en = {
   common: enCommon,
   errors: enErrors,
   failure: enFailure,
+  map: enMap,
   navigation: enNavigation,
   pin: enPin,
   places: enPlaces,
@@ -31,6 +34,7 @@ export const de: typeof en = {
   common: deCommon,
   errors: deErrors,
   failure: deFailure,
+  map: deMap,
   navigation: deNavigation,
   pin: dePin,
   places: dePlaces,

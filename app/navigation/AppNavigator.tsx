@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
 
+import {placeScreens} from '../features/places/placeScreens';
 import {useTheme} from '../styles/theme';
 import {getNavigationTheme} from './getNavigationTheme';
 import {MainTabs} from './MainTabs';
@@ -23,6 +24,7 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
       />
       <RootStack.Navigator screenOptions={{headerShown: false}}>
         <RootStack.Screen name="Tabs" component={MainTabs} />
+        {placeScreens}
       </RootStack.Navigator>
     </NavigationContainer>
   );

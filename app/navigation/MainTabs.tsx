@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
+import {MapScreen} from '../features/map/MapScreen';
 import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
 import {TitleOnlyTab} from './TitleOnlyTab';
@@ -13,7 +14,7 @@ export function MainTabs() {
       tabBar={props => <TabBar {...props} />}>
       <Tabs.Screen name="Home" component={TitleOnlyTab} />
 
-      <Tabs.Screen name="Map" component={TitleOnlyTab} />
+      <Tabs.Screen name="Map" component={MapScreen} />
 
       <Tabs.Screen name="Events" component={TitleOnlyTab} />
 

@@ -1,9 +1,10 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 
 import {sessionSlice} from '../../auth/sessionSlice';
+import {mapSlice} from '../../features/map/mapSlice';
 import {syncSlice} from '../sync/syncSlice';
 
-const rootReducer = combineSlices(sessionSlice, syncSlice);
+const rootReducer = combineSlices(mapSlice, sessionSlice, syncSlice);
 
 export function createAppStore() {
   return configureStore({

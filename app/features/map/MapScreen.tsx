@@ -1,0 +1,99 @@
+import type {TileLayer} from '@townbell/domain/geo/tiles';
+import type {Municipality} from '@townbell/domain/municipality/municipality';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import type {TabScreenProps} from '../../navigation/routes';
+import {useMunicipality} from '../../services/content/useMunicipality';
+import {createThemedStyles} from '../../styles/createThemedStyles';
+import {Screen} from '../../ui/screens/Screen';
+import {FilterChips} from './FilterChips';
+import {MapControls} from './MapControls';
+import {MapSearchField} from './MapSearchField';
+import {NoMatchNotice} from './NoMatchNotice';
+import {PlaceList} from './PlaceList';
+import {PlaceMap} from './PlaceMap';
+import {PlaceSuggestions} from './PlaceSuggestions';
+import {useMapScreen} from './useMapScreen';
+
+export function MapScreen(props: TabScreenProps<'Map'>) {
+  const municipality = useMunicipality();
+  if (!municipality) return null;
+  return <MapContent municipality={municipality} {...props} />;
+}
+
+function MapContent({
+  municipality,
+  ...screenProps
+}: TabScreenProps<'Map'> & {municipality: Municipality}) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [layer, setLayer] = useState<TileLayer>('standard');
+  const {placesQuery, matchingPlaces, selectedPlace, viewMode, mapRef, ...map} =
+    useMapScreen(municipality, screenProps);
+  // The list has the error state.
+  const isListShown = viewMode === 'list' || placesQuery.isError;
+  const hasNoMatch = placesQuery.isSuccess && matchingPlaces.length === 0;
+
+  function renderBody() {
+    if (isListShown)
+      return <PlaceList places={matchingPlaces} placesQuery={placesQuery} />;
+    if (viewMode === 'suggestions' && !hasNoMatch)
+      return (
+        <PlaceSuggestions places={matchingPlaces} onSelect={map.focusPlace} />
+      );
+    return (
+      <>
+        {hasNoMatch && (
+          <NoMatchNotice hasPlaces={placesQuery.data.length > 0} />
+        )}
+        <MapControls
+          selectedPlace={selectedPlace}
+          layer={layer}
+          onLayerChange={setLayer}
+          onLocate={map.locateUser}
+        />
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <View
+        style={[
+          styles.overlay,
+          isListShown ? styles.opaque : styles.passThrough,
+        ]}>
+        <View style={[styles.statusBar, {height: insets.top}]} />
+        <MapSearchField onSubmit={map.showMatches} />
+        <FilterChips isFloating={!isListShown} />
+        {renderBody()}
+      </View>
+      {/* The map stays mounted behind the list, and so keeps its camera. */}
+      <View aria-hidden={isListShown} style={StyleSheet.absoluteFill}>
+        <PlaceMap
+          municipality={municipality}
+          places={map.markedPlaces}
+          selectedPlace={selectedPlace}
+          layer={layer}
+          mapRef={mapRef}
+          moveCamera={map.moveCamera}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({colors, spacing}) => ({
+  // It precedes the map, so that screen readers reach the search field first.
+  overlay: {flex: 1, zIndex: 1, gap: spacing.xs},
+  opaque: {backgroundColor: colors.background},
+  passThrough: {pointerEvents: 'box-none'},
+  // Keeps the status bar legible on any tiles.
+  statusBar: {
+    marginBottom: spacing.xs,
+    opacity: 0.7,
+    backgroundColor: colors.background,
+  },
+}));

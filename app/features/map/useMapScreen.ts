@@ -1,0 +1,66 @@
+import type {Municipality} from '@townbell/domain/municipality/municipality';
+import {useCallback, useEffect} from 'react';
+import {Keyboard} from 'react-native';
+import {useDispatch} from 'react-redux';
+
+import type {TabScreenProps} from '../../navigation/routes';
+import {useAppSelector} from '../../services/store/useAppSelector';
+import {useMapCamera} from '../../ui/map/useMapCamera';
+import {getOverviewCamera, getStreetCamera} from './mapCameras';
+import {resetFilter, selectPlace, setViewMode} from './mapSlice';
+import type {MapPlace} from './placeFilter';
+import {useLocateUser} from './useLocateUser';
+import {useMapPlaces} from './useMapPlaces';
+
+export function useMapScreen(
+  municipality: Municipality,
+  {route, navigation}: TabScreenProps<'Map'>,
+) {
+  const dispatch = useDispatch();
+  const {placesQuery, matchingPlaces, markedPlaces} = useMapPlaces();
+  const {viewMode, selectedPlaceId} = useAppSelector(state => state.map);
+  const {mapRef, moveCamera} = useMapCamera();
+  const locateUser = useLocateUser(municipality, moveCamera);
+  const allPlaces = placesQuery.data;
+  const requestedPlaceId = route.params?.placeId;
+
+  const focusPlace = useCallback(
+    (place: MapPlace) => {
+      Keyboard.dismiss();
+      dispatch(selectPlace(place.id));
+      moveCamera(getStreetCamera(place));
+    },
+    [dispatch, moveCamera],
+  );
+
+  useEffect(() => {
+    if (requestedPlaceId === undefined || !allPlaces) return;
+    // Clearing the parameter lets the same place be requested again.
+    navigation.setParams({placeId: undefined});
+    const place = allPlaces.find(({id}) => id === requestedPlaceId);
+    if (!place) return;
+    dispatch(resetFilter());
+    focusPlace(place);
+  }, [requestedPlaceId, allPlaces, navigation, dispatch, focusPlace]);
+
+  function showMatches(): void {
+    const [firstPlace] = matchingPlaces;
+    if (!firstPlace || viewMode !== 'suggestions') return;
+    if (matchingPlaces.length === 1) return focusPlace(firstPlace);
+    dispatch(setViewMode('map'));
+    moveCamera(getOverviewCamera(matchingPlaces));
+  }
+
+  return {
+    placesQuery,
+    matchingPlaces,
+    markedPlaces,
+    selectedPlace: matchingPlaces.find(({id}) => id === selectedPlaceId),
+    viewMode,
+    mapRef,
+    moveCamera,
+    focusPlace,
+    showMatches,
+    locateUser,
+  };
+}
