@@ -9,9 +9,9 @@ import type {FastifyRequest} from 'fastify';
 import * as z from 'zod';
 
 import {createFieldError} from '../../http/ApiError';
+import {readMultipartBody} from '../../http/readMultipartBody';
 import {describeBinaryResponse, idParamsSchema} from '../../http/routeSchemas';
 import {sendBytes} from '../../http/sendBytes';
-import {throwMultipartError} from '../../http/throwMultipartError';
 import {getCaller, SESSION_ROLES} from '../auth/callers';
 import {countAttempt, type ThrottleRule} from '../auth/throttle';
 import type {ServerModule} from '../ServerModule';
@@ -26,10 +26,12 @@ const BUSINESS_UPLOAD_THROTTLE: ThrottleRule = {
 };
 
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
-  const bytes = await request
-    .file({limits: {files: 1, fields: 10, fileSize: MAX_IMAGE_BYTES}})
-    .then(file => file?.toBuffer())
-    .catch(throwMultipartError);
+  const bytes = await readMultipartBody(request, MAX_IMAGE_BYTES, async () => {
+    const file = await request.file({
+      limits: {files: 1, fields: 10, fileSize: MAX_IMAGE_BYTES},
+    });
+    return file?.toBuffer();
+  });
   if (!bytes)
     throw createFieldError(
       'file',

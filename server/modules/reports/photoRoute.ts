@@ -5,6 +5,7 @@ import * as z from 'zod';
 import type {ServerContext} from '../../context';
 import {createNotFoundError} from '../../http/ApiError';
 import type {Api} from '../../http/createApi';
+import {describeBinaryResponse} from '../../http/routeSchemas';
 import {getCaller} from '../auth/callers';
 import {reportParamsSchema} from './reportQueries';
 import {reportPhotos, reports} from './schema';
@@ -22,6 +23,7 @@ export function registerPhotoRoute(api: Api, {database}: ServerContext): void {
           index: z.coerce.number().pipe(z.int32()),
         }),
         querystring: z.object({size: z.enum(MEDIA_SIZES).default('full')}),
+        response: {200: describeBinaryResponse('The photo', 'image/jpeg')},
       },
     },
     async (request, reply) => {

@@ -6,7 +6,7 @@ import {
 import type {FastifyRequest} from 'fastify';
 
 import {ApiError, createFieldError} from '../../http/ApiError';
-import {throwMultipartError} from '../../http/throwMultipartError';
+import {readMultipartBody} from '../../http/readMultipartBody';
 
 const MAX_FIELD_BYTES = 32 * 1024;
 const MULTIPART_LIMITS = {
@@ -59,20 +59,23 @@ async function readParts(request: FastifyRequest): Promise<ReportUpload> {
 }
 
 /** Reads the body of `POST /reports` into memory, and stops at the first part that exceeds a limit. */
-export async function readReportUpload(
+export function readReportUpload(
   request: FastifyRequest,
 ): Promise<ReportUpload> {
-  try {
-    return await readParts(request);
-  } catch (error) {
+  return readMultipartBody(
+    request,
+    MAX_REPORT_PHOTO_COUNT * REPORT_PHOTO_MAX_BYTES,
+    () => readParts(request),
+  ).catch((error: unknown) => {
     if (
-      error instanceof request.server.multipartErrors.RequestFileTooLargeError
-    ) {
-      throw new ApiError(
-        'payload_too_large',
-        `A photo must have at most ${REPORT_PHOTO_MAX_BYTES} bytes`,
-      );
-    }
-    throwMultipartError(error);
-  }
+      !(
+        error instanceof request.server.multipartErrors.RequestFileTooLargeError
+      )
+    )
+      throw error;
+    throw new ApiError(
+      'payload_too_large',
+      `A photo must have at most ${REPORT_PHOTO_MAX_BYTES} bytes`,
+    );
+  });
 }
