@@ -2,7 +2,7 @@ import {MAX_IMPORT_FILE_BYTES} from '@townbell/domain/imports/importRequest';
 import type {FastifyRequest} from 'fastify';
 
 import {createFieldError} from '../../../http/ApiError';
-import {throwMultipartError} from '../../../http/throwMultipartError';
+import {readMultipartBody} from '../../../http/readMultipartBody';
 import {cleanText} from '../parsing/importText';
 import type {ImportFile} from '../parsing/parsedFile';
 
@@ -37,7 +37,11 @@ async function readParts(
 export async function readUpload(
   request: FastifyRequest,
 ): Promise<{file: ImportFile; options: unknown}> {
-  const {file, options} = await readParts(request).catch(throwMultipartError);
+  const {file, options} = await readMultipartBody(
+    request,
+    MAX_IMPORT_FILE_BYTES,
+    () => readParts(request),
+  );
   if (!file)
     throw createFieldError(
       'file',
