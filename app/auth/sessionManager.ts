@@ -5,6 +5,7 @@ import {ApiError} from '../services/api/ApiError';
 import type {HeadlessPlatform} from '../services/appServices';
 import {getPortalQueryKey} from '../services/query/queryKeys';
 import type {AppStore} from '../services/store/createAppStore';
+import {readAccountId} from './readAccountId';
 import {
   type SessionKind,
   sessionSlice,
@@ -16,6 +17,8 @@ export interface SessionManager {
   api: ApiClient;
   /** For a private image's `Authorization` header. Null unless signed in. */
   getToken: () => string | null;
+  /** The account of the current or the expired session. */
+  getAccountId: () => string | null;
   /** Reads the stored token, unless an earlier call did. It never rejects. */
   restore: () => Promise<void>;
   signIn: (token: string) => Promise<void>;
@@ -38,6 +41,7 @@ export function createSessionManager(
   const queryKey = getPortalQueryKey(kind);
   /** Undefined until it is known. */
   let token: string | null | undefined;
+  let accountId: string | null = null;
 
   function setStatus(status: SessionStatus): void {
     store.dispatch(sessionSlice.actions.setSessionStatus({kind, status}));
@@ -55,6 +59,7 @@ export function createSessionManager(
   function applyStoredToken(storedToken: typeof token): void {
     if (token !== undefined) return;
     token = storedToken;
+    accountId = token ? readAccountId(token) : null;
     setStatus(token ? 'signedIn' : 'signedOut');
   }
 
@@ -79,20 +84,25 @@ export function createSessionManager(
       onUnauthorized: expireToken,
     }),
     getToken: () => token ?? null,
+    getAccountId: () => accountId,
     restore,
     async signIn(nextToken) {
       await secureStorage.set(secretName, nextToken);
       token = nextToken;
-      // The account can differ from the expired one.
+      const previousAccountId = accountId;
+      accountId = readAccountId(nextToken);
       for (const query of queryClient.getQueryCache().findAll({queryKey})) {
-        if (query.getObserversCount() > 0) query.invalidate();
-        else queryClient.getQueryCache().remove(query);
+        if (query.getObserversCount() === 0)
+          queryClient.getQueryCache().remove(query);
+        else if (accountId === previousAccountId) query.invalidate();
+        else query.reset();
       }
       setStatus('signedIn');
     },
     async signOut() {
       await secureStorage.remove(secretName);
       token = null;
+      accountId = null;
       setStatus('signedOut');
       queryClient.removeQueries({queryKey});
     },

@@ -1,3 +1,4 @@
+import deAuth from './de/auth.json';
 import deCommon from './de/common.json';
 import deErrors from './de/errors.json';
 import deFailure from './de/failure.json';
@@ -7,6 +8,7 @@ import dePin from './de/pin.json';
 import dePlaces from './de/places.json';
 import dePortal from './de/portal.json';
 import deReports from './de/reports.json';
+import enAuth from './en/auth.json';
 import enCommon from './en/common.json';
 import enErrors from './en/errors.json';
 import enFailure from './en/failure.json';
@@ -19,6 +21,7 @@ import enReports from './en/reports.json';
 
 /** Each namespace is one JSON file per language, and the first segment of its keys: `t('common.cancel')`. */
 export const en = {
+  auth: enAuth,
   common: enCommon,
   errors: enErrors,
   failure: enFailure,
@@ -31,6 +34,7 @@ export const en = {
 };
 
 export const de: typeof en = {
+  auth: deAuth,
   common: deCommon,
   errors: deErrors,
   failure: deFailure,

@@ -43,13 +43,11 @@ export type RootStackParamList = {
   DataCredits: undefined;
   DeleteMyData: undefined;
 
-  BusinessSignIn: undefined;
   BusinessPortal: undefined;
   OfferEditor: {offerId?: string; copiedOfferId?: string} | undefined;
   OwnPlaceList: undefined;
   OwnPlaceEditor: {placeId: string};
 
-  StaffSignIn: undefined;
   StaffPortal: undefined;
   StaffInbox: undefined;
   StaffReportDetail: {reportId: string};

@@ -6,6 +6,7 @@ import {emailSchema} from '../validation/fields';
 export const STAFF_ROLES = ['staff', 'editor'] as const;
 export const SESSION_DURATION_DAYS = 30;
 export const SIGN_IN_CODE_LENGTH = 8;
+export const SIGN_IN_CODE_VALIDITY_MINUTES = 10;
 
 export const staffCodeRequestSchema = z.object({email: emailSchema});
 

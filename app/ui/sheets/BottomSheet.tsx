@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -10,6 +10,7 @@ import {spacing, TRANSITION_DURATION_MS} from '../../styles/tokens';
 import {IconButton} from '../IconButton';
 import {Row} from '../Stack';
 import {Text} from '../Text';
+import {HiddenContentContext} from './HiddenContentContext';
 
 export interface BottomSheetProps {
   isVisible: boolean;
@@ -31,7 +32,8 @@ export function BottomSheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!isVisible) return null;
+  const isContentHidden = useContext(HiddenContentContext);
+  if (!isVisible || isContentHidden) return null;
 
   return (
     <Modal

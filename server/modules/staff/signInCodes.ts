@@ -1,7 +1,10 @@
 import {randomInt, randomUUID, scrypt} from 'node:crypto';
 import {promisify} from 'node:util';
 
-import {SIGN_IN_CODE_LENGTH} from '@townbell/domain/auth/session';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_VALIDITY_MINUTES,
+} from '@townbell/domain/auth/session';
 import {MS_PER_MINUTE} from '@townbell/domain/time/durations';
 import {and, eq, gt, lt, sql} from 'drizzle-orm';
 
@@ -9,7 +12,7 @@ import type {CoreContext} from '../../context';
 import type {QueuedJob} from '../../jobs/Job';
 import {staffUsers} from '../auth/schema';
 import {signInCodes} from './schema';
-import {CODE_VALIDITY_MINUTES, composeSignInMail} from './signInMail';
+import {composeSignInMail} from './signInMail';
 
 const MAX_CODE_ATTEMPT_COUNT = 5;
 const HASH_BYTE_COUNT = 32;
@@ -44,7 +47,8 @@ export const sendSignInCodeJob: QueuedJob<{email: string}> = {
       codeHash: await hashCode(code, salt),
       attemptCount: 0,
       expiresAt: new Date(
-        clock.getNow().getTime() + CODE_VALIDITY_MINUTES * MS_PER_MINUTE,
+        clock.getNow().getTime() +
+          SIGN_IN_CODE_VALIDITY_MINUTES * MS_PER_MINUTE,
       ),
     };
     await database

@@ -1,20 +1,19 @@
+import {SIGN_IN_CODE_VALIDITY_MINUTES} from '@townbell/domain/auth/session';
 import type {Municipality} from '@townbell/domain/municipality/municipality';
 
 import type {Mail} from '../mail/mailer';
-
-export const CODE_VALIDITY_MINUTES = 10;
 
 const SIGN_IN_TEXTS = {
   en: {
     subject: 'Your sign-in code',
     introduction: 'Enter this code in the app to sign in to the Staff Portal:',
-    footer: `The code works once and is valid for ${CODE_VALIDITY_MINUTES} minutes. Do not pass it on. If you did not ask for it, you can ignore this message.`,
+    footer: `The code works once and is valid for ${SIGN_IN_CODE_VALIDITY_MINUTES} minutes. Do not pass it on. If you did not ask for it, you can ignore this message.`,
   },
   de: {
     subject: 'Ihr Anmeldecode',
     introduction:
       'Geben Sie diesen Code in der App ein, um sich im Verwaltungsportal anzumelden:',
-    footer: `Der Code gilt einmalig und ${CODE_VALIDITY_MINUTES} Minuten lang. Geben Sie ihn nicht weiter. Falls Sie ihn nicht angefordert haben, können Sie diese Nachricht ignorieren.`,
+    footer: `Der Code gilt einmalig und ${SIGN_IN_CODE_VALIDITY_MINUTES} Minuten lang. Geben Sie ihn nicht weiter. Falls Sie ihn nicht angefordert haben, können Sie diese Nachricht ignorieren.`,
   },
 };
 
