@@ -8,6 +8,8 @@ import dePin from './de/pin.json';
 import dePlaces from './de/places.json';
 import dePortal from './de/portal.json';
 import deReports from './de/reports.json';
+import deRoutes from './de/routes.json';
+import deTours from './de/tours.json';
 import enAuth from './en/auth.json';
 import enCommon from './en/common.json';
 import enErrors from './en/errors.json';
@@ -18,6 +20,8 @@ import enPin from './en/pin.json';
 import enPlaces from './en/places.json';
 import enPortal from './en/portal.json';
 import enReports from './en/reports.json';
+import enRoutes from './en/routes.json';
+import enTours from './en/tours.json';
 
 /** Each namespace is one JSON file per language, and the first segment of its keys: `t('common.cancel')`. */
 export const en = {
@@ -31,6 +35,8 @@ export const en = {
   places: enPlaces,
   portal: enPortal,
   reports: enReports,
+  routes: enRoutes,
+  tours: enTours,
 };
 
 export const de: typeof en = {
@@ -44,4 +50,6 @@ export const de: typeof en = {
   places: dePlaces,
   portal: dePortal,
   reports: deReports,
+  routes: deRoutes,
+  tours: deTours,
 };

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
 
 import {placeScreens} from '../features/places/placeScreens';
+import {tourScreens} from '../features/tours/tourScreens';
 import {useTheme} from '../styles/theme';
 import {getNavigationTheme} from './getNavigationTheme';
 import {MainTabs} from './MainTabs';
@@ -25,6 +26,7 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
       <RootStack.Navigator screenOptions={{headerShown: false}}>
         <RootStack.Screen name="Tabs" component={MainTabs} />
         {placeScreens}
+        {tourScreens}
       </RootStack.Navigator>
     </NavigationContainer>
   );

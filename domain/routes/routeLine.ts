@@ -1,6 +1,11 @@
 import type {Route} from '../content/route';
 import {type Coordinates, getDistanceM} from '../geo/coordinates';
 
+export type RouteGeometry = Pick<
+  Route,
+  'geometry' | 'elevationsM' | 'gapIndices' | 'lengthKm'
+>;
+
 export interface RoutePoint extends Coordinates {
   /** The distance along the route from its start. A gap adds none. */
   distanceM: number;
@@ -14,15 +19,21 @@ export interface RouteLine {
 }
 
 /** Distances are scaled to `lengthKm`, which was measured before the geometry was simplified. */
-export function createRouteLine(route: Pick<Route, 'geometry' | 'elevationsM' | 'gapIndices' | 'lengthKm'>): RouteLine {
+export function createRouteLine(route: RouteGeometry): RouteLine {
   const gapIndices = new Set(route.gapIndices);
   const parts: RoutePoint[][] = [];
   let geometryLengthM = 0;
   route.geometry.forEach(([lat, lon], index) => {
     const part = gapIndices.has(index) ? undefined : parts.at(-1);
     const previousPoint = part?.at(-1);
-    if (previousPoint) geometryLengthM += getDistanceM(previousPoint, {lat, lon});
-    const point = {lat, lon, distanceM: geometryLengthM, elevationM: route.elevationsM?.[index] ?? null};
+    if (previousPoint)
+      geometryLengthM += getDistanceM(previousPoint, {lat, lon});
+    const point = {
+      lat,
+      lon,
+      distanceM: geometryLengthM,
+      elevationM: route.elevationsM?.[index] ?? null,
+    };
     if (part) part.push(point);
     else parts.push([point]);
   });
@@ -33,11 +44,19 @@ export function createRouteLine(route: Pick<Route, 'geometry' | 'elevationsM' | 
   return {parts, lengthM};
 }
 
-function interpolateNumber(start: number, end: number, fraction: number): number {
+function interpolateNumber(
+  start: number,
+  end: number,
+  fraction: number,
+): number {
   return start + (end - start) * fraction;
 }
 
-export function interpolateRoutePoint(start: RoutePoint, end: RoutePoint, fraction: number): RoutePoint {
+export function interpolateRoutePoint(
+  start: RoutePoint,
+  end: RoutePoint,
+  fraction: number,
+): RoutePoint {
   return {
     lat: interpolateNumber(start.lat, end.lat, fraction),
     lon: interpolateNumber(start.lon, end.lon, fraction),

@@ -1,0 +1,70 @@
+import type {PanoramaTour} from '@townbell/domain/content/tour';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {RootScreenProps} from '../../navigation/routes';
+import {useContentItem} from '../../services/content/useContentItem';
+import {ChipRow} from '../../ui/ChipRow';
+import {joinDetails} from '../../ui/format/joinDetails';
+import {BottomPanel} from '../../ui/screens/BottomPanel';
+import {FallbackScreen} from '../../ui/screens/FallbackScreen';
+import {FloatingHeader} from '../../ui/screens/FloatingHeader';
+import {Screen} from '../../ui/screens/Screen';
+import {Stack} from '../../ui/Stack';
+import {Text} from '../../ui/Text';
+import {PanoramaViewer} from './PanoramaViewer';
+import {SceneButton} from './SceneButton';
+import {getSceneLabel, getViewerHotspots} from './sceneLabels';
+
+export function TourViewScreen({route}: RootScreenProps<'TourView'>) {
+  const tourQuery = useContentItem('tour', route.params.tourId);
+
+  if (!tourQuery.data) return <FallbackScreen query={tourQuery} />;
+  return <TourView key={tourQuery.data.id} tour={tourQuery.data} />;
+}
+
+function TourView({tour: {name, scenes}}: {tour: PanoramaTour}) {
+  const {t} = useTranslation();
+  const [sceneId, setSceneId] = useState<string>();
+  const scene = scenes.find(({id}) => id === sceneId) ?? scenes[0];
+  if (!scene) return null;
+  const title = getSceneLabel(scenes, scene.id, t);
+  const hasSeveralScenes = scenes.length > 1;
+
+  return (
+    <Screen>
+      <FloatingHeader />
+      <PanoramaViewer
+        accessibilityLabel={t('tours.viewer')}
+        imageUrl={scene.imageUrl}
+        hotspots={getViewerHotspots(scenes, scene, t)}
+        onHotspotPress={index =>
+          setSceneId(scene.hotspots[index]?.targetSceneId)
+        }
+      />
+      <BottomPanel>
+        <Stack gap="xxs" gutter>
+          <Text variant="title" headingLevel={1} aria-live="polite">
+            {title}
+          </Text>
+          <Text variant="small" color="textSecondary">
+            {joinDetails(name, t('tours.dragHint'))}
+          </Text>
+        </Stack>
+        {hasSeveralScenes && (
+          <ChipRow accessibilityLabel={t('tours.scenes')}>
+            {scenes.map(({id, imageUrl}) => (
+              <SceneButton
+                key={id}
+                label={getSceneLabel(scenes, id, t)}
+                imageUrl={imageUrl}
+                isSelected={id === scene.id}
+                onPress={() => setSceneId(id)}
+              />
+            ))}
+          </ChipRow>
+        )}
+      </BottomPanel>
+    </Screen>
+  );
+}
