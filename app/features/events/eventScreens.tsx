@@ -1,0 +1,4 @@
+import {RootStack} from '../../navigation/RootStack';
+import {EventDetailScreen} from './EventDetailScreen';
+
+export const eventScreens = <RootStack.Screen name="EventDetail" component={EventDetailScreen} />;
