@@ -1,55 +1,79 @@
 import deAuth from './de/auth.json';
 import deCommon from './de/common.json';
+import deContent from './de/content.json';
 import deErrors from './de/errors.json';
+import deEvents from './de/events.json';
 import deFailure from './de/failure.json';
+import deHome from './de/home.json';
 import deMap from './de/map.json';
 import deNavigation from './de/navigation.json';
+import deNews from './de/news.json';
 import dePin from './de/pin.json';
 import dePlaces from './de/places.json';
 import dePortal from './de/portal.json';
 import deReports from './de/reports.json';
 import deRoutes from './de/routes.json';
+import deSearch from './de/search.json';
+import deSync from './de/sync.json';
 import deTours from './de/tours.json';
 import enAuth from './en/auth.json';
 import enCommon from './en/common.json';
+import enContent from './en/content.json';
 import enErrors from './en/errors.json';
+import enEvents from './en/events.json';
 import enFailure from './en/failure.json';
+import enHome from './en/home.json';
 import enMap from './en/map.json';
 import enNavigation from './en/navigation.json';
+import enNews from './en/news.json';
 import enPin from './en/pin.json';
 import enPlaces from './en/places.json';
 import enPortal from './en/portal.json';
 import enReports from './en/reports.json';
 import enRoutes from './en/routes.json';
+import enSearch from './en/search.json';
+import enSync from './en/sync.json';
 import enTours from './en/tours.json';
 
 /** Each namespace is one JSON file per language, and the first segment of its keys: `t('common.cancel')`. */
 export const en = {
   auth: enAuth,
   common: enCommon,
+  content: enContent,
   errors: enErrors,
+  events: enEvents,
   failure: enFailure,
+  home: enHome,
   map: enMap,
   navigation: enNavigation,
+  news: enNews,
   pin: enPin,
   places: enPlaces,
   portal: enPortal,
   reports: enReports,
   routes: enRoutes,
+  search: enSearch,
+  sync: enSync,
   tours: enTours,
 };
 
 export const de: typeof en = {
   auth: deAuth,
   common: deCommon,
+  content: deContent,
   errors: deErrors,
+  events: deEvents,
   failure: deFailure,
+  home: deHome,
   map: deMap,
   navigation: deNavigation,
+  news: deNews,
   pin: dePin,
   places: dePlaces,
   portal: dePortal,
   reports: deReports,
   routes: deRoutes,
+  search: deSearch,
+  sync: deSync,
   tours: deTours,
 };

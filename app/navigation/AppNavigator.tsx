@@ -2,7 +2,10 @@ import {NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
 
+import {eventScreens} from '../features/events/eventScreens';
+import {newsScreens} from '../features/news/newsScreens';
 import {placeScreens} from '../features/places/placeScreens';
+import {searchScreens} from '../features/search/searchScreens';
 import {tourScreens} from '../features/tours/tourScreens';
 import {useTheme} from '../styles/theme';
 import {getNavigationTheme} from './getNavigationTheme';
@@ -25,6 +28,9 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
       />
       <RootStack.Navigator screenOptions={{headerShown: false}}>
         <RootStack.Screen name="Tabs" component={MainTabs} />
+        {eventScreens}
+        {newsScreens}
+        {searchScreens}
         {placeScreens}
         {tourScreens}
       </RootStack.Navigator>

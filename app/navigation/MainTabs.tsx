@@ -1,5 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
+import {EventsScreen} from '../features/events/EventsScreen';
+import {HomeScreen} from '../features/home/HomeScreen';
 import {MapScreen} from '../features/map/MapScreen';
 import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
@@ -12,11 +14,11 @@ export function MainTabs() {
     <Tabs.Navigator
       screenOptions={{headerShown: false}}
       tabBar={props => <TabBar {...props} />}>
-      <Tabs.Screen name="Home" component={TitleOnlyTab} />
+      <Tabs.Screen name="Home" component={HomeScreen} />
 
       <Tabs.Screen name="Map" component={MapScreen} />
 
-      <Tabs.Screen name="Events" component={TitleOnlyTab} />
+      <Tabs.Screen name="Events" component={EventsScreen} />
 
       <Tabs.Screen name="Report" component={TitleOnlyTab} />
 

@@ -7,6 +7,7 @@ import {GlyphTile} from '../../ui/GlyphTile';
 import {ContentImage} from '../../ui/images/ContentImage';
 import {RowCard} from '../../ui/RowCard';
 import {Text} from '../../ui/Text';
+import {OpenStatusBadge} from '../places/OpenStatusBadge';
 import {CONTENT_ICONS, describeContent} from './describeContent';
 import {useTextContext} from './useTextContext';
 
@@ -76,7 +77,10 @@ export function ContentRow({
       }
       trailing={trailing}
       hasChevron={Boolean(onPress) && !trailing}
-      onPress={onPress}
-    />
+      onPress={onPress}>
+      {item && 'hours' in item && item.hours.length > 0 && (
+        <OpenStatusBadge place={item} />
+      )}
+    </RowCard>
   );
 }

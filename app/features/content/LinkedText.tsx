@@ -1,19 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {usePlatform} from '../../platform/PlatformContext';
-import {showToast} from '../../ui/showToast';
 import {Text} from '../../ui/Text';
+import {useOpenUrl} from '../../ui/useOpenUrl';
 import {splitWebAddresses} from './webAddresses';
 
 /** Running text whose web addresses open in the browser. */
 export function LinkedText({text}: {text: string}) {
-  const {t} = useTranslation();
-  const {linking} = usePlatform();
-
-  function openUrl(url: string) {
-    linking.openUrl(url).catch(() => showToast(t('content.linkFailed'), 'error'));
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <Text style={styles.paragraph}>

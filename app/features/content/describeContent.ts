@@ -7,6 +7,7 @@ import {joinDetails} from '../../ui/format/joinDetails';
 import type {Glyph} from '../../ui/GlyphTile';
 import type {IconName} from '../../ui/Icon';
 import {formatEventSummary} from '../events/eventTexts';
+import {ROUTE_TYPE_ICONS} from '../routes/routeTypeIcons';
 import type {TextContext} from './useTextContext';
 
 export const CONTENT_ICONS: Record<ContentType, IconName> = {
@@ -56,7 +57,7 @@ const DESCRIBERS: {
       t(`content.routeTypes.${type}`),
       formatter.formatKilometers(lengthKm),
     ),
-    glyph: {icon: type === 'cycling' ? 'bicycle' : 'walk', tone: 'success'},
+    glyph: {icon: ROUTE_TYPE_ICONS[type], tone: 'success'},
   }),
   tour: ({name, scenes}, {t}) => ({
     title: name,

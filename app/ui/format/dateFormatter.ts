@@ -81,6 +81,7 @@ export function createDateFormatter({
     formatRelativeDate,
     formatLongDate: (value: DateValue) => formatDay(value, 'EEEE, ', 'MMMM'),
     formatMonth: (value: DateValue) => formatPattern(value, 'LLLL y'),
+    formatShortMonth: (value: DateValue) => formatPattern(value, 'LLL y'),
     /** `weekday` is 1 for Monday to 7 for Sunday. */
     formatWeekday: (weekday: number, width: 'long' | 'short' = 'long') =>
       formatPattern(

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import type {Tone} from '../../styles/colors';
@@ -19,6 +20,8 @@ interface EmptyStateProps {
   action?: Action;
   /** Use `tinted` when the screen has a filled button of its own. */
   actionVariant?: 'filled' | 'tinted';
+  /** Below the message, such as a progress line. */
+  children?: ReactNode;
 }
 
 /** Centres itself in the remaining space, and scrolls when large text does not fit. */
@@ -29,6 +32,7 @@ export function EmptyState({
   tone,
   action,
   actionVariant,
+  children,
 }: EmptyStateProps) {
   return (
     <ScrollView
@@ -49,6 +53,7 @@ export function EmptyState({
             {message}
           </Text>
         </Stack>
+        {children}
         {action && (
           <Button {...action} variant={actionVariant} style={styles.action} />
         )}
