@@ -1,0 +1,68 @@
+import {type DeviceReport, deviceReportPageSchema} from '@townbell/domain/reports/report';
+
+import type {AppServices} from '../../../services/appServices';
+import {memoizeByOwner} from '../../../services/memoizeByOwner';
+import {createSingleFlight} from '../../../services/singleFlight';
+import {getPhotoPaths, isSubscription, type ListedReport, type SentReport} from './localReport';
+import {getReportMutex} from './reportMutex';
+import {downloadMissingPhotos, getPhotoDirectory} from './reportPhotos';
+import {getListedReports, writeReports} from './reportQueries';
+
+const PAGE_SIZE = 200;
+
+async function fetchDeviceReports({deviceApi}: AppServices): Promise<DeviceReport[]> {
+  const reports: DeviceReport[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await deviceApi.get('/reports', deviceReportPageSchema, {query: {cursor, limit: PAGE_SIZE}});
+    reports.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor !== undefined);
+  return reports;
+}
+
+function isErased(report: DeviceReport): boolean {
+  return report.relation === 'reporter' && report.erasedAt !== null;
+}
+
+function mergeReport(report: DeviceReport, storedReportsById: Map<string, ListedReport>): SentReport {
+  const localId = report.relation === 'reporter' ? report.localId : report.id;
+  const storedReport = storedReportsById.get(localId);
+  return {
+    state: 'sent',
+    localId,
+    listedAt: storedReport?.listedAt ?? report.createdAt,
+    report,
+    photoPaths: storedReport && !isErased(report) ? getPhotoPaths(storedReport) : [],
+  };
+}
+
+/** The device's own reports are never removed, not even when a restored server no longer has them. */
+async function storeDeviceReports(services: AppServices, reports: DeviceReport[]): Promise<void> {
+  const {database, files} = services.platform;
+  const storedReports = getListedReports(database);
+  const storedReportsById = new Map(storedReports.map(report => [report.localId, report]));
+  const serverIds = new Set(reports.map(report => report.id));
+  const saved = reports
+    .map(report => mergeReport(report, storedReportsById))
+    .filter(report => JSON.stringify(report) !== JSON.stringify(storedReportsById.get(report.localId)));
+  const deleted = storedReports.filter(report => isSubscription(report) && !serverIds.has(report.localId));
+
+  for (const {report, localId} of saved) {
+    if (isErased(report)) await files.remove(getPhotoDirectory(localId));
+  }
+  writeReports(services, {saved, deleted});
+}
+
+const getRefresher = memoizeByOwner((services: AppServices) => {
+  const downloadPhotos = createSingleFlight(() => downloadMissingPhotos(services));
+  return createSingleFlight(async () => {
+    await getReportMutex(services)(async () => storeDeviceReports(services, await fetchDeviceReports(services)));
+    void services.jobs.run(downloadPhotos);
+  });
+});
+
+/** Stores the server's state of the device's reports. That also completes a queued report whose response was lost. */
+export function refreshReports(services: AppServices): Promise<void> {
+  return getRefresher(services)();
+}
