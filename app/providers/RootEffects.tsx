@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 
+import {startReportRetries} from '../features/reports/data/startReportRetries';
 import {useServices} from '../services/ServicesContext';
 import {startSyncTriggers} from '../services/sync/startSyncTriggers';
 import {useDeviceStateTracking} from './useDeviceStateTracking';
@@ -9,6 +10,7 @@ export function RootEffects(): null {
   const services = useServices();
 
   useDeviceStateTracking();
+  useEffect(() => startReportRetries(services), [services]);
   useEffect(() => startSyncTriggers(services), [services]);
 
   return null;

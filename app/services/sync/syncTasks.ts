@@ -1,4 +1,5 @@
+import {reportSyncTask} from '../../features/reports/data/reportSyncTask';
 import type {SyncTask} from './syncEngine';
 
 /** Each feature's sync task. The mounted app and the background task both run them. */
-export const SYNC_TASKS: readonly SyncTask[] = [];
+export const SYNC_TASKS: readonly SyncTask[] = [reportSyncTask];

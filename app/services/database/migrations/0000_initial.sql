@@ -1,3 +1,11 @@
+CREATE TABLE `local_reports` (
+	`local_id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	`listed_at` text NOT NULL,
+	`item` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `local_reports_state` ON `local_reports` (`state`);--> statement-breakpoint
 CREATE TABLE `events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`generation` integer NOT NULL,
