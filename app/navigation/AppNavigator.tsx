@@ -5,6 +5,7 @@ import {StatusBar} from 'react-native';
 import {eventScreens} from '../features/events/eventScreens';
 import {newsScreens} from '../features/news/newsScreens';
 import {placeScreens} from '../features/places/placeScreens';
+import {reportScreens} from '../features/reports/reportScreens';
 import {searchScreens} from '../features/search/searchScreens';
 import {tourScreens} from '../features/tours/tourScreens';
 import {useTheme} from '../styles/theme';
@@ -32,6 +33,7 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
         {newsScreens}
         {searchScreens}
         {placeScreens}
+        {reportScreens}
         {tourScreens}
       </RootStack.Navigator>
     </NavigationContainer>

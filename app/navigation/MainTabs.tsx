@@ -3,6 +3,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {EventsScreen} from '../features/events/EventsScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
 import {MapScreen} from '../features/map/MapScreen';
+import {ReportTab} from '../features/reports/form/ReportTab';
 import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
 import {TitleOnlyTab} from './TitleOnlyTab';
@@ -20,7 +21,7 @@ export function MainTabs() {
 
       <Tabs.Screen name="Events" component={EventsScreen} />
 
-      <Tabs.Screen name="Report" component={TitleOnlyTab} />
+      <Tabs.Screen name="Report" component={ReportTab} />
 
       <Tabs.Screen name="More" component={TitleOnlyTab} />
     </Tabs.Navigator>
