@@ -16,7 +16,7 @@ import {PLACE_CATEGORY_ICONS} from '../app/ui/placeCategoryIcons';
 const OUTPUT_DIRECTORY = 'app/ui/map/markers';
 const ICON_FONT_FILE =
   'node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
-const SCALES = [2, 3];
+const SCALES = [1, 2, 3];
 const POINTS_PER_INCH = 72;
 const POSITION_COLOR = '#2563EB';
 const SHADOW_FILTER =
@@ -124,9 +124,10 @@ async function renderMarker(
       },
     ]);
   }
+  const suffix = scale === 1 ? '' : `@${scale}x`;
   await image
     .png({compressionLevel: 9})
-    .toFile(`${OUTPUT_DIRECTORY}/${name}@${scale}x.png`);
+    .toFile(`${OUTPUT_DIRECTORY}/${name}${suffix}.png`);
 }
 
 async function generateMarkers(): Promise<void> {
