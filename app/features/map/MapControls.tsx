@@ -1,5 +1,6 @@
 import type {TileLayer} from '@townbell/domain/geo/tiles';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {createThemedStyles} from '../../styles/createThemedStyles';
@@ -8,6 +9,8 @@ import {IconButton} from '../../ui/IconButton';
 import {Row, Stack} from '../../ui/Stack';
 import {useAnnouncement} from '../../ui/useAnnouncement';
 import {PlaceRow} from '../places/PlaceRow';
+import {SyncProblemBanner} from '../sync/SyncProblemBanner';
+import {useSyncProblem} from '../sync/useSyncProblem';
 import type {MapPlace} from './placeFilter';
 
 interface MapControlsProps {
@@ -17,7 +20,7 @@ interface MapControlsProps {
   onLocate: () => void;
 }
 
-/** The buttons and the place card at the bottom of the map. */
+/** Fills the space below the chips with the map's buttons, the sync banner and the place card. */
 export function MapControls({
   selectedPlace,
   layer,
@@ -27,11 +30,27 @@ export function MapControls({
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
+  const hasSyncProblem = useSyncProblem() !== null;
   const otherLayer = layer === 'standard' ? 'satellite' : 'standard';
   useAnnouncement(selectedPlace?.name ?? null);
 
   return (
-    <Stack gutter justify="flex-end" fill style={styles.controls}>
+    <Stack gutter fill style={styles.controls}>
+      <Row align="flex-start" fill style={styles.passThrough}>
+        <Stack fill style={styles.passThrough}>
+          {hasSyncProblem && (
+            <View style={styles.banner}>
+              <SyncProblemBanner />
+            </View>
+          )}
+        </Stack>
+        <IconButton
+          variant="floating"
+          icon={layer === 'standard' ? 'layers-outline' : 'layers'}
+          accessibilityLabel={t(`map.showLayer.${otherLayer}`)}
+          onPress={() => onLayerChange(otherLayer)}
+        />
+      </Row>
       <Row align="flex-end" style={styles.passThrough}>
         <Row wrap fill style={styles.passThrough}>
           <FloatingPill
@@ -45,20 +64,13 @@ export function MapControls({
             onPress={() => navigation.navigate('RouteList')}
           />
         </Row>
-        <Stack gap="sm">
-          <IconButton
-            variant="floating"
-            icon={layer === 'standard' ? 'layers-outline' : 'layers'}
-            accessibilityLabel={t(`map.showLayer.${otherLayer}`)}
-            onPress={() => onLayerChange(otherLayer)}
-          />
-          <IconButton
-            variant="floating"
-            icon="locate-outline"
-            accessibilityLabel={t('map.location.locate')}
-            onPress={onLocate}
-          />
-        </Stack>
+
+        <IconButton
+          variant="floating"
+          icon="locate-outline"
+          accessibilityLabel={t('map.location.locate')}
+          onPress={onLocate}
+        />
       </Row>
       {selectedPlace && <PlaceRow place={selectedPlace} style={styles.card} />}
     </Stack>
@@ -69,5 +81,6 @@ const useStyles = createThemedStyles(({radius, shadows, spacing}) => ({
   // The padding leaves the tile attribution visible.
   controls: {paddingBottom: spacing.xl, pointerEvents: 'box-none'},
   passThrough: {pointerEvents: 'box-none'},
+  banner: {borderRadius: radius.card, boxShadow: shadows.floating},
   card: {borderRadius: radius.panel, boxShadow: shadows.floating},
 }));

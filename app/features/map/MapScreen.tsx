@@ -1,6 +1,7 @@
 import type {TileLayer} from '@townbell/domain/geo/tiles';
 import type {Municipality} from '@townbell/domain/municipality/municipality';
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -8,8 +9,9 @@ import type {TabScreenProps} from '../../navigation/routes';
 import {useMunicipality} from '../../services/content/useMunicipality';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {Screen} from '../../ui/screens/Screen';
-import {FilterChips} from './FilterChips';
+import {TownDataGate} from '../sync/TownDataGate';
 import {MapControls} from './MapControls';
+import {MapFilterChips} from './MapFilterChips';
 import {MapSearchField} from './MapSearchField';
 import {NoMatchNotice} from './NoMatchNotice';
 import {PlaceList} from './PlaceList';
@@ -18,9 +20,13 @@ import {PlaceSuggestions} from './PlaceSuggestions';
 import {useMapScreen} from './useMapScreen';
 
 export function MapScreen(props: TabScreenProps<'Map'>) {
+  const {t} = useTranslation();
   const municipality = useMunicipality();
-  if (!municipality) return null;
-  return <MapContent municipality={municipality} {...props} />;
+  return (
+    <TownDataGate title={t('navigation.tabs.Map')}>
+      {municipality && <MapContent municipality={municipality} {...props} />}
+    </TownDataGate>
+  );
 }
 
 function MapContent({
@@ -67,7 +73,7 @@ function MapContent({
         ]}>
         <View style={[styles.statusBar, {height: insets.top}]} />
         <MapSearchField onSubmit={map.showMatches} />
-        <FilterChips isFloating={!isListShown} />
+        <MapFilterChips isFloating={!isListShown} />
         {renderBody()}
       </View>
       {/* The map stays mounted behind the list, and so keeps its camera. */}

@@ -15,7 +15,7 @@ import {Banner} from '../../ui/Banner';
 import {joinDetails} from '../../ui/format/joinDetails';
 import {useFormatter} from '../../ui/format/useFormatter';
 import {Panel} from '../../ui/Panel';
-import {Row, Stack} from '../../ui/Stack';
+import {Row} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
 import {
   type DayHours,
@@ -59,14 +59,14 @@ function DayRow({day, isToday}: {day: DayHours; isToday: boolean}) {
 
   return (
     <Row accessible wrap gap="none" align="flex-start" justify="space-between">
-      <Stack gap="none" style={styles.weekday}>
+      <Row align="baseline" style={styles.weekday}>
         <Text variant={variant}>{formatWeekday(getWeekday(day.date))}</Text>
         {day.isException && (
           <Text variant="caption" color="info">
             {formatDate(day.date)}
           </Text>
         )}
-      </Stack>
+      </Row>
       <Text
         variant={variant}
         color={intervalLabels.length > 0 || isToday ? 'text' : 'textSecondary'}

@@ -13,10 +13,12 @@ import {DetailScreen} from '../../ui/screens/DetailScreen';
 import {FallbackScreen} from '../../ui/screens/FallbackScreen';
 import {Row} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
+import {CategoryHero} from './CategoryHero';
 import {OpeningHoursPanel} from './OpeningHoursPanel';
 import {OpenStatusBadge} from './OpenStatusBadge';
 import {PlaceActions} from './PlaceActions';
 import {PlaceContact} from './PlaceContact';
+import {PlaceEvents} from './PlaceEvents';
 import {usePlaceSubtitle} from './usePlaceSubtitle';
 
 export function PlaceDetailScreen({route}: RootScreenProps<'PlaceDetail'>) {
@@ -40,10 +42,14 @@ function PlaceDetails({place}: {place: Place}) {
     <DetailScreen
       title={place.name}
       hero={
-        <PhotoCarousel
-          images={place.photoUrls}
-          fallback={{category: place.category}}
-        />
+        place.photoUrls.length > 0 ? (
+          <PhotoCarousel
+            images={place.photoUrls}
+            fallback={{category: place.category}}
+          />
+        ) : (
+          <CategoryHero category={place.category} />
+        )
       }
       subtitle={
         <Row wrap>
@@ -61,6 +67,7 @@ function PlaceDetails({place}: {place: Place}) {
           <Text selectable>{place.description}</Text>
         </Panel>
       )}
+      <PlaceEvents placeId={place.id} />
       <MapPreview
         center={place}
         icon={SELECTED_PLACE_MARKER_ICONS[place.category]}

@@ -9,7 +9,7 @@ import {ChipRow} from '../../ui/ChipRow';
 import {usePlaceCategoryOptions} from '../../ui/usePlaceCategoryOptions';
 import {selectCategory, toggleOpenNow} from './mapSlice';
 
-export const FilterChips = memo(function FilterChips({
+export const MapFilterChips = memo(function MapFilterChips({
   isFloating,
 }: {
   isFloating: boolean;
@@ -33,7 +33,7 @@ export const FilterChips = memo(function FilterChips({
         onPress={() => dispatch(toggleOpenNow())}
       />
       <Chip
-        label={t('map.filter.all')}
+        label={t('content.all')}
         isSelected={category === null}
         isFloating={isFloating}
         onPress={() => dispatch(selectCategory(null))}

@@ -1,0 +1,224 @@
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {offsetCoordinates} from '@townbell/domain/geo/coordinates';
+import {
+  buildMunicipality,
+  buildPlace,
+  TOWN_CENTER,
+} from '@townbell/domain/testing/builders';
+
+import {navigationRef} from '../../navigation/navigationRef';
+import {renderScreen} from '../../testing/renderScreen';
+
+const getPoint = (northM: number) => offsetCoordinates(TOWN_CENTER, {northM});
+const library = buildPlace({
+  name: 'Bücherei',
+  category: 'public_facility',
+  hours: [{weekday: 3, opens: '10:00', closes: '18:00'}],
+  ...getPoint(400),
+});
+const cafe = buildPlace({name: 'Corner café', ...getPoint(100)});
+
+function getMap() {
+  return screen.getByTestId('MapView', {includeHiddenElements: true});
+}
+
+function getMarkerLabels() {
+  return getMap()
+    .props.markers.map(marker => marker.accessibilityLabel)
+    .sort();
+}
+
+function getButton(name: string | RegExp) {
+  return screen.getByRole('button', {name});
+}
+
+async function renderMap(options = {}, params = undefined) {
+  const context = await renderScreen('Map', params, {
+    content: {places: [library, cafe]},
+    ...options,
+  });
+  fireEvent(getMap(), 'viewportChange', {
+    center: TOWN_CENTER,
+    zoom: 16,
+    bounds: buildMunicipality().boundingBox,
+  });
+  return context;
+}
+
+function expectCameraAt(mapHandle, {lat, lon}) {
+  expect(mapHandle.moveCamera).toHaveBeenLastCalledWith(
+    {center: {lat, lon}, zoom: 17},
+    expect.anything(),
+  );
+}
+
+describe('markers', () => {
+  it('shows a card with category, distance and status for a pressed marker', async () => {
+    const {user} = await renderMap({position: TOWN_CENTER});
+
+    await user.press(getButton('Bücherei'));
+
+    expect(getButton(/Public facilities ·/)).toHaveTextContent(
+      /Bücherei.*400\sm.*Open/,
+    );
+  });
+
+  it('closes the card on a press on the map', async () => {
+    await renderMap({}, {placeId: cafe.id});
+
+    fireEvent(getMap(), 'press', TOWN_CENTER);
+
+    expect(screen.queryByText('Hours unknown')).toBeNull();
+  });
+
+  it('filters by category', async () => {
+    const {user} = await renderMap();
+
+    await user.press(screen.getByRole('radio', {name: 'Food & drink'}));
+
+    expect(getMarkerLabels()).toEqual(['Corner café']);
+  });
+
+  it('drops a place from "Open now" when it closes', async () => {
+    const {user, platform, services, runAndSettle} = await renderMap();
+    await user.press(screen.getByRole('checkbox', {name: 'Open now'}));
+    expect(getMarkerLabels()).toEqual(['Bücherei']);
+
+    platform.clock.setNow(new Date('2027-05-12T18:00+02:00'));
+    await runAndSettle(services.minuteClock.refresh);
+
+    expect(getMarkerLabels()).toEqual([]);
+  });
+
+  it('shows the place of the placeId parameter although the filter excluded it', async () => {
+    const {user, mapHandle, runAndSettle} = await renderMap();
+    await user.press(screen.getByRole('radio', {name: 'Sights'}));
+
+    await runAndSettle(() => navigationRef.navigate('Map', {placeId: cafe.id}));
+
+    expectCameraAt(mapHandle, cafe);
+    expect(screen.getByText('Hours unknown')).toBeOnTheScreen();
+  });
+
+  it('switches to the satellite tiles', async () => {
+    const {user} = await renderMap();
+
+    await user.press(getButton('Show satellite view'));
+
+    expect(getMap().props.tileLayer.urlTemplate).toContain('/satellite/');
+  });
+});
+
+describe('search', () => {
+  it('moves to a pressed result', async () => {
+    const {user, mapHandle} = await renderMap();
+    fireEvent.changeText(screen.getByRole('searchbox'), 'buecherei');
+
+    await user.press(
+      within(screen.getByLabelText('Search results')).getByRole('button'),
+    );
+
+    expectCameraAt(mapHandle, library);
+  });
+
+  it('filters the markers only after a pause in typing', async () => {
+    await renderMap();
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'cafe');
+
+    expect(getMarkerLabels()).toHaveLength(2);
+    await waitFor(() => expect(getMarkerLabels()).toEqual(['Corner café']));
+  });
+
+  it('offers to reset a filter that matches nothing', async () => {
+    const {user} = await renderMap();
+    await user.press(screen.getByRole('radio', {name: 'Sights'}));
+
+    await user.press(getButton('Show all places'));
+
+    expect(getMarkerLabels()).toHaveLength(2);
+  });
+});
+
+describe('list', () => {
+  const getRows = () =>
+    screen.getAllByRole('button', {name: /Bücherei|Corner café/});
+
+  it('shows the nearest place first', async () => {
+    const {user} = await renderMap({position: TOWN_CENTER});
+
+    await user.press(getButton('Show as list'));
+
+    expect(getRows()[0]).toHaveTextContent(/Corner café.*100\sm/);
+  });
+
+  it('is alphabetical and without distances when location is denied', async () => {
+    const {user} = await renderMap({
+      position: TOWN_CENTER,
+      permissions: {location: 'blocked'},
+    });
+
+    await user.press(getButton('Show as list'));
+
+    expect(getRows()[0]).toHaveTextContent(/Bücherei/);
+    expect(screen.queryByText(/\d\sm$/)).toBeNull();
+  });
+
+  it('says that the town has no places', async () => {
+    const {user} = await renderMap({content: {}});
+
+    await user.press(getButton('Show as list'));
+
+    expect(
+      screen.getByRole('heading', {name: 'No places yet'}),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('location', () => {
+  it('centres on the town when location is denied', async () => {
+    await renderMap({
+      position: getPoint(900),
+      permissions: {location: 'blocked'},
+    });
+
+    expect(getMap().props.initialCamera.center).toEqual(TOWN_CENTER);
+    expect(getMarkerLabels()).not.toContain('Your location');
+  });
+
+  it('asks for the permission and moves to the user', async () => {
+    const position = getPoint(900);
+    const {user, mapHandle} = await renderMap({
+      position,
+      permissions: {location: 'requestable'},
+    });
+
+    await user.press(getButton('Show my location'));
+
+    await waitFor(() => expectCameraAt(mapHandle, position));
+    expect(getMarkerLabels()).toContain('Your location');
+  });
+
+  it('offers the settings when the permission is blocked', async () => {
+    const {user} = await renderMap({permissions: {location: 'blocked'}});
+
+    await user.press(getButton('Show my location'));
+
+    expect(getButton('Open settings')).toBeOnTheScreen();
+  });
+
+  it('tells a user outside the town why the map stays there', async () => {
+    const {user} = await renderMap({position: getPoint(50_000)});
+
+    await user.press(getButton('Show my location'));
+
+    expect(
+      await screen.findByText(/You are outside Lindenbrück/),
+    ).toBeOnTheScreen();
+  });
+});
