@@ -8,6 +8,7 @@ import deHome from './de/home.json';
 import deMap from './de/map.json';
 import deNavigation from './de/navigation.json';
 import deNews from './de/news.json';
+import deOffers from './de/offers.json';
 import dePin from './de/pin.json';
 import dePlaces from './de/places.json';
 import dePortal from './de/portal.json';
@@ -26,6 +27,7 @@ import enHome from './en/home.json';
 import enMap from './en/map.json';
 import enNavigation from './en/navigation.json';
 import enNews from './en/news.json';
+import enOffers from './en/offers.json';
 import enPin from './en/pin.json';
 import enPlaces from './en/places.json';
 import enPortal from './en/portal.json';
@@ -47,6 +49,7 @@ export const en = {
   map: enMap,
   navigation: enNavigation,
   news: enNews,
+  offers: enOffers,
   pin: enPin,
   places: enPlaces,
   portal: enPortal,
@@ -68,6 +71,7 @@ export const de: typeof en = {
   map: deMap,
   navigation: deNavigation,
   news: deNews,
+  offers: deOffers,
   pin: dePin,
   places: dePlaces,
   portal: dePortal,

@@ -4,6 +4,7 @@ import {StatusBar} from 'react-native';
 
 import {eventScreens} from '../features/events/eventScreens';
 import {newsScreens} from '../features/news/newsScreens';
+import {offerScreens} from '../features/offers/offerScreens';
 import {placeScreens} from '../features/places/placeScreens';
 import {reportScreens} from '../features/reports/reportScreens';
 import {searchScreens} from '../features/search/searchScreens';
@@ -35,6 +36,7 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
         {placeScreens}
         {reportScreens}
         {tourScreens}
+        {offerScreens}
       </RootStack.Navigator>
     </NavigationContainer>
   );

@@ -19,6 +19,8 @@ interface RowCardProps extends Pick<
   children?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Below the row, at the card's full width. */
+  footer?: ReactNode;
 }
 
 export function RowCard({
@@ -29,6 +31,7 @@ export function RowCard({
   children,
   trailing,
   hasChevron = false,
+  footer,
   ...cardProps
 }: RowCardProps) {
   return (
@@ -54,6 +57,7 @@ export function RowCard({
           <Icon name="chevron-forward" size={18} color="textSecondary" />
         )}
       </Row>
+      {footer}
     </Card>
   );
 }

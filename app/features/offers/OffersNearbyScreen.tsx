@@ -1,0 +1,107 @@
+import {MAX_OFFER_RADIUS_KM} from '@townbell/domain/offers/nearbyOffers';
+import {useTranslation} from 'react-i18next';
+
+import type {RootScreenProps} from '../../navigation/routes';
+import {useRefresh} from '../../services/sync/useRefresh';
+import {useFormatter} from '../../ui/format/useFormatter';
+import {ItemList} from '../../ui/lists/ItemList';
+import {StackScreen} from '../../ui/screens/StackScreen';
+import {EmptyState} from '../../ui/states/EmptyState';
+import {Text} from '../../ui/Text';
+import {LocationBanner} from './LocationBanner';
+import {OfferCard} from './OfferCard';
+import {RadiusCard} from './RadiusCard';
+import {useNearbyOffers} from './useNearbyOffers';
+
+export function OffersNearbyScreen({
+  navigation,
+}: RootScreenProps<'OffersNearby'>) {
+  const {t} = useTranslation();
+  const {formatKilometers} = useFormatter();
+  const {isRefreshing, refresh} = useRefresh();
+  const {
+    query,
+    nearbyOffers,
+    hasCurrentOffers,
+    location,
+    radiusKm,
+    setRadiusKm,
+  } = useNearbyOffers();
+  const count = nearbyOffers.length;
+  const canWidenRadius = radiusKm < MAX_OFFER_RADIUS_KM;
+
+  const header = (
+    <>
+      {location.position ? (
+        <RadiusCard radiusKm={radiusKm} onChange={setRadiusKm} />
+      ) : (
+        <LocationBanner
+          isGranted={location.permission.isGranted}
+          isUnavailable={location.isUnavailable}
+        />
+      )}
+      {count > 0 && (
+        <Text variant="small" color="textSecondary" aria-live="polite">
+          {location.position
+            ? t('offers.countByDistance', {count})
+            : t('offers.countByEnd', {count})}
+        </Text>
+      )}
+    </>
+  );
+
+  const emptyState = hasCurrentOffers ? (
+    <EmptyState
+      icon="pricetag-outline"
+      title={t('offers.noneInRadius.title', {
+        radius: formatKilometers(radiusKm),
+      })}
+      message={t('offers.noneInRadius.message')}
+      action={
+        canWidenRadius
+          ? {
+              label: t('offers.noneInRadius.action', {
+                radius: formatKilometers(MAX_OFFER_RADIUS_KM),
+              }),
+              onPress: () => setRadiusKm(MAX_OFFER_RADIUS_KM),
+            }
+          : undefined
+      }
+    />
+  ) : (
+    <EmptyState
+      icon="pricetag-outline"
+      title={t('offers.none.title')}
+      message={t('offers.none.message')}
+      action={{
+        label: t('offers.none.action'),
+        onPress: refresh,
+        isPending: isRefreshing,
+      }}
+      actionVariant="tinted"
+    />
+  );
+
+  return (
+    <StackScreen title={t('offers.nearbyTitle')}>
+      <ItemList
+        items={nearbyOffers}
+        query={query}
+        getKey={({offer}) => offer.id}
+        header={header}
+        emptyState={emptyState}
+        onRefresh={refresh}
+        isRefreshing={isRefreshing}
+        renderItem={({offer, distanceM}) => (
+          <OfferCard
+            offer={offer}
+            distanceM={distanceM}
+            onPress={() =>
+              navigation.navigate('OfferDetail', {offerId: offer.id})
+            }
+          />
+        )}
+      />
+    </StackScreen>
+  );
+}
