@@ -1,4 +1,7 @@
-import {test} from '../support/test';
+import {offsetCoordinates} from '@townbell/domain/geo/coordinates';
+import {buildPlace, TOWN_CENTER} from '@townbell/domain/testing/builders';
+
+import {expect, test} from '../support/test';
 
 test.use({townContent: 'demo'});
 
@@ -10,10 +13,16 @@ test('map with the location', async ({phone, page, capture}) => {
   await phone.openTab('Map');
   await capture('map');
 
-  await page.getByRole('searchbox').fill('b');
+  await page.getByRole('searchbox').fill('br');
+  await expect(
+    page.getByRole('button', {name: 'Upper Gate', exact: true}),
+  ).toHaveCount(0);
   await capture('map-search');
 
   await page.getByRole('searchbox').fill('zzz');
+  await expect(
+    page.getByRole('button', {name: 'Old Bridge', exact: true}),
+  ).toHaveCount(0);
   await capture('map-no-match');
 
   await phone.openTab('Map', {placeId: 'cafe-brueckner'});
@@ -41,4 +50,28 @@ test('map without the location or a connection', async ({
 
   await page.getByRole('searchbox').fill('zzz');
   await capture('map-list-no-match');
+});
+
+test('places on the same coordinates', async ({town, phone, page, capture}) => {
+  const building = offsetCoordinates(TOWN_CENTER, {northM: -1500});
+  const [dentist] = await town.saveItems('place', [
+    buildPlace({
+      name: 'Dental practice Vogel',
+      category: 'business',
+      ...building,
+    }),
+    buildPlace({
+      name: 'Youth advice centre',
+      category: 'public_facility',
+      ...building,
+    }),
+  ]);
+  await phone.open();
+  await phone.openTab('Map', {placeId: dentist.id});
+  await page
+    .getByRole('group', {name: /^Map of /})
+    .click({position: {x: 30, y: 300}});
+  await page.getByRole('button', {name: '2 places'}).click();
+
+  await capture('map-overlapping-places');
 });

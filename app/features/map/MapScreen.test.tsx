@@ -204,6 +204,18 @@ describe('location', () => {
     expect(getMarkerLabels()).toContain('Your location');
   });
 
+  it('passes a press on the position marker to the cluster below it', async () => {
+    const places = [
+      buildPlace({name: 'Dentist'}),
+      buildPlace({name: 'Notary'}),
+    ];
+    const {user} = await renderMap({position: TOWN_CENTER, content: {places}});
+
+    await user.press(getButton('Your location'));
+
+    expect(screen.getByText('2 places here')).toBeOnTheScreen();
+  });
+
   it('offers the settings when the permission is blocked', async () => {
     const {user} = await renderMap({permissions: {location: 'blocked'}});
 

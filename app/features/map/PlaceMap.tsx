@@ -27,6 +27,9 @@ import type {MapPlace} from './placeFilter';
 
 const POSITION_MARKER_ID = 'user/position';
 
+/** Clusters lie at 0. The position lies below the places, so that it takes no press from them. */
+const Z_INDEX = {position: 1, place: 2, selectedPlace: 3};
+
 interface PlaceMapProps {
   municipality: Municipality;
   places: readonly MapPlace[];
@@ -60,7 +63,7 @@ export const PlaceMap = memo(function PlaceMap({
   const placeMarkers = useMemo(
     () =>
       places.map(place =>
-        createMarker(place, PLACE_MARKER_ICONS[place.category], 0),
+        createMarker(place, PLACE_MARKER_ICONS[place.category], Z_INDEX.place),
       ),
     [places],
   );
@@ -72,26 +75,26 @@ export const PlaceMap = memo(function PlaceMap({
 
   const {markers, ...clusterProps} = useMarkerClusters({
     markers: placeMarkers,
+    positionMarker:
+      position &&
+      createMarker(
+        {...position, id: POSITION_MARKER_ID, name: t('map.location.marker')},
+        POSITION_ICON,
+        Z_INDEX.position,
+      ),
     getClusterLabel: count => t('map.placeCount', {count}),
     moveCamera,
     onMarkerPress: changeSelection,
     onOverlapPress: setOverlappingIds,
   });
 
-  // The selected place is drawn even while it is part of a cluster. The position lies below the places, so that it
-  // takes no press from them.
+  // The selected place is drawn even while it is part of a cluster.
   const visibleMarkers = markers.filter(({id}) => id !== selectedPlace?.id);
   if (selectedPlace) {
     const icon = SELECTED_PLACE_MARKER_ICONS[selectedPlace.category];
-    visibleMarkers.push(createMarker(selectedPlace, icon, 1));
-  }
-  if (position) {
-    const user = {
-      ...position,
-      id: POSITION_MARKER_ID,
-      name: t('map.location.marker'),
-    };
-    visibleMarkers.push(createMarker(user, POSITION_ICON, -1));
+    visibleMarkers.push(
+      createMarker(selectedPlace, icon, Z_INDEX.selectedPlace),
+    );
   }
 
   return (

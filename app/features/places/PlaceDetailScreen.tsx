@@ -13,6 +13,7 @@ import {DetailScreen} from '../../ui/screens/DetailScreen';
 import {FallbackScreen} from '../../ui/screens/FallbackScreen';
 import {Row} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
+import {PlaceOffers} from '../offers/PlaceOffers';
 import {CategoryHero} from './CategoryHero';
 import {OpeningHoursPanel} from './OpeningHoursPanel';
 import {OpenStatusBadge} from './OpenStatusBadge';
@@ -60,6 +61,7 @@ function PlaceDetails({place}: {place: Place}) {
         </Row>
       }
       bottomBar={<PlaceActions place={place} />}>
+      <PlaceOffers placeId={place.id} />
       <PlaceContact place={place} />
       <OpeningHoursPanel place={place} />
       {place.description !== '' && (

@@ -28,7 +28,7 @@ export function getPhoneUrl(phone: string): string {
   return `tel:${dialedNumber.replace(/[^+\d]/g, '')}`;
 }
 
-/** Returns `url` without its scheme, "www.", query and trailing slash. */
+/** Returns the host of `url` without "www.". A path can be several lines long. */
 export function getWebsiteLabel(url: string): string {
-  return url.replace(/^https?:\/\/(www\.)?/i, '').replace(/\/?([?#].*)?$/, '');
+  return url.replace(/^https?:\/\/(www\.)?/i, '').replace(/[/?#].*$/, '');
 }

@@ -1,4 +1,5 @@
 import type {Coordinates} from '@townbell/domain/geo/coordinates';
+import {projectToTileSpace} from '@townbell/domain/geo/tiles';
 import Supercluster from 'supercluster';
 
 import type {MapViewport} from '../../platform/map';
@@ -73,6 +74,19 @@ export function getExpansionZoom<Point>(
 ): number | null {
   const zoom = index.getClusterExpansionZoom(clusterId);
   return zoom > MAX_CLUSTER_ZOOM ? null : zoom;
+}
+
+/** Returns the cluster whose marker lies under a marker at `point`. */
+export function findClusterAt(
+  clusters: readonly Cluster[],
+  point: Coordinates,
+  zoom: number,
+): Cluster | undefined {
+  const origin = projectToTileSpace(point, zoom);
+  return clusters.find(cluster => {
+    const {x, y} = projectToTileSpace(cluster, zoom);
+    return Math.hypot(x - origin.x, y - origin.y) * TILE_SIZE < MARKER_SIZE / 2;
+  });
 }
 
 export function getClusterPoints<Point>(

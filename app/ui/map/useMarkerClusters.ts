@@ -4,6 +4,7 @@ import type {MapCamera, MapMarker, MapViewport} from '../../platform/map';
 import {
   type Cluster,
   createClusterIndex,
+  findClusterAt,
   getClusterPoints,
   getExpansionZoom,
   getViewportClusters,
@@ -13,6 +14,8 @@ import {getClusterIcon} from './markerIcons';
 interface MarkerClusterOptions {
   /** Memoize the array: each new one rebuilds the cluster index. */
   markers: readonly MapMarker[];
+  /** Drawn above the clusters, to which it passes a press. */
+  positionMarker?: MapMarker | null;
   getClusterLabel: (markerCount: number) => string;
   moveCamera: (camera: MapCamera) => void;
   onMarkerPress: (markerId: string) => void;
@@ -27,6 +30,7 @@ function getClusterMarkerId({clusterId}: Cluster): string {
 /** Returns the TownMap props that draw `markers` in clusters. A press on a cluster zooms in until it splits. */
 export function useMarkerClusters({
   markers,
+  positionMarker,
   getClusterLabel,
   moveCamera,
   onMarkerPress,
@@ -49,20 +53,28 @@ export function useMarkerClusters({
     accessibilityLabel: getClusterLabel(cluster.pointCount),
   }));
 
-  function handleMarkerPress(markerId: string): void {
-    const cluster = clusters.find(
-      candidate => getClusterMarkerId(candidate) === markerId,
-    );
-    if (!cluster) return onMarkerPress(markerId);
-
+  function expandCluster(cluster: Cluster): void {
     const zoom = getExpansionZoom(index, cluster);
     if (zoom === null)
       onOverlapPress(getClusterPoints(index, cluster).map(({id}) => id));
     else moveCamera({center: {lat: cluster.lat, lon: cluster.lon}, zoom});
   }
 
+  function handleMarkerPress(markerId: string): void {
+    const isPosition = viewport && markerId === positionMarker?.id;
+    const cluster = isPosition
+      ? findClusterAt(clusters, positionMarker, viewport.zoom)
+      : clusters.find(candidate => getClusterMarkerId(candidate) === markerId);
+    if (cluster) expandCluster(cluster);
+    else if (!isPosition) onMarkerPress(markerId);
+  }
+
   return {
-    markers: [...points, ...clusterMarkers] satisfies MapMarker[],
+    markers: [
+      ...points,
+      ...clusterMarkers,
+      ...(positionMarker ? [positionMarker] : []),
+    ] satisfies MapMarker[],
     onViewportChange: setViewport,
     onMarkerPress: handleMarkerPress,
   };
