@@ -47,7 +47,9 @@ export function MenuRow({
       )}
       <Stack gap="none" fill>
         <View style={styles.labelAndValue}>
-          <Text color={color}>{label}</Text>
+          <Text color={color} style={styles.label}>
+            {label}
+          </Text>
           {value ? <Text color="textSecondary">{value}</Text> : null}
         </View>
         {description ? (
@@ -80,6 +82,7 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: spacing.md,
   },
+  label: {maxWidth: '100%'},
   labelAndValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',

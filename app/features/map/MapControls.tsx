@@ -35,7 +35,7 @@ export function MapControls({
   useAnnouncement(selectedPlace?.name ?? null);
 
   return (
-    <Stack gutter fill style={styles.controls}>
+    <Stack gutter fill justify="flex-end" style={styles.controls}>
       <Row align="flex-start" fill style={styles.passThrough}>
         <Stack fill style={styles.passThrough}>
           {hasSyncProblem && (

@@ -1,9 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
 import {useRootNavigation} from '../../navigation/useRootNavigation';
+import {ItemList} from '../../ui/lists/ItemList';
 import {BottomSheet} from '../../ui/sheets/BottomSheet';
 import {PlaceRow} from '../places/PlaceRow';
 import type {MapPlace} from './placeFilter';
+
+/** More places get a virtualised list in a full-height sheet. */
+const MAX_COMPACT_PLACE_COUNT = 5;
 
 interface OverlappingPlacesSheetProps {
   places: readonly MapPlace[];
@@ -17,24 +21,34 @@ export function OverlappingPlacesSheet({
 }: OverlappingPlacesSheetProps) {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
+  const isLongList = places.length > MAX_COMPACT_PLACE_COUNT;
 
   function openPlace(placeId: string): void {
     onClose();
     navigation.navigate('PlaceDetail', {placeId});
   }
 
+  function renderPlace(place: MapPlace) {
+    return (
+      <PlaceRow
+        key={place.id}
+        place={place}
+        onPress={() => openPlace(place.id)}
+      />
+    );
+  }
+
   return (
     <BottomSheet
       isVisible
+      isFullHeight={isLongList}
       title={t('map.placesHere', {count: places.length})}
       onClose={onClose}>
-      {places.map(place => (
-        <PlaceRow
-          key={place.id}
-          place={place}
-          onPress={() => openPlace(place.id)}
-        />
-      ))}
+      {isLongList ? (
+        <ItemList items={places} renderItem={renderPlace} emptyState={<></>} />
+      ) : (
+        places.map(renderPlace)
+      )}
     </BottomSheet>
   );
 }

@@ -56,8 +56,8 @@ function ListHeader({placeCount}: {placeCount: number}) {
     <>
       {!permission.isGranted && (
         <Banner
-          tone="info"
-          icon="navigate-outline"
+          tone="primary"
+          icon="location-outline"
           message={t('map.list.locationHint')}
           action={permissionAction}
         />

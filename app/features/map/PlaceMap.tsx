@@ -59,7 +59,9 @@ export const PlaceMap = memo(function PlaceMap({
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {position} = usePosition();
-  const [overlappingIds, setOverlappingIds] = useState<string[]>([]);
+  const [overlappingIds, setOverlappingIds] = useState<Set<string> | null>(
+    null,
+  );
   const placeMarkers = useMemo(
     () =>
       places.map(place =>
@@ -85,7 +87,7 @@ export const PlaceMap = memo(function PlaceMap({
     getClusterLabel: count => t('map.placeCount', {count}),
     moveCamera,
     onMarkerPress: changeSelection,
-    onOverlapPress: setOverlappingIds,
+    onOverlapPress: placeIds => setOverlappingIds(new Set(placeIds)),
   });
 
   // The selected place is drawn even while it is part of a cluster.
@@ -108,10 +110,10 @@ export const PlaceMap = memo(function PlaceMap({
         markers={visibleMarkers}
         onPress={() => changeSelection(null)}
       />
-      {overlappingIds.length > 0 && (
+      {overlappingIds && (
         <OverlappingPlacesSheet
-          places={places.filter(({id}) => overlappingIds.includes(id))}
-          onClose={() => setOverlappingIds([])}
+          places={places.filter(({id}) => overlappingIds.has(id))}
+          onClose={() => setOverlappingIds(null)}
         />
       )}
     </>

@@ -4,6 +4,7 @@ import {getOpenStatus} from '@townbell/domain/hours/openStatus';
 import {getTownTime} from '@townbell/domain/time/townTime';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useTimeZone} from '../../services/content/useMunicipality';
 import {useNow} from '../../services/device/useNow';
@@ -42,7 +43,7 @@ export function OpenStatusBadge({place}: {place: OpeningSchedule}) {
       : t(`places.status.${status.state}`);
 
   return (
-    <Row wrap gap="xs">
+    <Row wrap gap="xs" style={styles.row}>
       <Badge label={label} {...STATE_APPEARANCES[status.state]} />
       {nextOpening && (
         <Text variant="caption" color="textSecondary">
@@ -57,3 +58,5 @@ export function OpenStatusBadge({place}: {place: OpeningSchedule}) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({row: {maxWidth: '100%'}});

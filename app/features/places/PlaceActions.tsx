@@ -17,8 +17,8 @@ export function PlaceActions({place}: {place: Place}) {
     <>
       {tour && (
         <Button
+          fill
           variant="tinted"
-          icon="globe-outline"
           label={t('places.tour')}
           onPress={() => navigation.navigate('TourView', {tourId: tour.id})}
         />
