@@ -57,6 +57,14 @@ function expectCameraAt(mapHandle, {lat, lon}) {
   );
 }
 
+it('asks for a connection before the first download', async () => {
+  await renderScreen('Map', undefined, {content: null, isConnected: false});
+
+  expect(
+    screen.getByText('Connect once to download town data'),
+  ).toBeOnTheScreen();
+});
+
 describe('markers', () => {
   it('shows a card with category, distance and status for a pressed marker', async () => {
     const {user} = await renderMap({position: TOWN_CENTER});
@@ -124,6 +132,17 @@ describe('search', () => {
     );
 
     expectCameraAt(mapHandle, library);
+  });
+
+  it('fits the map to all results on submit', async () => {
+    const {mapHandle} = await renderMap();
+    fireEvent.changeText(screen.getByRole('searchbox'), 'c');
+
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+
+    const [{bounds}] = mapHandle.moveCamera.mock.lastCall;
+    expect(bounds.south).toBeLessThan(cafe.lat);
+    expect(bounds.north).toBeGreaterThan(library.lat);
   });
 
   it('filters the markers only after a pause in typing', async () => {

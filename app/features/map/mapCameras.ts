@@ -10,7 +10,7 @@ import type {MapCamera} from '../../platform/map';
 import {STREET_ZOOM, TOWN_ZOOM} from '../../ui/map/TownMap';
 
 /** Keeps the outermost markers clear of the floating controls. */
-const OVERVIEW_MARGIN_RATIO = 0.25;
+const OVERVIEW_MARGIN_RATIO = 0.5;
 const MIN_OVERVIEW_MARGIN_M = 100;
 
 /** Centres on `position` when it is in town, and on the town centre otherwise. */

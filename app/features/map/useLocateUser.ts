@@ -32,8 +32,10 @@ export function useLocateUser(
 
   async function locateUser(): Promise<void> {
     if (permission.status === 'blocked') return offerSettings();
-    if ((await permission.request()) !== 'granted')
-      return showToast(t('map.location.blockedTitle'), 'info');
+    if ((await permission.request()) !== 'granted') {
+      showToast(t('map.location.blockedTitle'), 'info');
+      return;
+    }
 
     const position =
       await services.position.waitForPosition(POSITION_TIMEOUT_MS);

@@ -46,9 +46,12 @@ export function useMapScreen(
   function showMatches(): void {
     const [firstPlace] = matchingPlaces;
     if (!firstPlace || viewMode !== 'suggestions') return;
-    if (matchingPlaces.length === 1) return focusPlace(firstPlace);
-    dispatch(setViewMode('map'));
-    moveCamera(getOverviewCamera(matchingPlaces));
+    if (matchingPlaces.length === 1) {
+      focusPlace(firstPlace);
+    } else {
+      dispatch(setViewMode('map'));
+      moveCamera(getOverviewCamera(matchingPlaces));
+    }
   }
 
   return {
