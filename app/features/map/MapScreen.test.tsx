@@ -4,58 +4,19 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import {offsetCoordinates} from '@townbell/domain/geo/coordinates';
-import {
-  buildMunicipality,
-  buildPlace,
-  TOWN_CENTER,
-} from '@townbell/domain/testing/builders';
+import {TOWN_CENTER} from '@townbell/domain/testing/builders';
 
 import {navigationRef} from '../../navigation/navigationRef';
 import {renderScreen} from '../../testing/renderScreen';
-
-const getPoint = (northM: number) => offsetCoordinates(TOWN_CENTER, {northM});
-const library = buildPlace({
-  name: 'Bücherei',
-  category: 'public_facility',
-  hours: [{weekday: 3, opens: '10:00', closes: '18:00'}],
-  ...getPoint(400),
-});
-const cafe = buildPlace({name: 'Corner café', ...getPoint(100)});
-
-function getMap() {
-  return screen.getByTestId('MapView', {includeHiddenElements: true});
-}
-
-function getMarkerLabels() {
-  return getMap()
-    .props.markers.map(marker => marker.accessibilityLabel)
-    .sort();
-}
-
-function getButton(name: string | RegExp) {
-  return screen.getByRole('button', {name});
-}
-
-async function renderMap(options = {}, params = undefined) {
-  const context = await renderScreen('Map', params, {
-    content: {places: [library, cafe]},
-    ...options,
-  });
-  fireEvent(getMap(), 'viewportChange', {
-    center: TOWN_CENTER,
-    zoom: 16,
-    bounds: buildMunicipality().boundingBox,
-  });
-  return context;
-}
-
-function expectCameraAt(mapHandle, {lat, lon}) {
-  expect(mapHandle.moveCamera).toHaveBeenLastCalledWith(
-    {center: {lat, lon}, zoom: 17},
-    expect.anything(),
-  );
-}
+import {
+  cafe,
+  expectCameraAt,
+  getButton,
+  getMap,
+  getMarkerLabels,
+  library,
+  renderMap,
+} from './testing/renderMap';
 
 it('asks for a connection before the first download', async () => {
   await renderScreen('Map', undefined, {content: null, isConnected: false});
@@ -195,61 +156,6 @@ describe('list', () => {
 
     expect(
       screen.getByRole('heading', {name: 'No places yet'}),
-    ).toBeOnTheScreen();
-  });
-});
-
-describe('location', () => {
-  it('centres on the town when location is denied', async () => {
-    await renderMap({
-      position: getPoint(900),
-      permissions: {location: 'blocked'},
-    });
-
-    expect(getMap().props.initialCamera.center).toEqual(TOWN_CENTER);
-    expect(getMarkerLabels()).not.toContain('Your location');
-  });
-
-  it('asks for the permission and moves to the user', async () => {
-    const position = getPoint(900);
-    const {user, mapHandle} = await renderMap({
-      position,
-      permissions: {location: 'requestable'},
-    });
-
-    await user.press(getButton('Show my location'));
-
-    await waitFor(() => expectCameraAt(mapHandle, position));
-    expect(getMarkerLabels()).toContain('Your location');
-  });
-
-  it('passes a press on the position marker to the cluster below it', async () => {
-    const places = [
-      buildPlace({name: 'Dentist'}),
-      buildPlace({name: 'Notary'}),
-    ];
-    const {user} = await renderMap({position: TOWN_CENTER, content: {places}});
-
-    await user.press(getButton('Your location'));
-
-    expect(screen.getByText('2 places here')).toBeOnTheScreen();
-  });
-
-  it('offers the settings when the permission is blocked', async () => {
-    const {user} = await renderMap({permissions: {location: 'blocked'}});
-
-    await user.press(getButton('Show my location'));
-
-    expect(getButton('Open settings')).toBeOnTheScreen();
-  });
-
-  it('tells a user outside the town why the map stays there', async () => {
-    const {user} = await renderMap({position: getPoint(50_000)});
-
-    await user.press(getButton('Show my location'));
-
-    expect(
-      await screen.findByText(/You are outside Lindenbrück/),
     ).toBeOnTheScreen();
   });
 });

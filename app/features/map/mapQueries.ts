@@ -2,6 +2,7 @@ import type {OpeningSchedule} from '@townbell/domain/hours/openingHours';
 import {sql} from 'drizzle-orm';
 
 import type {LocalDatabase} from '../../platform/PlatformServices';
+import {PLACE_SUMMARY_COLUMNS} from '../../services/content/contentQueries';
 import {places} from '../../services/content/contentTables';
 import {defineStatements} from '../../services/database/defineStatements';
 import type {MapPlace} from './placeFilter';
@@ -15,13 +16,7 @@ function extractJson<Field extends keyof OpeningSchedule>(field: Field) {
 const getStatements = defineStatements(database => ({
   selectMapPlaces: database
     .select({
-      id: places.id,
-      name: places.name,
-      category: places.category,
-      address: places.address,
-      lat: places.lat,
-      lon: places.lon,
-      searchKey: places.searchKey,
+      ...PLACE_SUMMARY_COLUMNS,
       photoUrls: places.imageUrls,
       hours: extractJson('hours'),
       hoursExceptions: extractJson('hoursExceptions'),

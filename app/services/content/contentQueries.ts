@@ -9,6 +9,16 @@ import {defineStatements} from '../database/defineStatements';
 import {CONTENT_TABLES, news, places} from './contentTables';
 import {mapContentTypes} from './mapContentTypes';
 
+export const PLACE_SUMMARY_COLUMNS = {
+  id: places.id,
+  name: places.name,
+  category: places.category,
+  address: places.address,
+  lat: places.lat,
+  lon: places.lon,
+  searchKey: places.searchKey,
+};
+
 const getStatements = defineStatements(database => ({
   byType: mapContentTypes(type => {
     const table = CONTENT_TABLES[type];
@@ -33,13 +43,7 @@ const getStatements = defineStatements(database => ({
     .prepare(),
   selectPlaceSummaries: database
     .select({
-      id: places.id,
-      name: places.name,
-      category: places.category,
-      address: places.address,
-      lat: places.lat,
-      lon: places.lon,
-      searchKey: places.searchKey,
+      ...PLACE_SUMMARY_COLUMNS,
       imageUrl: sql<string | null>`json_extract(${places.imageUrls}, '$[0]')`,
     })
     .from(places)
