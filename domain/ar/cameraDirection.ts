@@ -31,16 +31,8 @@ export function getCameraVector({alpha, beta, gamma}: DeviceRotation): CameraVec
   };
 }
 
-/** A low-pass filter. It acts on vectors because angles are discontinuous at north. `weight` is from 0 to 1. */
-export function smoothCameraVector(previous: CameraVector, current: CameraVector, weight: number): CameraVector {
-  return {
-    east: previous.east + (current.east - previous.east) * weight,
-    north: previous.north + (current.north - previous.north) * weight,
-    up: previous.up + (current.up - previous.up) * weight,
-  };
-}
-
 export function getCameraDirection({east, north, up}: CameraVector, magneticDeclinationDeg: number): CameraDirection {
+  'worklet';
   return {
     headingDeg: (Math.atan2(east, north) / RADIANS_PER_DEGREE + magneticDeclinationDeg + 360) % 360,
     pitchDeg: Math.atan2(up, Math.hypot(east, north)) / RADIANS_PER_DEGREE,
