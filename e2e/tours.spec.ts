@@ -7,13 +7,25 @@ import {expect, test as base} from './support/test';
 const test = base.extend<{openTour: (targetTitle: string) => Promise<void>}>({
   async openTour({town, phone}, provide) {
     async function storePanorama(background: string) {
-      const image = sharp({create: {width: 2048, height: 1024, channels: 3, background}});
+      const image = sharp({
+        create: {width: 2048, height: 1024, channels: 3, background},
+      });
       return town.storeImage(await image.jpeg().toBuffer(), 'panorama');
     }
     await provide(async targetTitle => {
       const scenes = [
-        {id: 'first', title: 'Square', imageUrl: await storePanorama('blue'), hotspots: [{yaw: 0, pitch: 0, targetSceneId: 'second'}]},
-        {id: 'second', title: targetTitle, imageUrl: await storePanorama('green'), hotspots: [{yaw: 0, pitch: 0, targetSceneId: 'first'}]},
+        {
+          id: 'first',
+          title: 'Square',
+          imageUrl: await storePanorama('blue'),
+          hotspots: [{yaw: 0, pitch: 0, targetSceneId: 'second'}],
+        },
+        {
+          id: 'second',
+          title: targetTitle,
+          imageUrl: await storePanorama('green'),
+          hotspots: [{yaw: 0, pitch: 0, targetSceneId: 'first'}],
+        },
       ];
       const tour = await town.saveItem('tour', buildTour({scenes}));
       await phone.open();
@@ -24,7 +36,9 @@ const test = base.extend<{openTour: (targetTitle: string) => Promise<void>}>({
 
 test('turns the view with a drag', async ({openTour, page}) => {
   await openTour('Garden');
-  const hotspot = page.frameLocator('iframe').getByRole('button', {name: 'Garden'});
+  const hotspot = page
+    .frameLocator('iframe')
+    .getByRole('button', {name: 'Garden'});
   await hotspot.hover();
   const getHotspotX = async () => (await hotspot.boundingBox())?.x ?? -Infinity;
   const initialX = await getHotspotX();

@@ -22,7 +22,11 @@ export interface CameraDirection {
 }
 
 /** Alpha alone is not a heading: on an upright phone it is interchangeable with gamma. */
-export function getCameraVector({alpha, beta, gamma}: DeviceRotation): CameraVector {
+export function getCameraVector({
+  alpha,
+  beta,
+  gamma,
+}: DeviceRotation): CameraVector {
   const tilt = Math.sin(beta) * Math.cos(gamma);
   return {
     east: -Math.cos(alpha) * Math.sin(gamma) - Math.sin(alpha) * tilt,
@@ -31,10 +35,17 @@ export function getCameraVector({alpha, beta, gamma}: DeviceRotation): CameraVec
   };
 }
 
-export function getCameraDirection({east, north, up}: CameraVector, magneticDeclinationDeg: number): CameraDirection {
+export function getCameraDirection(
+  {east, north, up}: CameraVector,
+  magneticDeclinationDeg: number,
+): CameraDirection {
   'worklet';
   return {
-    headingDeg: (Math.atan2(east, north) / RADIANS_PER_DEGREE + magneticDeclinationDeg + 360) % 360,
+    headingDeg:
+      (Math.atan2(east, north) / RADIANS_PER_DEGREE +
+        magneticDeclinationDeg +
+        360) %
+      360,
     pitchDeg: Math.atan2(up, Math.hypot(east, north)) / RADIANS_PER_DEGREE,
   };
 }

@@ -1,4 +1,13 @@
-export const COMPASS_POINTS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'] as const;
+export const COMPASS_POINTS = [
+  'north',
+  'northEast',
+  'east',
+  'southEast',
+  'south',
+  'southWest',
+  'west',
+  'northWest',
+] as const;
 
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 

@@ -26,15 +26,23 @@ export function layoutLabels<Place extends {id: string}>(
   previousLabels: readonly PlaceLabel<Place>[] = [],
 ): PlaceLabel<Place>[] {
   const minGapDeg = labelWidth / focalLength / RADIANS_PER_DEGREE;
-  const previousRowIndices = new Map(previousLabels.map(label => [label.place.id, label.rowIndex]));
+  const previousRowIndices = new Map(
+    previousLabels.map(label => [label.place.id, label.rowIndex]),
+  );
   const bearingsByRow = Array.from({length: rowCount}, (): number[] => []);
   const labels: PlaceLabel<Place>[] = [];
 
   for (const entry of places) {
     const isFree = (row: number[] | undefined) =>
-      row?.every(bearingDeg => Math.abs(getBearingDifferenceDeg(bearingDeg, entry.bearingDeg)) >= minGapDeg);
+      row?.every(
+        bearingDeg =>
+          Math.abs(getBearingDifferenceDeg(bearingDeg, entry.bearingDeg)) >=
+          minGapDeg,
+      );
     const preferredRowIndex = previousRowIndices.get(entry.place.id) ?? 0;
-    const rowIndex = isFree(bearingsByRow[preferredRowIndex]) ? preferredRowIndex : bearingsByRow.findIndex(isFree);
+    const rowIndex = isFree(bearingsByRow[preferredRowIndex])
+      ? preferredRowIndex
+      : bearingsByRow.findIndex(isFree);
     if (rowIndex === -1) continue;
     bearingsByRow[rowIndex]?.push(entry.bearingDeg);
     labels.push({...entry, rowIndex});

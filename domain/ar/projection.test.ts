@@ -10,12 +10,19 @@ describe('projectBearing', () => {
     {headingDeg: 90, bearingDeg: 135, expected: 600},
     {headingDeg: 359, bearingDeg: 1, expected: 20.95},
     {headingDeg: 1, bearingDeg: 359, expected: -20.95},
-  ])('returns $expected for bearing $bearingDeg° at heading $headingDeg°', ({headingDeg, bearingDeg, expected}) => {
-    expect(projectBearing(bearingDeg, {headingDeg, pitchDeg: 0}, FOCAL_LENGTH)).toBeCloseTo(expected);
-  });
+  ])(
+    'returns $expected for bearing $bearingDeg° at heading $headingDeg°',
+    ({headingDeg, bearingDeg, expected}) => {
+      expect(
+        projectBearing(bearingDeg, {headingDeg, pitchDeg: 0}, FOCAL_LENGTH),
+      ).toBeCloseTo(expected);
+    },
+  );
 
   it('puts a bearing behind the camera off the screen', () => {
-    expect(projectBearing(180, {headingDeg: 0, pitchDeg: 0}, FOCAL_LENGTH)).toBe(OFFSCREEN_OFFSET);
+    expect(
+      projectBearing(180, {headingDeg: 0, pitchDeg: 0}, FOCAL_LENGTH),
+    ).toBe(OFFSCREEN_OFFSET);
   });
 });
 

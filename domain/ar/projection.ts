@@ -15,17 +15,28 @@ export function getFocalLength(viewHeight: number): number {
 }
 
 /** Returns the shorter turn from one bearing to another, in [-180, 180). Clockwise is positive. */
-export function getBearingDifferenceDeg(fromDeg: number, toDeg: number): number {
+export function getBearingDifferenceDeg(
+  fromDeg: number,
+  toDeg: number,
+): number {
   'worklet';
   return ((toDeg - fromDeg + 540) % 360) - 180;
 }
 
 /** Returns the horizontal offset of the point on the horizon at `bearingDeg`. */
-export function projectBearing(bearingDeg: number, {headingDeg, pitchDeg}: CameraDirection, focalLength: number): number {
+export function projectBearing(
+  bearingDeg: number,
+  {headingDeg, pitchDeg}: CameraDirection,
+  focalLength: number,
+): number {
   'worklet';
   const angleDeg = getBearingDifferenceDeg(headingDeg, bearingDeg);
-  if (Math.max(Math.abs(angleDeg), Math.abs(pitchDeg)) > MAX_VIEW_ANGLE_DEG) return OFFSCREEN_OFFSET;
-  return (focalLength * Math.tan(angleDeg * RADIANS_PER_DEGREE)) / Math.cos(pitchDeg * RADIANS_PER_DEGREE);
+  if (Math.max(Math.abs(angleDeg), Math.abs(pitchDeg)) > MAX_VIEW_ANGLE_DEG)
+    return OFFSCREEN_OFFSET;
+  return (
+    (focalLength * Math.tan(angleDeg * RADIANS_PER_DEGREE)) /
+    Math.cos(pitchDeg * RADIANS_PER_DEGREE)
+  );
 }
 
 /** Returns the vertical offset of the horizon, which sinks as the camera rises. */

@@ -39,7 +39,10 @@ test('AR view without a compass', async ({phone, capture}) => {
 });
 
 test('AR view without a position', async ({phone, capture}) => {
-  await phone.open({position: null, permissions: {camera: 'granted', location: 'granted'}});
+  await phone.open({
+    position: null,
+    permissions: {camera: 'granted', location: 'granted'},
+  });
   await phone.navigate('ArView');
   await capture('ar-no-position');
 });

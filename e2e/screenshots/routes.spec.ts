@@ -3,12 +3,18 @@ import {buildRoute} from '@townbell/domain/testing/builders';
 import {createDemoContent} from '../../dev/demo/content/createDemoContent';
 import {test} from '../support/test';
 
-test('routes without elevations or location', async ({town, phone, page, capture}) => {
+test('routes without elevations or location', async ({
+  town,
+  phone,
+  page,
+  capture,
+}) => {
   await phone.open({permissions: {location: 'blocked'}});
   await phone.navigate('RouteList');
   await capture('route-list-empty');
 
-  const name = 'Long-distance trail from the old town through the upper valley to the border stone';
+  const name =
+    'Long-distance trail from the old town through the upper valley to the border stone';
   await town.saveItem('route', buildRoute({name}));
   await phone.sync();
   await page.getByRole('button', {name}).click();
@@ -20,7 +26,10 @@ test.describe('demo town', () => {
   test.use({townContent: 'demo'});
 
   test('routes', async ({phone, page, capture}) => {
-    const routes = createDemoContent({now: new Date(), getImageUrl: name => `/media/${name}`}).route;
+    const routes = createDemoContent({
+      now: new Date(),
+      getImageUrl: name => `/media/${name}`,
+    }).route;
     const {geometry} = routes.find(route => route.id === 'castle-loop')!;
     const [lat, lon] = geometry[Math.floor(geometry.length * 0.4)];
     await phone.open();

@@ -24,7 +24,11 @@ interface ArCameraViewProps {
   onCameraError: () => void;
 }
 
-export function ArCameraView({surroundings, onPlacePress, onCameraError}: ArCameraViewProps) {
+export function ArCameraView({
+  surroundings,
+  onPlacePress,
+  onCameraError,
+}: ArCameraViewProps) {
   const {t} = useTranslation();
   const {components} = usePlatform();
   const navigation = useRootNavigation();
@@ -41,17 +45,40 @@ export function ArCameraView({surroundings, onPlacePress, onCameraError}: ArCame
   return (
     <Screen>
       <FloatingHeader
-        leading={<IconButton icon="close" variant="floating" accessibilityLabel={t('common.close')} onPress={() => navigation.goBack()} />}>
+        leading={
+          <IconButton
+            icon="close"
+            variant="floating"
+            accessibilityLabel={t('common.close')}
+            onPress={() => navigation.goBack()}
+          />
+        }>
         <CompassPill direction={direction} />
       </FloatingHeader>
       <View style={styles.camera}>
         <components.CameraPreview isActive={isActive} onError={onCameraError} />
-        <ArLabelLayer places={surroundings.places} direction={direction} onPlacePress={onPlacePress} />
-        {surroundings.status === 'ready' && <UprightHint direction={direction} />}
+        <ArLabelLayer
+          places={surroundings.places}
+          direction={direction}
+          onPlacePress={onPlacePress}
+        />
+        {surroundings.status === 'ready' && (
+          <UprightHint direction={direction} />
+        )}
       </View>
-      <ArFooter surroundings={surroundings} onListPress={() => setIsListVisible(true)} />
-      <BottomSheet isFullHeight isVisible={isListVisible} title={summary} onClose={() => setIsListVisible(false)}>
-        <NearbyPlaceList surroundings={surroundings} onPlacePress={openListedPlace} />
+      <ArFooter
+        surroundings={surroundings}
+        onListPress={() => setIsListVisible(true)}
+      />
+      <BottomSheet
+        isFullHeight
+        isVisible={isListVisible}
+        title={summary}
+        onClose={() => setIsListVisible(false)}>
+        <NearbyPlaceList
+          surroundings={surroundings}
+          onPlacePress={openListedPlace}
+        />
       </BottomSheet>
     </Screen>
   );

@@ -2,7 +2,11 @@ import type {CameraDirection} from '@townbell/domain/ar/cameraDirection';
 import type {PlaceLabel} from '@townbell/domain/ar/labelLayout';
 import {projectBearing} from '@townbell/domain/ar/projection';
 import {View} from 'react-native';
-import Animated, {type DerivedValue, useAnimatedStyle, useDerivedValue} from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from 'react-native-reanimated';
 
 import type {PlaceSummary} from '../../services/content/contentQueries';
 import {lightCategoryTints} from '../../styles/colors';
@@ -28,24 +32,53 @@ interface ArLabelProps {
   onPress: (placeId: string) => void;
 }
 
-export function ArLabel({label: {place, bearingDeg, distanceM}, top, focalLength, direction, onPress}: ArLabelProps) {
+export function ArLabel({
+  label: {place, bearingDeg, distanceM},
+  top,
+  focalLength,
+  direction,
+  onPress,
+}: ArLabelProps) {
   const styles = useStyles();
   const {formatDistance} = useFormatter();
   // The offset is constant while the label is out of view, so its style is then not updated.
-  const offsetX = useDerivedValue(() => projectBearing(bearingDeg, direction.get(), focalLength));
-  const positionStyle = useAnimatedStyle(() => ({transform: [{translateX: offsetX.get()}]}));
+  const offsetX = useDerivedValue(() =>
+    projectBearing(bearingDeg, direction.get(), focalLength),
+  );
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{translateX: offsetX.get()}],
+  }));
 
   return (
-    <Animated.View testID={`ArLabel-${place.id}`} style={[styles.cell, {top}, positionStyle]}>
-      <Touchable tabIndex={-1} onPress={() => onPress(place.id)} style={styles.pill}>
-        <View style={[styles.glyph, {backgroundColor: lightCategoryTints[place.category].foreground}]}>
-          <Icon name={PLACE_CATEGORY_ICONS[place.category]} size={18} color="onOverlay" />
+    <Animated.View
+      testID={`ArLabel-${place.id}`}
+      style={[styles.cell, {top}, positionStyle]}>
+      <Touchable
+        tabIndex={-1}
+        onPress={() => onPress(place.id)}
+        style={styles.pill}>
+        <View
+          style={[
+            styles.glyph,
+            {backgroundColor: lightCategoryTints[place.category].foreground},
+          ]}>
+          <Icon
+            name={PLACE_CATEGORY_ICONS[place.category]}
+            size={18}
+            color="onOverlay"
+          />
         </View>
         <View style={styles.text}>
-          <Text variant="smallStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+          <Text
+            variant="smallStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {place.name}
           </Text>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {formatDistance(distanceM)}
           </Text>
         </View>
@@ -78,7 +111,13 @@ const useStyles = createThemedStyles(({colors, radius, shadows, spacing}) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  glyph: {width: GLYPH_SIZE, height: GLYPH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill},
+  glyph: {
+    width: GLYPH_SIZE,
+    height: GLYPH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   text: {flexShrink: 1},
   stem: {flex: 1, width: 2, backgroundColor: colors.surface},
 }));

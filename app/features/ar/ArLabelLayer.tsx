@@ -3,7 +3,10 @@ import {layoutLabels, type PlaceLabel} from '@townbell/domain/ar/labelLayout';
 import {getFocalLength, projectHorizon} from '@townbell/domain/ar/projection';
 import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import Animated, {type DerivedValue, useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {
+  type DerivedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {PlaceSummary} from '../../services/content/contentQueries';
@@ -23,19 +26,35 @@ interface ArLabelLayerProps {
 }
 
 /** Hidden from screen readers, for which the list of the same places is the way in. */
-export function ArLabelLayer({places, direction, onPlacePress}: ArLabelLayerProps) {
+export function ArLabelLayer({
+  places,
+  direction,
+  onPlacePress,
+}: ArLabelLayerProps) {
   const {height} = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const focalLength = getFocalLength(height);
   const rowsBottom = Math.round(height * ROWS_BOTTOM_FRACTION);
-  const rowCount = Math.max(1, Math.floor((rowsBottom - insets.top - HEADER_HEIGHT) / LABEL_HEIGHT));
+  const rowCount = Math.max(
+    1,
+    Math.floor((rowsBottom - insets.top - HEADER_HEIGHT) / LABEL_HEIGHT),
+  );
   const labels = useAccumulatedValue(
     useCallback(
-      (previous: PlaceLabel<PlaceSummary>[] | null) => layoutLabels(places, {labelWidth: LABEL_WIDTH, focalLength, rowCount}, previous ?? []),
+      (previous: PlaceLabel<PlaceSummary>[] | null) =>
+        layoutLabels(
+          places,
+          {labelWidth: LABEL_WIDTH, focalLength, rowCount},
+          previous ?? [],
+        ),
       [places, focalLength, rowCount],
     ),
   );
-  const horizonStyle = useAnimatedStyle(() => ({transform: [{translateY: projectHorizon(direction.get().pitchDeg, focalLength)}]}));
+  const horizonStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateY: projectHorizon(direction.get().pitchDeg, focalLength)},
+    ],
+  }));
 
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, horizonStyle]}>

@@ -19,12 +19,18 @@ export function ArViewScreen() {
   const {orientation} = usePlatform();
   const camera = usePermission('camera');
   const location = usePermission('location');
-  const compassQuery = useQuery({queryKey: ['hasCompass'], queryFn: () => orientation.isAvailable(), networkMode: 'always'});
+  const compassQuery = useQuery({
+    queryKey: ['hasCompass'],
+    queryFn: () => orientation.isAvailable(),
+    networkMode: 'always',
+  });
   const hasCompass = compassQuery.data === true;
 
-  if (compassQuery.isPending || !camera.status || !location.status) return <StackScreen title={t('ar.title')}>{null}</StackScreen>;
+  if (compassQuery.isPending || !camera.status || !location.status)
+    return <StackScreen title={t('ar.title')}>{null}</StackScreen>;
   // Without a compass the camera is not used, so its permission is not asked for.
-  if (hasCompass && !camera.isGranted) return <PermissionScreen name="camera" />;
+  if (hasCompass && !camera.isGranted)
+    return <PermissionScreen name="camera" />;
   if (!location.isGranted) return <PermissionScreen name="location" />;
   return <SurroundingsScreen hasCompass={hasCompass} />;
 }
@@ -34,12 +40,21 @@ function PermissionScreen({name}: {name: 'camera' | 'location'}) {
   const {status, openSettings} = usePermission(name);
   // Android reports a denied permission as requestable, so the settings are offered in that state too.
   const settingsButton = status !== 'blocked' && (
-    <Button fill variant="text" label={t('common.openSettings')} onPress={() => void openSettings()} />
+    <Button
+      fill
+      variant="text"
+      label={t('common.openSettings')}
+      onPress={() => void openSettings()}
+    />
   );
 
   return (
     <StackScreen title={t('ar.title')} bottomBar={settingsButton}>
-      <PermissionState permission={name} title={t(`ar.${name}.title`)} message={t(`ar.${name}.message`)} />
+      <PermissionState
+        permission={name}
+        title={t(`ar.${name}.title`)}
+        message={t(`ar.${name}.message`)}
+      />
     </StackScreen>
   );
 }
@@ -49,21 +64,43 @@ function SurroundingsScreen({hasCompass}: {hasCompass: boolean}) {
   const navigation = useRootNavigation();
   const surroundings = useSurroundings();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
-  const openPlace = (placeId: string) => navigation.navigate('PlaceDetail', {placeId});
+  const openPlace = (placeId: string) =>
+    navigation.navigate('PlaceDetail', {placeId});
 
-  if (surroundings.placesQuery.error) return <FallbackScreen query={surroundings.placesQuery} title={t('ar.title')} />;
+  if (surroundings.placesQuery.error)
+    return (
+      <FallbackScreen query={surroundings.placesQuery} title={t('ar.title')} />
+    );
   if (hasCompass && !hasCameraFailed) {
-    return <ArCameraView surroundings={surroundings} onPlacePress={openPlace} onCameraError={() => setHasCameraFailed(true)} />;
+    return (
+      <ArCameraView
+        surroundings={surroundings}
+        onPlacePress={openPlace}
+        onCameraError={() => setHasCameraFailed(true)}
+      />
+    );
   }
 
   const notice = hasCameraFailed ? (
-    <Banner isAlert tone="warning" message={t('ar.cameraFailed')} action={{label: t('common.retry'), onPress: () => setHasCameraFailed(false)}} />
+    <Banner
+      isAlert
+      tone="warning"
+      message={t('ar.cameraFailed')}
+      action={{
+        label: t('common.retry'),
+        onPress: () => setHasCameraFailed(false),
+      }}
+    />
   ) : (
     <Banner tone="info" icon="compass-outline" message={t('ar.noCompass')} />
   );
   return (
     <StackScreen title={t('ar.title')}>
-      <NearbyPlaceList surroundings={surroundings} header={notice} onPlacePress={openPlace} />
+      <NearbyPlaceList
+        surroundings={surroundings}
+        header={notice}
+        onPlacePress={openPlace}
+      />
     </StackScreen>
   );
 }

@@ -21,7 +21,11 @@ interface NearbyPlaceListProps {
 }
 
 /** Every place in range, including those for which the camera view has no room. */
-export function NearbyPlaceList({surroundings, header, onPlacePress}: NearbyPlaceListProps) {
+export function NearbyPlaceList({
+  surroundings,
+  header,
+  onPlacePress,
+}: NearbyPlaceListProps) {
   const {t} = useTranslation();
   const {formatDistance} = useFormatter();
   const {emptyNotice} = useSurroundingsTexts(surroundings);
@@ -31,15 +35,31 @@ export function NearbyPlaceList({surroundings, header, onPlacePress}: NearbyPlac
       items={surroundings.places}
       getKey={({place}) => place.id}
       header={header}
-      emptyState={emptyNotice ? <EmptyState icon="location-outline" {...emptyNotice} /> : <ListSkeleton imageSize={IMAGE_SIZE} />}
+      emptyState={
+        emptyNotice ? (
+          <EmptyState icon="location-outline" {...emptyNotice} />
+        ) : (
+          <ListSkeleton imageSize={IMAGE_SIZE} />
+        )
+      }
       renderItem={({place, distanceM, bearingDeg}) => (
         <RowCard
           title={place.name}
           subtitle={t(`common.placeCategories.${place.category}`)}
-          leading={<ContentImage image={place.imageUrl} fallback={{category: place.category}} size={IMAGE_SIZE} />}
+          leading={
+            <ContentImage
+              image={place.imageUrl}
+              fallback={{category: place.category}}
+              size={IMAGE_SIZE}
+            />
+          }
           hasChevron
           onPress={() => onPlacePress(place.id)}>
-          <Text variant="smallStrong">{t(`ar.directions.${getCompassPoint(bearingDeg)}`, {distance: formatDistance(distanceM)})}</Text>
+          <Text variant="smallStrong">
+            {t(`ar.directions.${getCompassPoint(bearingDeg)}`, {
+              distance: formatDistance(distanceM),
+            })}
+          </Text>
         </RowCard>
       )}
     />

@@ -1,4 +1,6 @@
 import {RootStack} from '../../navigation/RootStack';
 import {ArViewScreen} from './ArViewScreen';
 
-export const arScreens = <RootStack.Screen name="ArView" component={ArViewScreen} />;
+export const arScreens = (
+  <RootStack.Screen name="ArView" component={ArViewScreen} />
+);

@@ -1,7 +1,13 @@
-import {findPlacesInRange, type PlaceInRange} from '@townbell/domain/ar/placesInRange';
+import {
+  findPlacesInRange,
+  type PlaceInRange,
+} from '@townbell/domain/ar/placesInRange';
 import {useMemo} from 'react';
 
-import {getPlaceSummaries, type PlaceSummary} from '../../services/content/contentQueries';
+import {
+  getPlaceSummaries,
+  type PlaceSummary,
+} from '../../services/content/contentQueries';
 import {usePosition} from '../../services/device/usePosition';
 import {useLocalQuery} from '../../services/query/useLocalQuery';
 import type {QueryState} from '../../ui/states/queryState';
@@ -21,9 +27,12 @@ export interface Surroundings {
 
 export function useSurroundings(): Surroundings {
   const {position, isUnavailable} = usePosition();
-  const placesQuery = useLocalQuery(['placeSummaries'], getPlaceSummaries);
+  const placesQuery = useLocalQuery(['arPlaces'], getPlaceSummaries);
   const allPlaces = placesQuery.data;
-  const places = useMemo(() => (allPlaces && position ? findPlacesInRange(allPlaces, position) : []), [allPlaces, position]);
+  const places = useMemo(
+    () => (allPlaces && position ? findPlacesInRange(allPlaces, position) : []),
+    [allPlaces, position],
+  );
 
   function getStatus(): Surroundings['status'] {
     if (!position && isUnavailable) return 'noPosition';
@@ -31,5 +40,10 @@ export function useSurroundings(): Surroundings {
     return places.length > 0 ? 'ready' : 'noPlaces';
   }
 
-  return {places, status: getStatus(), isImprecise: position !== null && position.accuracyM > MAX_ACCURACY_M, placesQuery};
+  return {
+    places,
+    status: getStatus(),
+    isImprecise: position !== null && position.accuracyM > MAX_ACCURACY_M,
+    placesQuery,
+  };
 }

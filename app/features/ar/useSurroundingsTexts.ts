@@ -18,7 +18,10 @@ export function useSurroundingsTexts({places, status}: Surroundings) {
       ? {
           title: t(`ar.${status}.title`, {range}),
           message: t(`ar.${status}.message`),
-          action: {label: t('ar.openMap'), onPress: () => navigation.popTo('Tabs', {screen: 'Map'})},
+          action: {
+            label: t('ar.openMap'),
+            onPress: () => navigation.popTo('Tabs', {screen: 'Map'}),
+          },
         }
       : null,
   };

@@ -1,4 +1,7 @@
-import {DRAWING_SIZE, type ElevationProfile} from '@townbell/domain/routes/routeDrawing';
+import {
+  DRAWING_SIZE,
+  type ElevationProfile,
+} from '@townbell/domain/routes/routeDrawing';
 import type {RoutePoint} from '@townbell/domain/routes/routeLine';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -22,22 +25,48 @@ interface ElevationChartProps {
   currentPoint: RoutePoint | null;
 }
 
-export function ElevationChart({profile, lengthKm, currentPoint}: ElevationChartProps) {
+export function ElevationChart({
+  profile,
+  lengthKm,
+  currentPoint,
+}: ElevationChartProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
   const {formatKilometers, formatMeters} = useFormatter();
   const marker = currentPoint && profile.projectPoint(currentPoint);
-  const label = t('routes.profile', {lowest: formatMeters(profile.lowestM), highest: formatMeters(profile.highestM)});
+  const label = t('routes.profile', {
+    lowest: formatMeters(profile.lowestM),
+    highest: formatMeters(profile.highestM),
+  });
 
   return (
     <Stack gap="xs" accessible role="img" aria-label={label}>
       <View style={styles.plot}>
-        <Svg width="100%" height={PLOT_HEIGHT} viewBox={`0 ${-TOP_MARGIN} ${DRAWING_SIZE} ${DRAWING_SIZE}`} preserveAspectRatio="none">
+        <Svg
+          width="100%"
+          height={PLOT_HEIGHT}
+          viewBox={`0 ${-TOP_MARGIN} ${DRAWING_SIZE} ${DRAWING_SIZE}`}
+          preserveAspectRatio="none">
           <Path d={profile.areaPath} fill={colors.primaryContainer} />
-          <Path d={profile.linePath} fill="none" stroke={colors.brand} strokeWidth={2.5} strokeLinejoin="round" vectorEffect="non-scaling-stroke" />
+          <Path
+            d={profile.linePath}
+            fill="none"
+            stroke={colors.brand}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+            vectorEffect="non-scaling-stroke"
+          />
         </Svg>
-        {marker && <View testID="ElevationMarker" style={[styles.marker, {left: `${marker.x}%`, top: `${marker.y + TOP_MARGIN}%`}]} />}
+        {marker && (
+          <View
+            testID="ElevationMarker"
+            style={[
+              styles.marker,
+              {left: `${marker.x}%`, top: `${marker.y + TOP_MARGIN}%`},
+            ]}
+          />
+        )}
       </View>
       <Row justify="space-between">
         {AXIS_FRACTIONS.map(fraction => (

@@ -9,17 +9,32 @@ function getCoordinates(northM, eastM = 0) {
 }
 
 function buildGeometry(distancesM) {
-  return distancesM.map(northM => [getCoordinates(northM).lat, TOWN_CENTER.lon]);
+  return distancesM.map(northM => [
+    getCoordinates(northM).lat,
+    TOWN_CENTER.lon,
+  ]);
 }
 
 /** The default route climbs 1 km northward and returns the same way. */
 async function renderRoute(options = {}, overrides = {}) {
-  const route = buildRoute({geometry: buildGeometry([0, 1000, 0]), elevationsM: [400, 512, 400], lengthKm: 2, ...overrides});
-  const context = await renderScreen('RouteDetail', {routeId: route.id}, {content: {routes: [route]}, ...options});
+  const route = buildRoute({
+    geometry: buildGeometry([0, 1000, 0]),
+    elevationsM: [400, 512, 400],
+    lengthKm: 2,
+    ...overrides,
+  });
+  const context = await renderScreen(
+    'RouteDetail',
+    {routeId: route.id},
+    {content: {routes: [route]}, ...options},
+  );
   const {platform, runAndSettle, user} = context;
   return {
     ...context,
-    moveTo: (northM, eastM = 0) => runAndSettle(() => platform.location.setPosition(getCoordinates(northM, eastM))),
+    moveTo: (northM, eastM = 0) =>
+      runAndSettle(() =>
+        platform.location.setPosition(getCoordinates(northM, eastM)),
+      ),
     pressButton: name => user.press(screen.getByRole('button', {name})),
   };
 }
@@ -27,14 +42,25 @@ async function renderRoute(options = {}, overrides = {}) {
 it('describes the elevation chart', async () => {
   await renderRoute();
 
-  expect(screen.getByRole('img', {name: 'Elevation profile from 400 m to 512 m'})).toBeOnTheScreen();
+  expect(
+    screen.getByRole('img', {name: 'Elevation profile from 400 m to 512 m'}),
+  ).toBeOnTheScreen();
 });
 
 it('draws no line across a gap', async () => {
-  await renderRoute({}, {geometry: buildGeometry([0, 200, 800, 1000]), gapIndices: [2], elevationsM: null});
+  await renderRoute(
+    {},
+    {
+      geometry: buildGeometry([0, 200, 800, 1000]),
+      gapIndices: [2],
+      elevationsM: null,
+    },
+  );
 
   const {polylines} = screen.getByTestId('MapView').props;
-  expect(polylines.map(polyline => polyline.points.length)).toEqual([2, 2, 2, 2]);
+  expect(polylines.map(polyline => polyline.points.length)).toEqual([
+    2, 2, 2, 2,
+  ]);
 });
 
 it('moves the marker on the chart', async () => {
@@ -60,11 +86,15 @@ it('reports the arrival', async () => {
 });
 
 it('offers directions to the start from a distance', async () => {
-  const {pressButton, platform} = await renderRoute({position: getCoordinates(-3000)});
+  const {pressButton, platform} = await renderRoute({
+    position: getCoordinates(-3000),
+  });
 
   await pressButton('Get to the start');
 
-  expect(platform.linking.openedUrls).toEqual([expect.stringContaining('48.4')]);
+  expect(platform.linking.openedUrls).toEqual([
+    expect.stringContaining('48.4'),
+  ]);
 });
 
 describe('while following', () => {
@@ -85,7 +115,10 @@ describe('while following', () => {
 
     await moveTo(400, 20);
 
-    expect(mapHandle.moveCamera.mock.lastCall[0].center).toEqual({lat: expect.closeTo(getCoordinates(400).lat, 6), lon: TOWN_CENTER.lon});
+    expect(mapHandle.moveCamera.mock.lastCall[0].center).toEqual({
+      lat: expect.closeTo(getCoordinates(400).lat, 6),
+      lon: TOWN_CENTER.lon,
+    });
   });
 
   it('warns off the route', async () => {
@@ -118,5 +151,7 @@ it('offers the settings when following is not permitted', async () => {
 
   await pressButton('Follow my position');
 
-  expect(await screen.findByRole('button', {name: 'Open settings'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Open settings'}),
+  ).toBeOnTheScreen();
 });

@@ -24,10 +24,22 @@ export function RouteDetailScreen({route}: RootScreenProps<'RouteDetail'>) {
   return <RouteDetails key={routeQuery.data.id} route={routeQuery.data} />;
 }
 
-function DirectionsPill({name, start: [lat, lon]}: {name: string; start: [number, number]}) {
+function DirectionsPill({
+  name,
+  start: [lat, lon],
+}: {
+  name: string;
+  start: [number, number];
+}) {
   const {t} = useTranslation();
   const {onPress} = useDirections({name, lat, lon});
-  return <FloatingPill icon="flag-outline" label={t('routes.directionsToStart')} onPress={onPress} />;
+  return (
+    <FloatingPill
+      icon="flag-outline"
+      label={t('routes.directionsToStart')}
+      onPress={onPress}
+    />
+  );
 }
 
 function RouteDetails({route}: {route: Route}) {
@@ -50,12 +62,27 @@ function RouteDetails({route}: {route: Route}) {
     <Screen
       bottomBar={
         isFollowing ? (
-          <Button fill variant="tinted" icon="stop" label={t('routes.stopFollowing')} onPress={following.stopFollowing} />
+          <Button
+            fill
+            variant="tinted"
+            icon="stop"
+            label={t('routes.stopFollowing')}
+            onPress={following.stopFollowing}
+          />
         ) : (
-          <Button fill icon="navigate" label={t('routes.follow')} onPress={following.startFollowing} />
+          <Button
+            fill
+            icon="navigate"
+            label={t('routes.follow')}
+            onPress={following.startFollowing}
+          />
         )
       }>
-      <FloatingHeader>{start && !progress?.isOnRoute && <DirectionsPill name={route.name} start={start} />}</FloatingHeader>
+      <FloatingHeader>
+        {start && !progress?.isOnRoute && (
+          <DirectionsPill name={route.name} start={start} />
+        )}
+      </FloatingHeader>
       <TownMap
         ref={mapRef}
         accessibilityLabel={t('routes.map', {name: route.name})}

@@ -17,7 +17,9 @@ export function RouteListScreen() {
   const routesQuery = useItemsByName('route');
   const {isRefreshing, refresh} = useRefresh();
   const [selectedType, setSelectedType] = useState<RouteType | null>(null);
-  const routes = routesQuery.data?.filter(({type}) => selectedType === null || type === selectedType);
+  const routes = routesQuery.data?.filter(
+    ({type}) => selectedType === null || type === selectedType,
+  );
 
   const emptyState =
     selectedType && routesQuery.data?.length ? (
@@ -25,23 +27,40 @@ export function RouteListScreen() {
         icon={ROUTE_TYPE_ICONS[selectedType]}
         title={t(`routes.noneOfType.${selectedType}`)}
         message={t('routes.noneOfTypeMessage')}
-        action={{label: t('routes.showAll'), onPress: () => setSelectedType(null)}}
+        action={{
+          label: t('routes.showAll'),
+          onPress: () => setSelectedType(null),
+        }}
       />
     ) : (
       <EmptyState
         icon="trail-sign-outline"
         title={t('routes.emptyTitle')}
         message={t('routes.emptyMessage')}
-        action={{label: t('routes.refresh'), onPress: refresh, isPending: isRefreshing}}
+        action={{
+          label: t('routes.refresh'),
+          onPress: refresh,
+          isPending: isRefreshing,
+        }}
       />
     );
 
   return (
     <StackScreen title={t('routes.title')}>
       <ChipRow accessibilityLabel={t('routes.filter')}>
-        <Chip label={t('routes.all')} isSelected={selectedType === null} onPress={() => setSelectedType(null)} />
+        <Chip
+          label={t('routes.all')}
+          isSelected={selectedType === null}
+          onPress={() => setSelectedType(null)}
+        />
         {ROUTE_TYPES.map(type => (
-          <Chip key={type} label={t(`routes.types.${type}`)} icon={ROUTE_TYPE_ICONS[type]} isSelected={type === selectedType} onPress={() => setSelectedType(type)} />
+          <Chip
+            key={type}
+            label={t(`routes.types.${type}`)}
+            icon={ROUTE_TYPE_ICONS[type]}
+            isSelected={type === selectedType}
+            onPress={() => setSelectedType(type)}
+          />
         ))}
       </ChipRow>
       <ItemList

@@ -41,11 +41,21 @@ export function RouteSummary({route, line, following}: RouteSummaryProps) {
   const permissionAction = usePermissionAction('location');
   const {length, ascent} = useRouteFigures(route);
   const profile = useMemo(() => getElevationProfile(line), [line]);
-  const currentPoint = following.progress?.isOnRoute ? following.progress.point : null;
+  const currentPoint = following.progress?.isOnRoute
+    ? following.progress.point
+    : null;
 
   return (
     <Stack gutter>
-      {following.isPermissionDenied && <Banner isAlert tone="warning" icon="location-outline" message={t('routes.locationDenied')} action={permissionAction} />}
+      {following.isPermissionDenied && (
+        <Banner
+          isAlert
+          tone="warning"
+          icon="location-outline"
+          message={t('routes.locationDenied')}
+          action={permissionAction}
+        />
+      )}
       <Stack gap="sm">
         <Text variant="title" headingLevel={1}>
           {route.name}
@@ -57,14 +67,28 @@ export function RouteSummary({route, line, following}: RouteSummaryProps) {
       </Stack>
       <Row wrap align="flex-start">
         {following.isFollowing && currentPoint ? (
-          <Figure label={t('routes.doneOf', {length})} value={formatDistance(currentPoint.distanceM)} />
+          <Figure
+            label={t('routes.doneOf', {length})}
+            value={formatDistance(currentPoint.distanceM)}
+          />
         ) : (
           <Figure label={t('routes.length')} value={length} />
         )}
         {ascent && <Figure label={t('routes.ascent')} value={ascent} />}
-        {profile && <Figure label={t('routes.highestPoint')} value={formatMeters(profile.highestM)} />}
+        {profile && (
+          <Figure
+            label={t('routes.highestPoint')}
+            value={formatMeters(profile.highestM)}
+          />
+        )}
       </Row>
-      {profile && <ElevationChart profile={profile} lengthKm={route.lengthKm} currentPoint={currentPoint} />}
+      {profile && (
+        <ElevationChart
+          profile={profile}
+          lengthKm={route.lengthKm}
+          currentPoint={currentPoint}
+        />
+      )}
       {route.description ? <Text>{route.description}</Text> : null}
     </Stack>
   );

@@ -6,5 +6,7 @@ import {ROUTE_TYPE_ICONS} from './routeTypeIcons';
 
 export function RouteTypeBadge({type}: {type: RouteType}) {
   const {t} = useTranslation();
-  return <Badge icon={ROUTE_TYPE_ICONS[type]} label={t(`routes.types.${type}`)} />;
+  return (
+    <Badge icon={ROUTE_TYPE_ICONS[type]} label={t(`routes.types.${type}`)} />
+  );
 }

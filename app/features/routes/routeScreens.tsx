@@ -6,6 +6,10 @@ export const routeScreens = (
   <>
     <RootStack.Screen name="RouteList" component={RouteListScreen} />
     {/* On iOS, panning the map to the right would otherwise go back. */}
-    <RootStack.Screen name="RouteDetail" component={RouteDetailScreen} options={{fullScreenGestureEnabled: false}} />
+    <RootStack.Screen
+      name="RouteDetail"
+      component={RouteDetailScreen}
+      options={{fullScreenGestureEnabled: false}}
+    />
   </>
 );

@@ -9,7 +9,11 @@ import {useRouteProgress} from './useRouteProgress';
 export type RouteFollowing = ReturnType<typeof useRouteFollowing>;
 
 /** Tracks the user on `line` whenever the permission allows it. While following, the camera moves with them. */
-export function useRouteFollowing(line: RouteLine, overviewCamera: MapCamera, moveCamera: (camera: MapCamera) => void) {
+export function useRouteFollowing(
+  line: RouteLine,
+  overviewCamera: MapCamera,
+  moveCamera: (camera: MapCamera) => void,
+) {
   const {position, isUnavailable, permission} = usePosition();
   const progress = useRouteProgress(line, position);
   const markerPosition = progress?.isOnRoute ? progress.point : position;

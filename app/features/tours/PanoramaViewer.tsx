@@ -5,7 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useIsConnected} from '../../services/device/useIsConnected';
 import {createThemedStyles} from '../../styles/createThemedStyles';
+import {Badge} from '../../ui/Badge';
 import {Spinner} from '../../ui/Spinner';
+import {Stack} from '../../ui/Stack';
 import {EmptyState} from '../../ui/states/EmptyState';
 import {Text} from '../../ui/Text';
 import {
@@ -18,6 +20,8 @@ interface PanoramaViewerProps extends PanoramaInteractionProps {
   /** The media URL of an equirectangular image. */
   imageUrl: string;
   hotspots: readonly ViewerHotspot[];
+  /** Shown over the loaded image. */
+  hint?: string;
 }
 
 type LoadStatus = 'loading' | 'loaded' | 'failed';
@@ -37,6 +41,7 @@ function useLoadStatus(imageUrl: string) {
 export function PanoramaViewer({
   imageUrl,
   hotspots,
+  hint,
   ...interactionProps
 }: PanoramaViewerProps) {
   const {t} = useTranslation();
@@ -74,23 +79,24 @@ export function PanoramaViewer({
         onError={() => setStatus('failed')}
       />
       {status === 'loading' && (
-        <View style={[StyleSheet.absoluteFill, styles.loading]}>
+        <View style={[StyleSheet.absoluteFill, styles.center]}>
+<Stack style={styles.loading}>
           <Spinner size="large" color="onOverlay" />
           <Text variant="smallStrong" color="onOverlay" align="center">
             {t('tours.loading')}
-          </Text>
+          </Text></Stack>
         </View>
+      )}
+      {status === 'loaded' && hint && (
+        <View style={styles.hint}><Badge tone="overlay" icon="move" label={hint} /></View>
       )}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({colors, spacing}) => ({
+const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
   viewer: {flex: 1},
-  loading: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    backgroundColor: colors.overlay,
-  },
+  center: {alignItems: 'center', justifyContent: 'center'},
+  loading: {padding: spacing.xl, borderRadius: radius.panel, backgroundColor: colors.overlay},
+  hint: {position: 'absolute', left: 0, right: 0, bottom: spacing.xxl, alignItems: 'center', pointerEvents: 'none'},
 }));

@@ -26,7 +26,7 @@ export function SceneButton({
       style={styles.button}>
       <ContentImage
         image={imageUrl}
-        size={60}
+        fallback={{icon: 'globe-outline', tone: 'neutral'}}
         style={[styles.image, isSelected && styles.selectedImage]}
       />
       <Text
@@ -40,8 +40,8 @@ export function SceneButton({
   );
 }
 
-const useStyles = createThemedStyles(({colors, spacing}) => ({
+const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
   button: {width: 112, gap: spacing.xs},
-  image: {width: '100%'},
+  image: {height: 64, borderRadius: radius.image},
   selectedImage: {borderWidth: 3, borderColor: colors.primary},
 }));

@@ -6,14 +6,23 @@ import {TEST_API_URL} from '../../testing/testPlatform';
 
 const tour = buildTour({
   scenes: [
-    {id: 'square', title: 'Square', imageUrl: '/media/square', hotspots: [{yaw: 10, pitch: -5, targetSceneId: 'garden'}]},
+    {
+      id: 'square',
+      title: 'Square',
+      imageUrl: '/media/square',
+      hotspots: [{yaw: 10, pitch: -5, targetSceneId: 'garden'}],
+    },
     {id: 'garden', title: '', imageUrl: '/media/garden', hotspots: []},
   ],
 });
 const FIRST_IMAGE_URL = `${TEST_API_URL}/media/square`;
 
 function renderTour(options = {}) {
-  return renderScreen('TourView', {tourId: tour.id}, {content: {tours: [tour]}, ...options});
+  return renderScreen(
+    'TourView',
+    {tourId: tour.id},
+    {content: {tours: [tour]}, ...options},
+  );
 }
 
 function postViewerEvent(event) {
@@ -21,11 +30,15 @@ function postViewerEvent(event) {
 }
 
 it('opens from the list of tours', async () => {
-  const {user} = await renderScreen('TourList', undefined, {content: {tours: [tour]}});
+  const {user} = await renderScreen('TourList', undefined, {
+    content: {tours: [tour]},
+  });
 
   await user.press(screen.getByRole('button', {name: /Old town/}));
 
-  expect(await screen.findByRole('heading', {name: 'Square'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: 'Square'}),
+  ).toBeOnTheScreen();
 });
 
 it('posts the first scene once the page is ready', async () => {
@@ -33,8 +46,15 @@ it('posts the first scene once the page is ready', async () => {
 
   postViewerEvent({type: 'ready'});
 
-  expect(webViewHandle.postMessage.mock.calls.map(([message]) => JSON.parse(message))).toEqual([
-    {imageUrl: FIRST_IMAGE_URL, hotspots: [{yaw: 10, pitch: -5, label: 'Scene 2'}]},
+  expect(
+    webViewHandle.postMessage.mock.calls.map(([message]) =>
+      JSON.parse(message),
+    ),
+  ).toEqual([
+    {
+      imageUrl: FIRST_IMAGE_URL,
+      hotspots: [{yaw: 10, pitch: -5, label: 'Scene 2'}],
+    },
   ]);
 });
 

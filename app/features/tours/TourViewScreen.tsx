@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useContentItem} from '../../services/content/useContentItem';
 import {ChipRow} from '../../ui/ChipRow';
-import {joinDetails} from '../../ui/format/joinDetails';
 import {BottomPanel} from '../../ui/screens/BottomPanel';
 import {FallbackScreen} from '../../ui/screens/FallbackScreen';
 import {FloatingHeader} from '../../ui/screens/FloatingHeader';
@@ -38,6 +37,7 @@ function TourView({tour: {name, scenes}}: {tour: PanoramaTour}) {
         accessibilityLabel={t('tours.viewer')}
         imageUrl={scene.imageUrl}
         hotspots={getViewerHotspots(scenes, scene, t)}
+        hint={sceneId === undefined ? t('tours.dragHint') : undefined}
         onHotspotPress={index =>
           setSceneId(scene.hotspots[index]?.targetSceneId)
         }
@@ -48,7 +48,7 @@ function TourView({tour: {name, scenes}}: {tour: PanoramaTour}) {
             {title}
           </Text>
           <Text variant="small" color="textSecondary">
-            {joinDetails(name, t('tours.dragHint'))}
+            {name}
           </Text>
         </Stack>
         {hasSeveralScenes && (

@@ -1,11 +1,12 @@
-import {lightColors as colors} from '../../styles/colors';
+import {darkColors, lightColors as colors} from '../../styles/colors';
 import {MIN_TOUCH_TARGET} from '../../styles/tokens';
 import {PANNELLUM_SCRIPT, PANNELLUM_STYLES} from './pannellum.generated';
 import {VIEWER_SCRIPT} from './viewerScript';
 
 // The app draws the loading and error states, so pannellum's own are hidden.
 const VIEWER_STYLES = `
-html, body, .pnlm-container { height: 100%; margin: 0; overflow: hidden; background: ${colors.inverseSurface}; }
+html, body, .pnlm-container { height: 100%; margin: 0; overflow: hidden; background: ${colors.background}; }
+@media (prefers-color-scheme: dark) { html, body, .pnlm-container { background: ${darkColors.background}; } }
 .pnlm-load-box, .pnlm-error-msg, .pnlm-about-msg { display: none !important; }
 .hotspot button {
   position: relative; display: block; box-sizing: border-box; padding: 0;

@@ -15,7 +15,7 @@ export function BottomPanel({children}: {children: ReactNode}) {
   return (
     <View style={styles.panel}>
       <ScrollView
-        tabIndex={0}
+        
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, {paddingBottom}]}>
         {children}
