@@ -1,3 +1,4 @@
+import deAr from './de/ar.json';
 import deAuth from './de/auth.json';
 import deCommon from './de/common.json';
 import deContent from './de/content.json';
@@ -17,6 +18,7 @@ import deRoutes from './de/routes.json';
 import deSearch from './de/search.json';
 import deSync from './de/sync.json';
 import deTours from './de/tours.json';
+import enAr from './en/ar.json';
 import enAuth from './en/auth.json';
 import enCommon from './en/common.json';
 import enContent from './en/content.json';
@@ -39,6 +41,7 @@ import enTours from './en/tours.json';
 
 /** Each namespace is one JSON file per language, and the first segment of its keys: `t('common.cancel')`. */
 export const en = {
+  ar: enAr,
   auth: enAuth,
   common: enCommon,
   content: enContent,
@@ -61,6 +64,7 @@ export const en = {
 };
 
 export const de: typeof en = {
+  ar: deAr,
   auth: deAuth,
   common: deCommon,
   content: deContent,

@@ -2,11 +2,13 @@ import {NavigationContainer} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
 
+import {arScreens} from '../features/ar/arScreens';
 import {eventScreens} from '../features/events/eventScreens';
 import {newsScreens} from '../features/news/newsScreens';
 import {offerScreens} from '../features/offers/offerScreens';
 import {placeScreens} from '../features/places/placeScreens';
 import {reportScreens} from '../features/reports/reportScreens';
+import {routeScreens} from '../features/routes/routeScreens';
 import {searchScreens} from '../features/search/searchScreens';
 import {tourScreens} from '../features/tours/tourScreens';
 import {useTheme} from '../styles/theme';
@@ -37,6 +39,8 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
         {reportScreens}
         {tourScreens}
         {offerScreens}
+        {arScreens}
+        {routeScreens}
       </RootStack.Navigator>
     </NavigationContainer>
   );

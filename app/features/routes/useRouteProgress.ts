@@ -13,7 +13,7 @@ export function useRouteProgress(
   line: RouteLine,
   position: Coordinates | null,
 ): RouteProgress | null {
-  const lastProgress = useAccumulatedValue(
+  const lastProgress = useAccumulatedValue<RouteProgress | null>(
     useCallback(
       (previous: RouteProgress | null) =>
         position ? getRouteProgress(line, position, previous) : previous,

@@ -80,15 +80,18 @@ export function PanoramaViewer({
       />
       {status === 'loading' && (
         <View style={[StyleSheet.absoluteFill, styles.center]}>
-<Stack style={styles.loading}>
-          <Spinner size="large" color="onOverlay" />
-          <Text variant="smallStrong" color="onOverlay" align="center">
-            {t('tours.loading')}
-          </Text></Stack>
+          <Stack style={styles.loading}>
+            <Spinner size="large" color="onOverlay" />
+            <Text variant="smallStrong" color="onOverlay" align="center">
+              {t('tours.loading')}
+            </Text>
+          </Stack>
         </View>
       )}
       {status === 'loaded' && hint && (
-        <View style={styles.hint}><Badge tone="overlay" icon="move" label={hint} /></View>
+        <View style={styles.hint}>
+          <Badge tone="overlay" icon="move" label={hint} />
+        </View>
       )}
     </View>
   );
@@ -97,6 +100,17 @@ export function PanoramaViewer({
 const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
   viewer: {flex: 1},
   center: {alignItems: 'center', justifyContent: 'center'},
-  loading: {padding: spacing.xl, borderRadius: radius.panel, backgroundColor: colors.overlay},
-  hint: {position: 'absolute', left: 0, right: 0, bottom: spacing.xxl, alignItems: 'center', pointerEvents: 'none'},
+  loading: {
+    padding: spacing.xl,
+    borderRadius: radius.panel,
+    backgroundColor: colors.overlay,
+  },
+  hint: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: spacing.xxl,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
 }));

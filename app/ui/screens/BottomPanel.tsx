@@ -15,7 +15,6 @@ export function BottomPanel({children}: {children: ReactNode}) {
   return (
     <View style={styles.panel}>
       <ScrollView
-        
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, {paddingBottom}]}>
         {children}
