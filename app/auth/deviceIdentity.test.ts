@@ -6,9 +6,14 @@ import {createTestServices} from '../testing/testPlatform';
 it('gives concurrent callers one valid secret', async () => {
   const {services} = await createTestServices();
 
-  const [first, second] = await Promise.all([services.getDeviceIdentity(), services.getDeviceIdentity()]);
+  const [first, second] = await Promise.all([
+    services.getDeviceIdentity(),
+    services.getDeviceIdentity(),
+  ]);
 
-  expect(deviceSecretSchema.parse(first.deviceSecret)).toBe(second.deviceSecret);
+  expect(deviceSecretSchema.parse(first.deviceSecret)).toBe(
+    second.deviceSecret,
+  );
 });
 
 it('keeps the secret through a restart with a locked keychain', async () => {

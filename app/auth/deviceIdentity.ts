@@ -16,7 +16,9 @@ async function loadDeviceIdentity({
 }: IdentityPlatform): Promise<DeviceIdentity> {
   let deviceSecret = await secureStorage.get('deviceSecret');
   if (deviceSecret === null) {
-    deviceSecret = formatHex(device.createRandomBytes(DEVICE_SECRET_BYTE_COUNT));
+    deviceSecret = formatHex(
+      device.createRandomBytes(DEVICE_SECRET_BYTE_COUNT),
+    );
     await secureStorage.set('deviceSecret', deviceSecret);
   }
   return {deviceId: await device.getDeviceId(), deviceSecret};

@@ -25,7 +25,10 @@ it('restores each session on its own', async () => {
   await services.sessions.staff.restore();
   await services.sessions.business.restore();
 
-  expect(getStatuses(services)).toEqual({staff: 'signedIn', business: 'signedOut'});
+  expect(getStatuses(services)).toEqual({
+    staff: 'signedIn',
+    business: 'signedOut',
+  });
 });
 
 it('restores the session once the keychain is unlocked', async () => {
@@ -40,10 +43,14 @@ it('restores the session once the keychain is unlocked', async () => {
 });
 
 it('clears the token and expires the session on a 401', async () => {
-  const {services, server, platform} = await createTestServices({signedInAs: 'staff'});
+  const {services, server, platform} = await createTestServices({
+    signedInAs: 'staff',
+  });
   server.stubRoute('DELETE /news/a', buildErrorResponse('unauthorized'));
 
-  await expect(services.sessions.staff.api.delete('/news/a')).rejects.toMatchObject({code: 'unauthorized'});
+  await expect(
+    services.sessions.staff.api.delete('/news/a'),
+  ).rejects.toMatchObject({code: 'unauthorized'});
 
   expect(getStatuses(services).staff).toBe('expired');
   expect(await platform.secureStorage.get('staffToken')).toBeNull();

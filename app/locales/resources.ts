@@ -16,6 +16,7 @@ import dePortal from './de/portal.json';
 import deReports from './de/reports.json';
 import deRoutes from './de/routes.json';
 import deSearch from './de/search.json';
+import deStaff from './de/staff.json';
 import deSync from './de/sync.json';
 import deTours from './de/tours.json';
 import enAr from './en/ar.json';
@@ -36,6 +37,7 @@ import enPortal from './en/portal.json';
 import enReports from './en/reports.json';
 import enRoutes from './en/routes.json';
 import enSearch from './en/search.json';
+import enStaff from './en/staff.json';
 import enSync from './en/sync.json';
 import enTours from './en/tours.json';
 
@@ -59,6 +61,7 @@ export const en = {
   reports: enReports,
   routes: enRoutes,
   search: enSearch,
+  staff: enStaff,
   sync: enSync,
   tours: enTours,
 };
@@ -82,6 +85,7 @@ export const de: typeof en = {
   reports: deReports,
   routes: deRoutes,
   search: deSearch,
+  staff: deStaff,
   sync: deSync,
   tours: deTours,
 };

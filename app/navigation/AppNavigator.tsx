@@ -10,6 +10,7 @@ import {placeScreens} from '../features/places/placeScreens';
 import {reportScreens} from '../features/reports/reportScreens';
 import {routeScreens} from '../features/routes/routeScreens';
 import {searchScreens} from '../features/search/searchScreens';
+import {staffScreens} from '../features/staff/staffScreens';
 import {tourScreens} from '../features/tours/tourScreens';
 import {useTheme} from '../styles/theme';
 import {getNavigationTheme} from './getNavigationTheme';
@@ -41,6 +42,7 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
         {offerScreens}
         {arScreens}
         {routeScreens}
+        {staffScreens}
       </RootStack.Navigator>
     </NavigationContainer>
   );

@@ -51,6 +51,9 @@ export type RootStackParamList = {
   StaffPortal: undefined;
   StaffInbox: undefined;
   StaffReportDetail: {reportId: string};
+  StaffReportReply: {reportId: string};
+  StaffReportNote: {reportId: string};
+  StaffReportForward: {reportId: string};
   StaffNewsList: undefined;
   NewsEditor: {newsId?: string} | undefined;
   StaffPlaceList: undefined;
@@ -61,7 +64,7 @@ export type RootStackParamList = {
   RouteEditor: {routeId?: string} | undefined;
   StaffTourList: undefined;
   TourEditor: {tourId?: string} | undefined;
-  StaffOfferList: undefined;
+  StaffOfferList: {businessId?: string} | undefined;
   StaffBusinessList: undefined;
   BusinessEditor: {businessId?: string} | undefined;
   StaffAccountList: undefined;

@@ -38,4 +38,6 @@ export interface CalendarEditor {
 export interface ExternalLinks {
   /** Rejects when no installed app handles `url`. */
   openUrl(url: string): Promise<void>;
+  /** Opens the system's share sheet. It also resolves when the user cancels. */
+  shareText(text: string): Promise<void>;
 }

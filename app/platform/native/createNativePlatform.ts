@@ -1,5 +1,5 @@
 import {systemClock} from '@townbell/domain/time/clock';
-import {Linking, Platform} from 'react-native';
+import {Linking, Platform, Share} from 'react-native';
 
 import type {PlatformServices} from '../PlatformServices';
 import {AndroidDateTimePicker} from './AndroidDateTimePicker';
@@ -45,6 +45,9 @@ export function createNativePlatform(): PlatformServices {
     linking: {
       async openUrl(url) {
         await Linking.openURL(url);
+      },
+      async shareText(text) {
+        await Share.share({message: text});
       },
     },
     components: {

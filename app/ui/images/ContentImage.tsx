@@ -53,6 +53,8 @@ export function ContentImage({
           <Image
             key={index}
             source={source}
+            // A private photo must not outlive its erasure or a sign-out on disk.
+            cachePolicy={source.headers ? 'memory' : 'disk'}
             recyclingKey={source.uri}
             accessibilityLabel=""
             contentFit="cover"

@@ -13,6 +13,7 @@ export function OutputCard({phone, state}: PhoneProps) {
     ],
     ['Instant delivery', isForegroundServiceRunning ? 'Running' : 'Off'],
     ['Last link', state.openedUrls.at(-1) ?? 'None'],
+    ['Last shared text', state.sharedTexts.at(-1) ?? 'None'],
     ['Last calendar entry', state.calendarEntries.at(-1)?.title ?? 'None'],
     ['Settings opened', `${state.settingsOpenCount}×`],
   ];

@@ -37,6 +37,7 @@ export async function createPhoneController(apiUrl: string) {
     isForeground: lifecycle.isForeground(),
     notifications: notifications.getState(),
     openedUrls: [...platform.linking.openedUrls],
+    sharedTexts: [...platform.linking.sharedTexts],
     calendarEntries: [...platform.calendar.openedEntries],
     settingsOpenCount: permissions.getSettingsOpenCount(),
   });
@@ -49,6 +50,7 @@ export async function createPhoneController(apiUrl: string) {
   lifecycle.subscribe(publishState);
   notifications.subscribeToChanges(publishState);
   platform.linking.subscribeToUrls(publishState);
+  platform.linking.subscribeToSharedTexts(publishState);
   platform.calendar.subscribeToEntries(publishState);
   permissions.subscribeToChanges(() => {
     writeSettings({...readSettings(), permissions: permissions.getStatuses()});

@@ -1,0 +1,56 @@
+import {
+  type ManagedOffer,
+  managedOfferSchema,
+} from '@townbell/domain/content/managedOffer';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {spacing} from '../../../styles/tokens';
+import {Button} from '../../../ui/Button';
+import {showToast} from '../../../ui/showToast';
+import {Text} from '../../../ui/Text';
+import {OfferCard} from '../../offers/OfferCard';
+import {useStaffAction} from '../useStaffAction';
+
+/** Shows all of an offer's text, because staff judge it from here. */
+export function StaffOfferCard({offer}: {offer: ManagedOffer}) {
+  const {t} = useTranslation();
+  const takedown = useStaffAction({
+    write: api =>
+      api.patch(`/offers/${offer.id}`, {status: 'ended'}, managedOfferSchema),
+    onSuccess: () => showToast(t('staff.offers.takedown.done')),
+  });
+
+  function requestTakedown() {
+    takedown.confirmAction({
+      title: t('staff.offers.takedown.title', {title: offer.title}),
+      message: t('staff.offers.takedown.message'),
+      confirmLabel: t('staff.offers.takedown.action'),
+    });
+  }
+
+  const footer = (
+    <>
+      {offer.text ? <Text variant="small">{offer.text}</Text> : null}
+      {offer.status === 'active' && (
+        <Button
+          variant="text"
+          color="danger"
+          icon="ban-outline"
+          label={t('staff.offers.takedown.action')}
+          accessibilityLabel={t('staff.offers.takedown.label', {
+            title: offer.title,
+          })}
+          isPending={takedown.isPending}
+          onPress={requestTakedown}
+          style={styles.takedown}
+        />
+      )}
+    </>
+  );
+  return <OfferCard offer={offer} footer={footer} />;
+}
+
+const styles = StyleSheet.create({
+  takedown: {alignSelf: 'flex-end', marginVertical: -spacing.sm},
+});
