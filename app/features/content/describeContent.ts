@@ -35,7 +35,7 @@ const DESCRIBERS: {
 } = {
   place: ({name, category, address, photoUrls}, {t}) => ({
     title: name,
-    detail: joinDetails(t(`common.placeCategories.${category}`), address),
+    detail: joinDetails(t(`common.placeCategories.${category}`), address.split(',', 1)[0]),
     imageUrl: photoUrls[0],
     glyph: {category},
   }),

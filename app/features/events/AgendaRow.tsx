@@ -13,7 +13,7 @@ import {EventStatusBadge} from './EventStatusBadge';
 import {formatAgendaTimes, formatVenue} from './eventTexts';
 import {EventTitle} from './EventTitle';
 
-const TIME_COLUMN_WIDTH = 56;
+const TIME_COLUMN_WIDTH = 60;
 /** Above this scale the time column would leave too little width for the title. */
 const MAX_COLUMN_FONT_SCALE = 1.3;
 

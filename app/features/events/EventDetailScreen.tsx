@@ -1,11 +1,11 @@
 import type {TownEvent} from '@townbell/domain/content/event';
+import {getEventDates} from '@townbell/domain/events/eventDays';
 
 import type {RootScreenProps} from '../../navigation/routes';
 import {useContentItem} from '../../services/content/useContentItem';
 import {useNow} from '../../services/device/useNow';
 import {Badge} from '../../ui/Badge';
 import {Banner} from '../../ui/Banner';
-import {PhotoCarousel} from '../../ui/images/PhotoCarousel';
 import {InfoRow} from '../../ui/InfoRow';
 import {MapPreview} from '../../ui/map/MapPreview';
 import {MenuSection} from '../../ui/MenuSection';
@@ -13,12 +13,12 @@ import {Panel} from '../../ui/Panel';
 import {DetailScreen} from '../../ui/screens/DetailScreen';
 import {FallbackScreen} from '../../ui/screens/FallbackScreen';
 import {Row} from '../../ui/Stack';
-import {CONTENT_ICONS} from '../content/describeContent';
 import {LinkedText} from '../content/LinkedText';
 import {useOpenContent} from '../content/useOpenContent';
 import {useTextContext} from '../content/useTextContext';
 import {AddToCalendarButton} from './AddToCalendarButton';
 import {createCalendarEntry} from './calendarEntry';
+import {EventHero} from './EventHero';
 import {EventStatusBadge} from './EventStatusBadge';
 import {formatEventSchedule, formatVenue} from './eventTexts';
 
@@ -36,7 +36,7 @@ function EventDetails({event}: {event: TownEvent}) {
   return (
     <DetailScreen
       title={event.title}
-      hero={<PhotoCarousel images={place?.photoUrls.slice(0, 1) ?? []} fallback={{icon: CONTENT_ICONS.event}} />}
+      hero={<EventHero place={place} date={getEventDates(event, timeZone).firstDate} />}
       subtitle={
         <Row gap="xs" wrap>
           <EventStatusBadge event={event} />

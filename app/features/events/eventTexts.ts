@@ -1,5 +1,6 @@
 import type {TownEvent} from '@townbell/domain/content/event';
 import {getEventDates} from '@townbell/domain/events/eventDays';
+import {getDayDifference} from '@townbell/domain/time/calendarDate';
 
 import type {TextContext} from '../content/useTextContext';
 
@@ -55,13 +56,12 @@ export function formatAgendaTimes(
   const {firstDate, lastDate} = getEventDates(event, timeZone);
   const endsLater = lastDate > listedDate;
   const untilText = endsLater ? t('content.until', {date: formatter.formatDate(lastDate)}) : null;
-  const hasStartedEarlier = firstDate < listedDate;
-  if (event.isAllDay || (hasStartedEarlier && endsLater))
-    return {startText: t('events.allDay'), endText: null, untilText};
+  if (event.isAllDay) return {startText: t('events.allDay'), endText: null, untilText};
 
-  return {
-    startText: hasStartedEarlier ? t('events.until') : formatter.formatTime(event.startsAt),
-    endText: endsLater ? null : formatter.formatTime(event.endsAt),
-    untilText,
-  };
+  const endText = endsLater ? null : formatter.formatTime(event.endsAt);
+  const dayNumber = getDayDifference(firstDate, listedDate) + 1;
+  if (dayNumber === 1) return {startText: formatter.formatTime(event.startsAt), endText, untilText};
+
+  const startText = endsLater ? t('events.dayNumber', {number: dayNumber}) : t('events.until');
+  return {startText, endText, untilText};
 }

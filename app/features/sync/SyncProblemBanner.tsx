@@ -15,12 +15,16 @@ export function SyncProblemBanner() {
   const retryAction = useSyncRetry();
   if (problem === null) return null;
 
-  const problemText = t(`sync.problems.${problem}`);
-  const message = lastSyncAt
-    ? t('sync.dataFrom', {problem: problemText, time: formatDateTime(lastSyncAt)})
-    : t('sync.dataIncomplete', {problem: problemText});
-
-  if (problem === 'offline')
-    return <Banner icon="cloud-offline-outline" message={message} />;
-  return <Banner tone="warning" message={message} action={retryAction} />;
+  const time = lastSyncAt && formatDateTime(lastSyncAt);
+  if (problem === 'offline' && time)
+    return <Banner icon="cloud-offline-outline" message={t('sync.offline', {time})} />;
+  return (
+    <Banner
+      tone="warning"
+      icon={problem === 'storage' ? 'warning-outline' : 'cloud-offline-outline'}
+      title={t(`sync.problems.${problem}`)}
+      message={time ? t('sync.dataFrom', {time}) : t('sync.dataIncomplete')}
+      action={retryAction}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildPlace} from '@townbell/domain/testing/builders';
 
+import {createDeferred} from '../../testing/createDeferred';
 import {renderApp} from '../../testing/renderScreen';
 
 function renderFreshInstall() {
@@ -31,7 +32,7 @@ it('shows the town after a successful retry', async () => {
 
 it('counts the entries of the first download', async () => {
   const {server, services, runAndSettle} = await renderFreshInstall();
-  const secondResponse = Promise.withResolvers();
+  const secondResponse = createDeferred();
   server.publish({places: [buildPlace(), buildPlace()]});
   server.publish();
   server.stubRoute('GET /sync', request => request.query.since ? secondResponse.promise : server.answerSyncRequest(request));
