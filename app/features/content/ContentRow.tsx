@@ -1,4 +1,5 @@
 import type {ContentType} from '@townbell/domain/content/contentTypes';
+import {getOfferPhase} from '@townbell/domain/offers/offerPhase';
 import type {ReactNode} from 'react';
 
 import {useContentItem} from '../../services/content/useContentItem';
@@ -42,7 +43,7 @@ export function ContentRow({
   const typeName = t(`content.types.${type}`);
   const icon = CONTENT_ICONS[type];
   const isExpiredOffer =
-    item && 'discountLabel' in item && new Date(item.endsAt) <= now;
+    item && 'discountLabel' in item && getOfferPhase(item, now) === 'ended';
 
   if (!isPending && (isError || !item || isExpiredOffer)) {
     return (

@@ -10,6 +10,7 @@ import {ScrollContent} from '../../ui/screens/ScrollContent';
 import {TabScreen} from '../../ui/screens/TabScreen';
 import {ErrorState} from '../../ui/states/ErrorState';
 import {ListSkeleton} from '../../ui/states/Skeleton';
+import {OfferStrip} from '../offers/OfferStrip';
 import {SyncBanner} from '../sync/SyncBanner';
 import {TownDataGate} from '../sync/TownDataGate';
 import {HomeFeed} from './HomeFeed';
@@ -25,6 +26,7 @@ function HomeContent() {
   return (
     <>
       {warnings.map(warning => <WarningBanner key={warning.id} warning={warning} />)}
+      <OfferStrip />
       <HomeFeed news={news} events={events} />
     </>
   );
