@@ -4,14 +4,16 @@ import {buildNewsItem, buildPlace} from '@townbell/domain/testing/builders';
 import {renderScreen} from '../../testing/renderScreen';
 
 const content = {
-  places: ['A', 'B', 'C', 'D'].map(letter => buildPlace({name: `Mill ${letter}`, category: 'sight'})),
+  places: ['A', 'B', 'C', 'D'].map(letter =>
+    buildPlace({name: `Mill ${letter}`, category: 'sight'}),
+  ),
   news: [buildNewsItem({title: 'Mill reopens'})],
 };
 
 async function renderSearch(query: string) {
   const context = await renderScreen('Search', undefined, {content});
   await context.user.paste(screen.getByRole('searchbox'), query);
-  await context.runAndSettle(jest.fn());
+  await context.runAndSettle();
   return context;
 }
 
