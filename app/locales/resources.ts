@@ -1,11 +1,18 @@
+import {
+  IMPORT_ISSUE_TEMPLATES,
+  type ImportIssueCode,
+} from '@townbell/domain/imports/importIssue';
+
 import deAr from './de/ar.json';
 import deAuth from './de/auth.json';
 import deCommon from './de/common.json';
 import deContent from './de/content.json';
+import deEditors from './de/editors.json';
 import deErrors from './de/errors.json';
 import deEvents from './de/events.json';
 import deFailure from './de/failure.json';
 import deHome from './de/home.json';
+import deImports from './de/imports.json';
 import deMap from './de/map.json';
 import deNavigation from './de/navigation.json';
 import deNews from './de/news.json';
@@ -23,10 +30,12 @@ import enAr from './en/ar.json';
 import enAuth from './en/auth.json';
 import enCommon from './en/common.json';
 import enContent from './en/content.json';
+import enEditors from './en/editors.json';
 import enErrors from './en/errors.json';
 import enEvents from './en/events.json';
 import enFailure from './en/failure.json';
 import enHome from './en/home.json';
+import enImports from './en/imports.json';
 import enMap from './en/map.json';
 import enNavigation from './en/navigation.json';
 import enNews from './en/news.json';
@@ -47,10 +56,15 @@ export const en = {
   auth: enAuth,
   common: enCommon,
   content: enContent,
+  editors: enEditors,
   errors: enErrors,
   events: enEvents,
   failure: enFailure,
   home: enHome,
+  imports: {
+    ...enImports,
+    issues: IMPORT_ISSUE_TEMPLATES as Record<ImportIssueCode, string>,
+  },
   map: enMap,
   navigation: enNavigation,
   news: enNews,
@@ -71,10 +85,12 @@ export const de: typeof en = {
   auth: deAuth,
   common: deCommon,
   content: deContent,
+  editors: deEditors,
   errors: deErrors,
   events: deEvents,
   failure: deFailure,
   home: deHome,
+  imports: deImports,
   map: deMap,
   navigation: deNavigation,
   news: deNews,

@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
 
 import {arScreens} from '../features/ar/arScreens';
+import {editorScreens} from '../features/editors/editorScreens';
 import {eventScreens} from '../features/events/eventScreens';
 import {newsScreens} from '../features/news/newsScreens';
 import {offerScreens} from '../features/offers/offerScreens';
@@ -43,6 +44,7 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
         {arScreens}
         {routeScreens}
         {staffScreens}
+        {editorScreens}
       </RootStack.Navigator>
     </NavigationContainer>
   );

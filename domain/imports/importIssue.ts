@@ -1,5 +1,7 @@
 import * as z from 'zod';
 
+import {importTableSchema} from './importTable';
+
 /**
  * The English text of each problem that an import reports. The placeholders use i18next's syntax and name the
  * issue's `params`, so the app's translations take the same ones.
@@ -85,6 +87,8 @@ export const importIssueSchema = z.object({
   params: z.record(z.string(), z.union([z.string(), z.number()])),
   /** The English text, with `params` filled in. */
   reason: z.string(),
+  /** Present when a column mapping can solve the issue. */
+  table: importTableSchema.optional(),
 });
 
 export const rowIssueSchema = importIssueSchema.extend({

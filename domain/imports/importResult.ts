@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import {routeInputSchema} from '../content/route';
 import {importIssueSchema, rowIssueSchema} from './importIssue';
+import {importTableSchema} from './importTable';
 
 export const importResultSchema = z.object({
   createdCount: z.int(),
@@ -13,6 +14,8 @@ export const importResultSchema = z.object({
   positionUnit: z.enum(['row', 'feature', 'line']),
   skippedRows: z.array(rowIssueSchema),
   warnings: z.array(rowIssueSchema),
+  /** Present when the file was read by its columns. */
+  table: importTableSchema.optional(),
 });
 
 export const importProgressSchema = z.object({

@@ -14,9 +14,10 @@ import {
 } from '../../ui/forms/useFormSubmit';
 import {showToast} from '../../ui/showToast';
 import type {PortalRecord, PortalResource} from './EditorLoader';
-import {useIsUploading} from './images/useImageUpload';
+
 import {createItem, type SaveRequest, updateItem} from './saveItem';
 import {useConflictPrompt} from './useConflictPrompt';
+import {useIsUploading} from './useIsUploading';
 
 interface EditorOptions<
   Item extends PortalRecord,
@@ -92,7 +93,7 @@ export function useEditor<
 
   return {
     form,
-    // A save during an upload would leave the image out.
+    // A save during an upload would leave its file out.
     submission: {...submission, isPending: submission.isPending || isUploading},
     isNew: item === null,
     isDeleting: deletion.isPending,

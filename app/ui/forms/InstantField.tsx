@@ -15,7 +15,10 @@ import {type ControlledFieldProps, useField} from './useField';
 
 /** Edits an ISO instant as a date and a time on the town's clock. */
 export function InstantField<Values extends FieldValues, Output>(
-  props: ControlledFieldProps<Values, Output>,
+  props: ControlledFieldProps<Values, Output> & {
+    /** Runs after the user has set the value, for instance to move an end with its start. */
+    onPicked?: (instant: string) => void;
+  },
 ) {
   const {t} = useTranslation();
   const {clock} = usePlatform();
@@ -28,7 +31,12 @@ export function InstantField<Values extends FieldValues, Output>(
 
   function updateInstant(part: Partial<TownTime>) {
     const currentTime = townTime ?? getTownTime(clock.getNow(), timeZone);
-    onChange(getTownInstant({...currentTime, ...part}, timeZone).toISOString());
+    const instant = getTownInstant(
+      {...currentTime, ...part},
+      timeZone,
+    ).toISOString();
+    onChange(instant);
+    props.onPicked?.(instant);
   }
 
   return (

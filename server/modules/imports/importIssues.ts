@@ -31,11 +31,15 @@ export function createImportIssue(
 export class ImportError extends Error {
   readonly issue: ImportIssue;
 
-  constructor(code: ImportIssueCode, params?: ImportIssue['params']) {
+  constructor(
+    code: ImportIssueCode,
+    params?: ImportIssue['params'],
+    table?: ImportIssue['table'],
+  ) {
     const issue = createImportIssue(code, params);
     super(issue.reason);
     this.name = 'ImportError';
-    this.issue = issue;
+    this.issue = {...issue, ...(table && {table})};
   }
 }
 

@@ -19,8 +19,8 @@ import {MenuSection} from '../../../ui/MenuSection';
 import {ExpandableRow} from '../ExpandableRow';
 import {ExceptionControls} from './ExceptionControls';
 
-/** An imported place can have hundreds of exceptions, one for each public holiday. */
-const PAGE_SIZE = 8;
+/** An imported place can have dozens of exceptions, one for each public holiday. */
+const COLLAPSED_ROW_COUNT = 6;
 
 /** Edits a `HoursException[]` value. */
 export function HoursExceptionsField<Values extends FieldValues, Output>({
@@ -40,9 +40,10 @@ export function HoursExceptionsField<Values extends FieldValues, Output>({
   // The controller's own value misses the changes of the nested note fields.
   const exceptions = useWatch({control, name}) as HoursException[];
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const [initialCount] = useState(exceptions.length);
-  const hiddenCount = Math.min(initialCount, exceptions.length) - visibleCount;
+  const [areAllVisible, setAreAllVisible] = useState(false);
+  const visibleExceptions = areAllVisible
+    ? exceptions
+    : exceptions.slice(0, COLLAPSED_ROW_COUNT);
 
   function addException() {
     const {date} = getTownTime(clock.getNow(), timeZone);
@@ -51,6 +52,7 @@ export function HoursExceptionsField<Values extends FieldValues, Output>({
       {startDate: date, endDate: date, hours: [], note: ''},
     ]);
     setExpandedIndex(exceptions.length);
+    setAreAllVisible(true);
   }
 
   function removeException(removedIndex: number) {
@@ -59,9 +61,6 @@ export function HoursExceptionsField<Values extends FieldValues, Output>({
   }
 
   function renderException(exception: HoursException, index: number) {
-    const isHidden =
-      index >= visibleCount && index < initialCount && index !== expandedIndex;
-    if (isHidden) return null;
     return (
       <ExpandableRow
         key={index}
@@ -111,13 +110,13 @@ export function HoursExceptionsField<Values extends FieldValues, Output>({
           : undefined
       }>
       <MenuSection>
-        {exceptions.map(renderException)}
-        {hiddenCount > 0 && (
+        {visibleExceptions.map(renderException)}
+        {visibleExceptions.length < exceptions.length && (
           <MenuRow
             color="primary"
             label={t('portal.exceptions.showMore')}
             trailing={null}
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+            onPress={() => setAreAllVisible(true)}
           />
         )}
         {exceptions.length < MAX_HOURS_EXCEPTION_COUNT && (

@@ -1,13 +1,13 @@
 import type {OpeningHours} from '@townbell/domain/hours/openingHours';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
-import {spacing} from '../../../styles/tokens';
 import {Chip} from '../../../ui/Chip';
 import {Divider} from '../../../ui/Divider';
 import {useFormatter} from '../../../ui/format/useFormatter';
 import {Text} from '../../../ui/Text';
+import {ChipGroup} from '../ChipGroup';
 import {ExpandableRow} from '../ExpandableRow';
 import {formatIntervals} from './formatIntervals';
 import {getIntervals, setIntervals, WEEKDAYS, WORKDAYS} from './hoursEditing';
@@ -33,11 +33,11 @@ export function WeeklyHoursRows({
       {label: t('portal.hours.everyDay'), weekdays: WEEKDAYS},
     ];
     return (
-      <View role="group" aria-label={t('portal.hours.copyTo')}>
+      <View>
         <Text variant="small" color="textSecondary">
           {t('portal.hours.copyTo')}
         </Text>
-        <View style={styles.chips}>
+        <ChipGroup accessibilityLabel={t('portal.hours.copyTo')}>
           {targets.map(({label, weekdays}) => (
             <Chip
               key={label}
@@ -53,7 +53,7 @@ export function WeeklyHoursRows({
               }}
             />
           ))}
-        </View>
+        </ChipGroup>
       </View>
     );
   }
@@ -88,7 +88,3 @@ export function WeeklyHoursRows({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-});

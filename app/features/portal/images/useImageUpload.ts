@@ -1,4 +1,4 @@
-import {useIsMutating, useMutation} from '@tanstack/react-query';
+import {useMutation} from '@tanstack/react-query';
 import {
   type ImageKind,
   MAX_IMAGE_BYTES,
@@ -12,8 +12,8 @@ import {ApiError} from '../../../services/api/ApiError';
 import {reducePhoto} from '../../../services/media/reducePhoto';
 import {useServices} from '../../../services/ServicesContext';
 import {getErrorMessage} from '../../../ui/format/getErrorMessage';
+import {UPLOAD_MUTATION_KEY} from '../useIsUploading';
 
-const UPLOAD_MUTATION_KEY = ['imageUpload'];
 const MAX_SIDES_PX: Record<ImageKind, number> = {photo: 1600, panorama: 4096};
 
 interface ImageUploadOptions {
@@ -22,10 +22,6 @@ interface ImageUploadOptions {
   pickPhotos: () => Promise<Photo[]>;
   /** Receives each image as soon as it is stored, so that a later failure keeps the earlier ones. */
   onUploaded: (mediaUrl: string) => void;
-}
-
-export function useIsUploading(): boolean {
-  return useIsMutating({mutationKey: UPLOAD_MUTATION_KEY}) > 0;
 }
 
 /** Picks images, reduces them and stores them with `POST /media`, one at a time. */

@@ -49,7 +49,7 @@ export type RouteItem = ImportItem<RouteInput>;
 
 export interface ParsedFile<Item> extends Pick<
   ImportResult,
-  'positionUnit' | 'skippedRows' | 'warnings'
+  'positionUnit' | 'skippedRows' | 'warnings' | 'table'
 > {
   entries: (Item & SourceLocation)[];
 }

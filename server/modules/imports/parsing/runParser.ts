@@ -78,7 +78,13 @@ export function runParser<Task extends ParserTask>(
           } as ParserOutputs[Task['kind']]);
           break;
         case 'failed':
-          reject(new ImportError(message.issue.code, message.issue.params));
+          reject(
+            new ImportError(
+              message.issue.code,
+              message.issue.params,
+              message.issue.table,
+            ),
+          );
           break;
       }
     });

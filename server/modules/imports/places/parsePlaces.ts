@@ -1,4 +1,5 @@
 import type {PlaceImportOptions} from '@townbell/domain/imports/importRequest';
+import type {ImportTable} from '@townbell/domain/imports/importTable';
 
 import {createHoursConverter} from '../hours/hoursConverter';
 import {ImportError} from '../importIssues';
@@ -18,7 +19,7 @@ import {
 } from './geoJsonFeatures';
 import {getOsmName, hasOsmTags, readOsmFeature} from './osmFeatures';
 import {convertPlaceRecord, type PlaceRecord} from './placeRecord';
-import {assertColumns, findColumns} from './tableColumns';
+import {assertColumns, describeTable, findColumns} from './tableColumns';
 import {getRowValues, readTableRow, type Table} from './tableRows';
 
 /** The first bytes of a ZIP archive (xlsx, ods) and of a compound file (xls), decoded as Windows-1252. */
@@ -33,17 +34,22 @@ interface PlaceSource extends SourceLocation {
   readRecord: () => PlaceRecord;
 }
 
+interface SourceList {
+  sources: PlaceSource[];
+  table?: ImportTable;
+}
+
 function listTableSources(
   {headers, rows}: Table,
   options: PlaceOptions,
   {town}: ParseContext,
-): PlaceSource[] {
+): SourceList {
   const columns = findColumns(headers, options.columns);
   assertColumns(headers, columns, {
     mappedHeaders: options.columns,
     hasGeometry: rows.some(row => row.geometry),
   });
-  return rows.map(row => {
+  const sources = rows.map(row => {
     const values = getRowValues(row, columns);
     function readRecord(): PlaceRecord {
       const cellCount = countCells(row.cells);
@@ -64,20 +70,22 @@ function listTableSources(
       readRecord,
     };
   });
+  return {sources, table: describeTable(headers)};
 }
 
 function listFeatureSources(
   features: GeoJsonFeature[],
   options: PlaceOptions,
   context: ParseContext,
-): PlaceSource[] {
-  if (features.length === 0) return [];
+): SourceList {
+  if (features.length === 0) return {sources: []};
   if (Object.keys(options.columns).length === 0 && features.some(hasOsmTags)) {
-    return features.map(feature => ({
+    const sources = features.map(feature => ({
       sourcePosition: feature.sourcePosition,
       label: getOsmName(feature, context.town),
       readRecord: () => readOsmFeature(feature, context.town, options.category),
     }));
+    return {sources};
   }
   const headers = [
     ...new Set(features.flatMap(feature => feature.propertyNames)),
@@ -93,20 +101,24 @@ function listFeatureSources(
 }
 
 /** Fails the import when one cause that concerns the whole file has left no place to import. */
-function assertUsableFile({entries, skippedRows}: ParsedFile<PlaceItem>): void {
+function assertUsableFile({
+  entries,
+  skippedRows,
+  table,
+}: ParsedFile<PlaceItem>): void {
   if (entries.length > 0) return;
   if (skippedRows.length === 0) throw new ImportError('file_empty');
   const projectedRow = skippedRows.find(
     ({code}) => code === 'coordinates_projected',
   );
   if (projectedRow)
-    throw new ImportError(projectedRow.code, projectedRow.params);
+    throw new ImportError(projectedRow.code, projectedRow.params, table);
   if (
     skippedRows.some(
       ({code}) => code === 'category_missing' || code === 'category_unknown',
     )
   ) {
-    throw new ImportError('category_required');
+    throw new ImportError('category_required', {}, table);
   }
 }
 
@@ -124,7 +136,7 @@ export function parsePlaces(
   }
   const isGeoJson =
     text.trimStart().startsWith('{') || text.startsWith(RECORD_SEPARATOR);
-  const sources = isGeoJson
+  const {sources, table} = isGeoJson
     ? listFeatureSources(readGeoJsonFeatures(text), options, context)
     : listTableSources(readCsvTable(text, options.columns), options, context);
 
@@ -134,6 +146,7 @@ export function parsePlaces(
   };
   const parsedFile: ParsedFile<PlaceItem> = {
     positionUnit: isGeoJson ? 'feature' : 'row',
+    table,
     ...collectEntries(
       sources,
       (source, addWarning) => [

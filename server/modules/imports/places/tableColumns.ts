@@ -3,9 +3,14 @@ import {
   type PlaceColumnField,
   type PlaceImportOptions,
 } from '@townbell/domain/imports/importRequest';
+import {
+  type ImportTable,
+  MAX_LISTED_HEADER_COUNT,
+} from '@townbell/domain/imports/importTable';
 import {foldText} from '@townbell/domain/search/searchText';
 
 import {ImportError} from '../importIssues';
+import {cleanText} from '../parsing/importText';
 
 /** English, German and French headers as `getHeaderKey` spells them, best match first. */
 const HEADER_KEYS: Record<PlaceColumnField, string> = {
@@ -75,6 +80,20 @@ export function findColumns(
   return columns;
 }
 
+/** Lists the headers that a field can be mapped to, and those that are recognised without a mapping. */
+export function describeTable(headers: string[]): ImportTable {
+  const labels = headers.map(header => cleanText(stripHeaderType(header)));
+  const recognizedHeaders = Object.entries(findColumns(headers, {})).map(
+    ([field, index]) => [field, labels[index]] as const,
+  );
+  return {
+    headers: [...new Set(labels)]
+      .filter(label => label !== '')
+      .slice(0, MAX_LISTED_HEADER_COUNT),
+    recognizedHeaders: Object.fromEntries(recognizedHeaders),
+  };
+}
+
 /** Throws if the table lacks a mapped column, the name, or the coordinates that no geometry supplies. */
 export function assertColumns(
   headers: string[],
@@ -84,24 +103,22 @@ export function assertColumns(
     hasGeometry,
   }: {mappedHeaders: PlaceImportOptions['columns']; hasGeometry: boolean},
 ): void {
+  const table = describeTable(headers);
   const params = {
-    headers: headers
-      .map(stripHeaderType)
-      .filter(header => header !== '')
-      .join(', '),
+    headers: table.headers.join(', '),
   };
   for (const field of PLACE_COLUMN_FIELDS) {
     const header = mappedHeaders[field];
     if (header !== undefined && !(field in columns))
-      throw new ImportError('column_not_found', {header, ...params});
+      throw new ImportError('column_not_found', {header, ...params}, table);
   }
   if (!('name' in columns))
-    throw new ImportError('name_column_missing', params);
+    throw new ImportError('name_column_missing', params, table);
   if (
     hasGeometry ||
     'coordinates' in columns ||
     ('lat' in columns && 'lon' in columns)
   )
     return;
-  throw new ImportError('coordinate_columns_missing', params);
+  throw new ImportError('coordinate_columns_missing', params, table);
 }

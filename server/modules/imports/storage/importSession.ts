@@ -28,7 +28,7 @@ export interface ImportSession extends Pick<ImportSettings, 'onProgress'> {
 /** Runs `storeEntries` in one content transaction, or without any in a dry run, and returns what it counted. */
 export async function runImportSession(
   context: CoreContext,
-  {positionUnit, skippedRows, warnings}: ParsedFile<unknown>,
+  {positionUnit, skippedRows, warnings, table}: ParsedFile<unknown>,
   {isDryRun, onProgress}: ImportSettings,
   storeEntries: (session: ImportSession) => Promise<void>,
 ): Promise<ImportResult> {
@@ -40,6 +40,7 @@ export async function runImportSession(
     positionUnit,
     skippedRows,
     warnings,
+    ...(table && {table}),
   };
   const session = {result, onProgress, now: context.clock.getNow()};
   if (isDryRun)
