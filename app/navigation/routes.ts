@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {OfferStatus} from '@townbell/domain/content/offer';
 import type {Municipality} from '@townbell/domain/municipality/municipality';
 
 export type TabParamList = {
@@ -43,7 +44,7 @@ export type RootStackParamList = {
   DataCredits: undefined;
   DeleteMyData: undefined;
 
-  BusinessPortal: undefined;
+  BusinessPortal: {status?: OfferStatus} | undefined;
   OfferEditor: {offerId?: string; copiedOfferId?: string} | undefined;
   OwnPlaceList: undefined;
   OwnPlaceEditor: {placeId: string};

@@ -12,6 +12,7 @@ export const ERROR_STATUS_CODES = {
   invalid_code: 401,
   forbidden: 403,
   business_suspended: 403,
+  offer_taken_down: 403,
   not_found: 404,
   edit_conflict: 409,
   already_exists: 409,

@@ -1,6 +1,14 @@
 import {creationShape} from '@townbell/domain/api/creation';
-import {createListPageSchema, listQuerySchema} from '@townbell/domain/api/listPage';
-import {COLLECTION_NAMES, CONTENT_SCHEMAS, type ContentType} from '@townbell/domain/content/contentTypes';
+import {
+  createListPageSchema,
+  listQuerySchema,
+} from '@townbell/domain/api/listPage';
+import type {SessionRole} from '@townbell/domain/auth/session';
+import {
+  COLLECTION_NAMES,
+  CONTENT_SCHEMAS,
+  type ContentType,
+} from '@townbell/domain/content/contentTypes';
 import {createPatchSchema} from '@townbell/domain/validation/patchSchema';
 import type * as z from 'zod';
 
@@ -20,54 +28,125 @@ import {createItemOnce, saveEditedItem} from './editItems';
 
 const config = {access: CONTENT_ROLES};
 
-export function registerListRoute(api: Api, {database}: ServerContext, type: ContentType, direction: KeysetOrder['direction'] = 'asc'): void {
+export function registerListRoute(
+  api: Api,
+  {database}: ServerContext,
+  type: ContentType,
+  direction: KeysetOrder['direction'] = 'asc',
+): void {
   const collectionName = COLLECTION_NAMES[type];
   api.get(
     `/${collectionName}`,
-    {config, schema: {summary: `List ${collectionName}`, querystring: listQuerySchema, response: {200: createListPageSchema(CONTENT_SCHEMAS[type])}}},
+    {
+      config,
+      schema: {
+        summary: `List ${collectionName}`,
+        querystring: listQuerySchema,
+        response: {200: createListPageSchema(CONTENT_SCHEMAS[type])},
+      },
+    },
     request => listItems(database, type, {...request.query, direction}),
   );
 }
 
-export function registerGetRoute(api: Api, {database}: ServerContext, type: ContentType): void {
+export function registerGetRoute(
+  api: Api,
+  {database}: ServerContext,
+  type: ContentType,
+  access: readonly SessionRole[] = CONTENT_ROLES,
+): void {
   api.get(
     `/${COLLECTION_NAMES[type]}/:id`,
-    {config, schema: {summary: `Get one ${type} item`, params: idParamsSchema, response: {200: CONTENT_SCHEMAS[type]}}},
+    {
+      config: {access},
+      schema: {
+        summary: `Get one ${type} item`,
+        params: idParamsSchema,
+        response: {200: CONTENT_SCHEMAS[type]},
+      },
+    },
     request => getItem(database, type, request.params.id),
   );
 }
 
 /** For types whose items consist of their input alone. */
-export function registerCreateRoute(api: Api, context: ServerContext, type: 'place' | 'route' | 'tour', inputSchema: z.ZodObject): void {
+export function registerCreateRoute(
+  api: Api,
+  context: ServerContext,
+  type: 'place' | 'route' | 'tour',
+  inputSchema: z.ZodObject,
+): void {
   const itemSchema = CONTENT_SCHEMAS[type];
   api.post(
     `/${COLLECTION_NAMES[type]}`,
-    {config, schema: {summary: `Create one ${type} item`, body: inputSchema.safeExtend(creationShape), response: {200: itemSchema, 201: itemSchema}}},
+    {
+      config,
+      schema: {
+        summary: `Create one ${type} item`,
+        body: inputSchema.safeExtend(creationShape),
+        response: {200: itemSchema, 201: itemSchema},
+      },
+    },
     async ({body}, reply) => {
-      const {item, statusCode} = await createItemOnce(context, type, body, (transaction, id) =>
-        saveEditedItem(transaction, type, {...body, id} as ItemDraft<typeof type>),
+      const {item, statusCode} = await createItemOnce(
+        context,
+        type,
+        body,
+        (transaction, id) =>
+          saveEditedItem(transaction, type, {...body, id} as ItemDraft<
+            typeof type
+          >),
       );
       return reply.code(statusCode).send(item);
     },
   );
 }
 
-export function registerPatchRoute(api: Api, context: ServerContext, type: ContentType, inputSchema: z.ZodObject): void {
+export function registerPatchRoute(
+  api: Api,
+  context: ServerContext,
+  type: ContentType,
+  inputSchema: z.ZodObject,
+): void {
   api.patch(
     `/${COLLECTION_NAMES[type]}/:id`,
-    {config, schema: {summary: `Change fields of one ${type} item`, params: idParamsSchema, body: createPatchSchema(inputSchema), response: {200: CONTENT_SCHEMAS[type]}}},
+    {
+      config,
+      schema: {
+        summary: `Change fields of one ${type} item`,
+        params: idParamsSchema,
+        body: createPatchSchema(inputSchema),
+        response: {200: CONTENT_SCHEMAS[type]},
+      },
+    },
     request =>
       writeContent(context, async transaction => {
         const item = await getItem(transaction, type, request.params.id);
-        return saveEditedItem(transaction, type, applyPatch(item, request.body, inputSchema), item);
+        return saveEditedItem(
+          transaction,
+          type,
+          applyPatch(item, request.body, inputSchema),
+          item,
+        );
       }),
   );
 }
 
-export function registerDeleteRoute(api: Api, context: ServerContext, type: ContentType): void {
+export function registerDeleteRoute(
+  api: Api,
+  context: ServerContext,
+  type: ContentType,
+): void {
   api.delete(
     `/${COLLECTION_NAMES[type]}/:id`,
-    {config, schema: {summary: `Delete one ${type} item`, params: idParamsSchema, response: noContentResponse}},
+    {
+      config,
+      schema: {
+        summary: `Delete one ${type} item`,
+        params: idParamsSchema,
+        response: noContentResponse,
+      },
+    },
     async (request, reply) => {
       await writeContent(context, async transaction => {
         const {id} = await getItem(transaction, type, request.params.id);

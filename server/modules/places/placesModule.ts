@@ -1,17 +1,32 @@
-import {createPlaceInputSchema, placeInputSchema, placeSchema} from '@townbell/domain/content/place';
+import {
+  createPlaceInputSchema,
+  placeInputSchema,
+  placeSchema,
+} from '@townbell/domain/content/place';
 import {createPatchSchema} from '@townbell/domain/validation/patchSchema';
 
 import {idParamsSchema} from '../../http/routeSchemas';
 import {getCaller, SESSION_ROLES} from '../auth/callers';
-import {registerCreateRoute, registerDeleteRoute, registerGetRoute, registerListRoute} from '../editing/itemRoutes';
+import {
+  registerCreateRoute,
+  registerDeleteRoute,
+  registerGetRoute,
+  registerListRoute,
+} from '../editing/itemRoutes';
 import type {ServerModule} from '../ServerModule';
 import {updatePlace} from './updatePlace';
 
 export const placesModule: ServerModule = {
   registerRoutes(api, context) {
     registerListRoute(api, context, 'place');
-    registerGetRoute(api, context, 'place');
-    registerCreateRoute(api, context, 'place', createPlaceInputSchema(context.municipality.boundingBox));
+    // Places are public, and a business loads its own to edit their hours.
+    registerGetRoute(api, context, 'place', SESSION_ROLES);
+    registerCreateRoute(
+      api,
+      context,
+      'place',
+      createPlaceInputSchema(context.municipality.boundingBox),
+    );
     registerDeleteRoute(api, context, 'place');
 
     api.patch(
@@ -19,13 +34,20 @@ export const placesModule: ServerModule = {
       {
         config: {access: SESSION_ROLES},
         schema: {
-          summary: 'Change fields of a place; a business only the hours and contact fields of its own',
+          summary:
+            'Change fields of a place; a business only the hours and contact fields of its own',
           params: idParamsSchema,
           body: createPatchSchema(placeInputSchema),
           response: {200: placeSchema},
         },
       },
-      request => updatePlace(context, getCaller(request, SESSION_ROLES), request.params.id, request.body),
+      request =>
+        updatePlace(
+          context,
+          getCaller(request, SESSION_ROLES),
+          request.params.id,
+          request.body,
+        ),
     );
   },
 };
