@@ -10,6 +10,9 @@ import {getListedReports, writeReports} from './reportQueries';
 
 const PAGE_SIZE = 200;
 
+/** The query that holds the failure of a screen's refresh. Any successful refresh clears it. */
+export const REPORT_REFRESH_QUERY_KEY = ['reportRefresh'];
+
 async function fetchDeviceReports({deviceApi}: AppServices): Promise<DeviceReport[]> {
   const reports: DeviceReport[] = [];
   let cursor: string | undefined;
@@ -58,6 +61,7 @@ const getRefresher = memoizeByOwner((services: AppServices) => {
   const downloadPhotos = createSingleFlight(() => downloadMissingPhotos(services));
   return createSingleFlight(async () => {
     await getReportMutex(services)(async () => storeDeviceReports(services, await fetchDeviceReports(services)));
+    services.queryClient.setQueriesData({queryKey: REPORT_REFRESH_QUERY_KEY}, null);
     void services.jobs.run(downloadPhotos);
   });
 });
