@@ -94,6 +94,21 @@ test('a queued report and its photo survive a restart and an emptied cache direc
     .toMatchObject([{photoUrls: [expect.any(String)]}]);
 });
 
+test('Send scrolls to a missing location', async ({phone, page}) => {
+  await phone.open();
+  await phone.openTab('Report');
+  await page.getByRole('radio', {name: 'Waste'}).click();
+  await page
+    .getByRole('textbox', {name: 'Description'})
+    .fill(REPORT_DESCRIPTION);
+
+  await pressButton(page, 'Send report');
+
+  await expect(
+    page.getByText('Use your location or set the pin'),
+  ).toBeInViewport();
+});
+
 test('a double tap on Send stores one report', async ({town, phone, page}) => {
   await phone.open();
   await fillReportForm(phone);

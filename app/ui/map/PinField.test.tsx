@@ -7,13 +7,22 @@ import {PinField} from './PinField';
 
 async function renderPinField(value = null, options = {}) {
   const onChange = jest.fn();
-  const context = await renderWithProviders(<PinField label="Where?" value={value} onChange={onChange} />, options);
+  const context = await renderWithProviders(
+    <PinField label="Where?" value={value} onChange={onChange} />,
+    options,
+  );
   async function pressButton(name) {
     await context.user.press(screen.getByRole('button', {name}));
     await context.runAndSettle();
   }
   const tapMap = pin =>
-    context.runAndSettle(() => fireEvent(screen.getByLabelText('Map for choosing a location'), 'press', pin));
+    context.runAndSettle(() =>
+      fireEvent(
+        screen.getByLabelText('Map for choosing a location'),
+        'press',
+        pin,
+      ),
+    );
   return {...context, onChange, pressButton, tapMap};
 }
 
@@ -22,7 +31,9 @@ it('cannot be confirmed before a pin is set', async () => {
 
   await pressButton('Set pin on map');
 
-  expect(screen.getByRole('button', {name: 'Use this location'})).toBeDisabled();
+  expect(
+    screen.getByRole('button', {name: 'Use this location'}),
+  ).toBeDisabled();
 });
 
 it('confirms a tapped position', async () => {
@@ -42,7 +53,21 @@ it('cannot confirm a position outside the municipality', async () => {
   await tapMap({lat: 49, lon: 9.2});
 
   expect(screen.getByText('Outside the municipality')).toBeVisible();
-  expect(screen.getByRole('button', {name: 'Use this location'})).toBeDisabled();
+  expect(
+    screen.getByRole('button', {name: 'Use this location'}),
+  ).toBeDisabled();
+});
+
+it('keeps the map in the town when the device is elsewhere', async () => {
+  const {mapHandle, pressButton} = await renderPinField(TOWN_CENTER, {
+    position: {lat: 49, lon: 9.2},
+  });
+  await pressButton('Move pin');
+
+  await pressButton('Use my location');
+
+  expect(screen.getByText('Outside the municipality')).toBeVisible();
+  expect(mapHandle.moveCamera).not.toHaveBeenCalled();
 });
 
 it('moves the pin by 10 m with a step button', async () => {
@@ -52,7 +77,9 @@ it('moves the pin by 10 m with a step button', async () => {
   await pressButton('Move pin 10 metres east');
   await pressButton('Use this location');
 
-  expect(onChange.mock.calls).toEqual([[offsetCoordinates(TOWN_CENTER, {eastM: 10})]]);
+  expect(onChange.mock.calls).toEqual([
+    [offsetCoordinates(TOWN_CENTER, {eastM: 10})],
+  ]);
 });
 
 it('keeps the value when the picker is closed', async () => {
@@ -71,7 +98,10 @@ it('switches to the satellite layer', async () => {
 
   await pressButton('Show satellite view');
 
-  expect(screen.getByLabelText('Map for choosing a location').props.tileLayer.urlTemplate).toContain('/satellite/');
+  expect(
+    screen.getByLabelText('Map for choosing a location').props.tileLayer
+      .urlTemplate,
+  ).toContain('/satellite/');
 });
 
 it.each([
@@ -79,14 +109,21 @@ it.each([
   [{eastM: -100}, /^100\sm west of Town hall$/],
   [{northM: 2}, /^Town hall$/],
   [{northM: 1000}, /^48.40899, 9.20000$/],
-])('describes a pin at the offset %j from a place', async (offset, expected) => {
-  await renderPinField(offsetCoordinates(TOWN_CENTER, offset), {content: {places: [buildPlace({name: 'Town hall'})]}});
+])(
+  'describes a pin at the offset %j from a place',
+  async (offset, expected) => {
+    await renderPinField(offsetCoordinates(TOWN_CENTER, offset), {
+      content: {places: [buildPlace({name: 'Town hall'})]},
+    });
 
-  expect(await screen.findByText(expected)).toBeVisible();
-});
+    expect(await screen.findByText(expected)).toBeVisible();
+  },
+);
 
 it('offers the settings when location is blocked', async () => {
-  const {platform, pressButton} = await renderPinField(null, {permissions: {location: 'blocked'}});
+  const {platform, pressButton} = await renderPinField(null, {
+    permissions: {location: 'blocked'},
+  });
 
   await pressButton('Use my location');
   await pressButton('Open settings');

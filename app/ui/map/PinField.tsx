@@ -21,13 +21,18 @@ interface PinFieldProps {
 }
 
 /** Reads the device's position only when the user asks for it. A pin outside the municipality shows its error at once. */
-export function PinField({label, value, onChange, errorMessage}: PinFieldProps) {
+export function PinField({
+  label,
+  value,
+  onChange,
+  errorMessage,
+}: PinFieldProps) {
   const {t} = useTranslation();
-  const townCenter = useMunicipality()?.center;
+  const municipality = useMunicipality();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const locator = usePinLocator(onChange);
   const {description, isOutside} = usePinDescription(value);
-  if (!townCenter) return null;
+  if (!municipality) return null;
 
   function confirmPin(pin: Coordinates) {
     setIsPickerOpen(false);
@@ -39,13 +44,18 @@ export function PinField({label, value, onChange, errorMessage}: PinFieldProps) 
     <Field
       label={label}
       hint={description ?? undefined}
-      errorMessage={isOutside ? t('errors.field.outside_municipality') : errorMessage}>
+      errorMessage={
+        isOutside ? t('errors.field.outside_municipality') : errorMessage
+      }>
       <MapPreview
-        center={value ?? townCenter}
+        center={value ?? municipality.center}
         icon={value ? undefined : null}
         accessibilityLabel={t(value ? 'pin.preview' : 'pin.emptyPreview')}
         action={
-          <FloatingPill label={t(value ? 'pin.movePin' : 'pin.setPin')} onPress={() => setIsPickerOpen(true)} />
+          <FloatingPill
+            label={t(value ? 'pin.movePin' : 'pin.setPin')}
+            onPress={() => setIsPickerOpen(true)}
+          />
         }
       />
       {!value && (
@@ -57,9 +67,19 @@ export function PinField({label, value, onChange, errorMessage}: PinFieldProps) 
           onPress={locator.locate}
         />
       )}
-      {!value && locator.failure && <LocatorFailureBanner failure={locator.failure} />}
-      <BottomSheet isFullHeight isVisible={isPickerOpen} title={t('pin.title')} onClose={() => setIsPickerOpen(false)}>
-        <PinPicker initialPin={value} townCenter={townCenter} onConfirm={confirmPin} />
+      {!value && locator.failure && (
+        <LocatorFailureBanner failure={locator.failure} />
+      )}
+      <BottomSheet
+        isFullHeight
+        isVisible={isPickerOpen}
+        title={t('pin.title')}
+        onClose={() => setIsPickerOpen(false)}>
+        <PinPicker
+          initialPin={isOutside ? null : value}
+          municipality={municipality}
+          onConfirm={confirmPin}
+        />
       </BottomSheet>
     </Field>
   );

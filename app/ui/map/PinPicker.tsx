@@ -1,4 +1,6 @@
+import {isWithinMunicipality} from '@townbell/domain/geo/boundingBox';
 import type {Coordinates} from '@townbell/domain/geo/coordinates';
+import type {Municipality} from '@townbell/domain/municipality/municipality';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -22,12 +24,16 @@ import {usePinLocator} from './usePinLocator';
 
 interface PinPickerProps {
   initialPin: Coordinates | null;
-  townCenter: Coordinates;
+  municipality: Municipality;
   onConfirm: (pin: Coordinates) => void;
 }
 
 /** The content of a full-height sheet. A tap on the map, a place search, the step buttons or the device sets the pin. */
-export function PinPicker({initialPin, townCenter, onConfirm}: PinPickerProps) {
+export function PinPicker({
+  initialPin,
+  municipality,
+  onConfirm,
+}: PinPickerProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,6 +43,8 @@ export function PinPicker({initialPin, townCenter, onConfirm}: PinPickerProps) {
   const [searchText, setSearchText] = useState('');
 
   function centerMap(center: Coordinates) {
+    // There are no tiles beyond the municipality, so the user could not find the way back.
+    if (!isWithinMunicipality(center, municipality.boundingBox)) return;
     moveCamera({center, zoom: Math.max(zoomRef.current, STREET_ZOOM)});
   }
 
@@ -46,7 +54,9 @@ export function PinPicker({initialPin, townCenter, onConfirm}: PinPickerProps) {
   });
   const {description, isOutside} = usePinDescription(pin);
   const isSearching = searchText.trim() !== '';
-  useAnnouncement(isOutside ? t('errors.field.outside_municipality') : description);
+  useAnnouncement(
+    isOutside ? t('errors.field.outside_municipality') : description,
+  );
 
   function movePin(position: Coordinates) {
     locator.cancel();
@@ -67,14 +77,18 @@ export function PinPicker({initialPin, townCenter, onConfirm}: PinPickerProps) {
   return (
     <>
       <Stack gutter style={styles.search}>
-        <SearchField placeholder={t('pin.search')} value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          placeholder={t('pin.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       </Stack>
       <View style={styles.fill}>
         <View aria-hidden={isSearching} style={styles.fill}>
           <PinPickerMap
             mapRef={mapRef}
             pin={pin}
-            townCenter={townCenter}
+            townCenter={municipality.center}
             isLocating={locator.isLocating}
             onLocate={locator.locate}
             onPress={movePin}
@@ -86,19 +100,33 @@ export function PinPicker({initialPin, townCenter, onConfirm}: PinPickerProps) {
         </View>
         {isSearching && (
           <View style={[StyleSheet.absoluteFill, styles.results]}>
-            <PinSearchResults searchText={searchText} onSelect={selectSearchResult} />
+            <PinSearchResults
+              searchText={searchText}
+              onSelect={selectSearchResult}
+            />
           </View>
         )}
       </View>
       {!isSearching && (
-        <Stack gutter style={[styles.footer, {paddingBottom: insets.bottom + spacing.md}]}>
-          {locator.failure && <LocatorFailureBanner failure={locator.failure} />}
+        <Stack
+          gutter
+          style={[styles.footer, {paddingBottom: insets.bottom + spacing.md}]}>
+          {locator.failure && (
+            <LocatorFailureBanner failure={locator.failure} />
+          )}
           {isOutside ? (
             <FieldMessage message={t('errors.field.outside_municipality')} />
           ) : (
-            <IconText icon="location-outline" text={description ?? t('pin.hint')} />
+            <IconText
+              icon="location-outline"
+              text={description ?? t('pin.hint')}
+            />
           )}
-          <Button label={t('pin.confirm')} isDisabled={!pin || isOutside} onPress={() => pin && onConfirm(pin)} />
+          <Button
+            label={t('pin.confirm')}
+            isDisabled={!pin || isOutside}
+            onPress={() => pin && onConfirm(pin)}
+          />
         </Stack>
       )}
     </>

@@ -7,11 +7,10 @@ import {useTranslation} from 'react-i18next';
 import {useRootNavigation} from '../../../navigation/useRootNavigation';
 import {Button} from '../../../ui/Button';
 import {SubmitBar} from '../../../ui/forms/SubmitBar';
-import {FormContent} from '../../../ui/screens/FormContent';
 import {TabScreen} from '../../../ui/screens/TabScreen';
 import type {ComposingReport} from '../data/localReport';
 import {EmergencyLine} from './EmergencyLine';
-import {ReportFields} from './ReportFields';
+import {ReportFormContent} from './ReportFormContent';
 import {useDiscardPrompt} from './useDiscardPrompt';
 import {useReportForm} from './useReportForm';
 
@@ -22,7 +21,11 @@ interface NewReportFormProps {
   onReset: () => void;
 }
 
-export function NewReportForm({report, municipality, onReset}: NewReportFormProps) {
+export function NewReportForm({
+  report,
+  municipality,
+  onReset,
+}: NewReportFormProps) {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const openMyReports = () => navigation.navigate('MyReports');
@@ -36,7 +39,10 @@ export function NewReportForm({report, municipality, onReset}: NewReportFormProp
   });
   const confirmDiscard = useDiscardPrompt(formState, onReset);
   const {control, clearErrors} = formState.form;
-  const hasContent = useWatch({control, compute: values => Object.values(values).flat().some(Boolean)});
+  const hasContent = useWatch({
+    control,
+    compute: values => Object.values(values).flat().some(Boolean),
+  });
 
   // The second half of a double tap on Send can validate the empty form that replaced the sent one.
   useFocusEffect(useCallback(() => clearErrors(), [clearErrors]));
@@ -44,15 +50,34 @@ export function NewReportForm({report, municipality, onReset}: NewReportFormProp
   return (
     <TabScreen
       title={t('reports.form.title')}
-      action={<Button variant="text" label={t('reports.list.title')} onPress={openMyReports} />}
-      bottomBar={<SubmitBar submission={formState.submission} submitLabel={t('reports.form.send')} />}>
-      <FormContent>
-        <EmergencyLine phone={municipality.emergencyPhone} />
-        <ReportFields formState={formState} />
-        {hasContent && (
-          <Button variant="text" color="danger" icon="trash-outline" label={t('reports.discard.action')} onPress={confirmDiscard} />
-        )}
-      </FormContent>
+      action={
+        <Button
+          variant="text"
+          label={t('reports.list.title')}
+          onPress={openMyReports}
+        />
+      }
+      bottomBar={
+        <SubmitBar
+          submission={formState.submission}
+          submitLabel={t('reports.form.send')}
+        />
+      }>
+      <ReportFormContent
+        formState={formState}
+        header={<EmergencyLine phone={municipality.emergencyPhone} />}
+        footer={
+          hasContent && (
+            <Button
+              variant="text"
+              color="danger"
+              icon="trash-outline"
+              label={t('reports.discard.action')}
+              onPress={confirmDiscard}
+            />
+          )
+        }
+      />
     </TabScreen>
   );
 }
