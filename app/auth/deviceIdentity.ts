@@ -2,12 +2,15 @@ import type {DeviceIdentity} from '@townbell/domain/auth/deviceIdentity';
 
 import type {PlatformServices} from '../platform/PlatformServices';
 
-const DEVICE_SECRET_BYTE_COUNT = 32;
+const SECRET_BYTE_COUNT = 32;
 
 type IdentityPlatform = Pick<PlatformServices, 'device' | 'secureStorage'>;
 
-function formatHex(bytes: Uint8Array): string {
-  return Array.from(bytes, byte => byte.toString(16).padStart(2, '0')).join('');
+/** Returns 256 random bits as 64 hex digits. */
+export function createSecret(device: PlatformServices['device']): string {
+  return Array.from(device.createRandomBytes(SECRET_BYTE_COUNT), byte =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
 }
 
 async function loadDeviceIdentity({
@@ -16,9 +19,7 @@ async function loadDeviceIdentity({
 }: IdentityPlatform): Promise<DeviceIdentity> {
   let deviceSecret = await secureStorage.get('deviceSecret');
   if (deviceSecret === null) {
-    deviceSecret = formatHex(
-      device.createRandomBytes(DEVICE_SECRET_BYTE_COUNT),
-    );
+    deviceSecret = createSecret(device);
     await secureStorage.set('deviceSecret', deviceSecret);
   }
   return {deviceId: await device.getDeviceId(), deviceSecret};

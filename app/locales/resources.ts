@@ -16,6 +16,8 @@ import deImports from './de/imports.json';
 import deMap from './de/map.json';
 import deNavigation from './de/navigation.json';
 import deNews from './de/news.json';
+import deNewsEditor from './de/newsEditor.json';
+import deNotifications from './de/notifications.json';
 import deOffers from './de/offers.json';
 import dePin from './de/pin.json';
 import dePlaces from './de/places.json';
@@ -39,6 +41,8 @@ import enImports from './en/imports.json';
 import enMap from './en/map.json';
 import enNavigation from './en/navigation.json';
 import enNews from './en/news.json';
+import enNewsEditor from './en/newsEditor.json';
+import enNotifications from './en/notifications.json';
 import enOffers from './en/offers.json';
 import enPin from './en/pin.json';
 import enPlaces from './en/places.json';
@@ -69,6 +73,8 @@ export const en = {
   navigation: enNavigation,
   news: enNews,
   offers: enOffers,
+  newsEditor: enNewsEditor,
+  notifications: enNotifications,
   pin: enPin,
   places: enPlaces,
   portal: enPortal,
@@ -95,6 +101,8 @@ export const de: typeof en = {
   navigation: deNavigation,
   news: deNews,
   offers: deOffers,
+  newsEditor: deNewsEditor,
+  notifications: deNotifications,
   pin: dePin,
   places: dePlaces,
   portal: dePortal,

@@ -6,6 +6,8 @@ import {arScreens} from '../features/ar/arScreens';
 import {editorScreens} from '../features/editors/editorScreens';
 import {eventScreens} from '../features/events/eventScreens';
 import {newsScreens} from '../features/news/newsScreens';
+import {newsEditorScreens} from '../features/newsEditor/newsEditorScreens';
+import {notificationSettingsScreens} from '../features/notificationSettings/notificationSettingsScreens';
 import {offerScreens} from '../features/offers/offerScreens';
 import {placeScreens} from '../features/places/placeScreens';
 import {reportScreens} from '../features/reports/reportScreens';
@@ -37,6 +39,8 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
         {eventScreens}
         {newsScreens}
         {searchScreens}
+        {notificationSettingsScreens}
+        {newsEditorScreens}
         {placeScreens}
         {reportScreens}
         {tourScreens}

@@ -16,6 +16,7 @@ import type {
   PhotoService,
 } from './integrations';
 import type {NotificationService} from './notifications';
+import type {PushService} from './push';
 import type {LocationService, OrientationService} from './sensors';
 import type {FileStore, SecureStorage} from './storage';
 
@@ -39,6 +40,7 @@ export interface PlatformServices {
   location: LocationService;
   orientation: OrientationService;
   notifications: NotificationService;
+  push: PushService;
   photos: PhotoService;
   documents: DocumentPicker;
   calendar: CalendarEditor;

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 
 import {startReportRetries} from '../features/reports/data/startReportRetries';
+import {useNotificationEffects} from '../notifications/useNotificationEffects';
 import {useServices} from '../services/ServicesContext';
 import {startSyncTriggers} from '../services/sync/startSyncTriggers';
 import {useDeviceStateTracking} from './useDeviceStateTracking';
@@ -10,6 +11,7 @@ export function RootEffects(): null {
   const services = useServices();
 
   useDeviceStateTracking();
+  useNotificationEffects();
   useEffect(() => startReportRetries(services), [services]);
   useEffect(() => startSyncTriggers(services), [services]);
 

@@ -1,5 +1,6 @@
 import type {SqlJsStatic} from 'sql.js';
 
+import {FakePushGateway} from '../push/fakePushGateway';
 import {createFakeCalendar} from './fakeCalendar';
 import {createFakeClock} from './fakeClock';
 import {createFakeConnectivity} from './fakeConnectivity';
@@ -32,6 +33,7 @@ export function createFakePlatform(sqlJs: SqlJsStatic, apiUrl: string) {
     location: createFakeLocation(),
     orientation: createFakeOrientation(),
     notifications: createFakeNotifications(),
+    push: new FakePushGateway(),
     photos: createFakePhotos(),
     documents: createFakeDocuments(),
     calendar: createFakeCalendar(),

@@ -1,6 +1,7 @@
 import type {
   OutgoingPush,
   PushGateway,
+  PushMessageHandler,
 } from '@townbell/domain/push/pushGateway';
 import type {PushMessage, PushTopic} from '@townbell/domain/push/pushMessage';
 
@@ -14,7 +15,6 @@ export interface SentPush {
   message: PushMessage;
 }
 
-type MessageHandler = (message: PushMessage) => void;
 type TapHandler = (payload: PushMessage['payload']) => void;
 
 /** Both halves of the gateway, in memory. A sent message reaches the handlers only when a test delivers it. */
@@ -23,11 +23,14 @@ export class FakePushGateway implements PushGateway {
   readonly topicsByToken = new Map<string, PushTopic[]>();
   /** Includes pending and failed calls. */
   callCount = 0;
+  /** The token for which the app holds a connection. */
+  connectedToken: string | null = null;
 
   private condition: GatewayCondition = 'available';
   private readonly pendingCalls: (() => void)[] = [];
   private readonly deliveredPushes = new Set<SentPush>();
-  private readonly messageHandlers = new Set<MessageHandler>();
+  private readonly messageHandlers = new Set<PushMessageHandler>();
+  private readonly expiryHandlers = new Set<() => void>();
   private readonly tapHandlers = new Set<TapHandler>();
 
   async register(topics: PushTopic[]): Promise<string> {
@@ -54,7 +57,7 @@ export class FakePushGateway implements PushGateway {
     }
   }
 
-  onMessage(handler: MessageHandler): () => void {
+  onMessage(handler: PushMessageHandler): () => void {
     this.messageHandlers.add(handler);
     return () => this.messageHandlers.delete(handler);
   }
@@ -72,19 +75,47 @@ export class FakePushGateway implements PushGateway {
 
   /** Passes the undelivered messages of `deviceToken` to the `onMessage` handlers, and returns them. */
   deliverMessages(deviceToken: string): PushMessage[] {
-    const pushes = this.sentPushes.filter(
-      push =>
-        push.deviceToken === deviceToken && !this.deliveredPushes.has(push),
-    );
-    for (const push of pushes) {
-      this.deliveredPushes.add(push);
-      for (const handler of this.messageHandlers) handler(push.message);
+    const messages = this.takePendingMessages(deviceToken);
+    for (const message of messages) {
+      for (const handler of this.messageHandlers) void handler(message);
     }
-    return pushes.map(push => push.message);
+    return messages;
+  }
+
+  async receivePendingMessages(token: string): Promise<void> {
+    for (const message of this.takePendingMessages(token)) {
+      for (const handler of this.messageHandlers) await handler(message);
+    }
+  }
+
+  connect(token: string): () => void {
+    this.connectedToken = token;
+    return () => {
+      this.connectedToken = null;
+    };
+  }
+
+  onTokenExpired(handler: () => void): () => void {
+    this.expiryHandlers.add(handler);
+    return () => this.expiryHandlers.delete(handler);
+  }
+
+  expireToken(token: string): void {
+    this.topicsByToken.delete(token);
+    for (const handler of this.expiryHandlers) handler();
   }
 
   tapMessage(message: PushMessage): void {
     for (const handler of this.tapHandlers) handler(message.payload);
+  }
+
+  private takePendingMessages(deviceToken: string): PushMessage[] {
+    const pushes = this.sentPushes.filter(
+      push =>
+        push.deviceToken === deviceToken && !this.deliveredPushes.has(push),
+    );
+    for (const push of pushes) this.deliveredPushes.add(push);
+    return pushes.map(push => push.message);
   }
 
   private async applyCondition(): Promise<void> {

@@ -12,13 +12,16 @@ export interface PushSender {
   sendToTopic(topic: PushTopic, message: OutgoingPush): Promise<void>;
 }
 
+/** If it rejects, the transport reports the message again. */
+export type PushMessageHandler = (message: PushMessage) => Promise<void> | void;
+
 /** The phone's half. */
 export interface PushReceiver {
   /** Resolves to the device token. */
   register(topics: PushTopic[]): Promise<string>;
   updateTopics(token: string, topics: PushTopic[]): Promise<void>;
   /** Reports each message once, and returns the function that unsubscribes. */
-  onMessage(handler: (message: PushMessage) => void): () => void;
+  onMessage(handler: PushMessageHandler): () => void;
 }
 
 export type PushGateway = PushSender & PushReceiver;

@@ -25,7 +25,7 @@ import {secureStorage} from './secureStorage';
 import {WebView} from './WebView';
 
 /** Call once, while the bundle loads: it registers notifee's background event and foreground service runner. */
-export function createNativePlatform(): PlatformServices {
+export function createNativePlatform(): Omit<PlatformServices, 'push'> {
   return {
     apiUrl: getApiUrl(),
     clock: systemClock,

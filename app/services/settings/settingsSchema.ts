@@ -4,6 +4,7 @@ import {
   MAX_OFFER_RADIUS_KM,
   MIN_OFFER_RADIUS_KM,
 } from '@townbell/domain/offers/nearbyOffers';
+import {pushTopicSchema} from '@townbell/domain/push/pushMessage';
 import * as z from 'zod';
 
 /** A new setting is one line here and needs no migration. `catch` gives its default, also for an invalid stored value. */
@@ -18,6 +19,15 @@ export const settingsSchema = z.object({
   isOfferAlertEnabled: z.boolean().catch(true),
   lastOfferAlertAtMs: z.number().nullable().catch(null),
   seenOffers: z.record(z.string(), z.number()).catch({}),
+  isPushEnabled: z.boolean().catch(false),
+  isInstantDeliveryEnabled: z.boolean().catch(true),
+  pushTopics: z.array(pushTopicSchema).catch(['warnings', 'news']),
+  pushToken: z.string().nullable().catch(null),
+  /** Identifies the language and topics that the server has for `pushToken`. */
+  pushRegistrationKey: z.string().nullable().catch(null),
+  /** The id of the last displayed push message. */
+  pushCursor: z.int().catch(0),
+  dismissedNotificationOffers: z.array(z.enum(['home', 'report'])).catch([]),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

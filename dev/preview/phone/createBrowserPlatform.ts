@@ -1,6 +1,9 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
+import {createLongPollTransport} from '../../../app/notifications/transport/longPollTransport';
+import type {PushService} from '../../../app/platform/push';
 import type {SecretName} from '../../../app/platform/storage';
+import {getAppServices} from '../../../app/services/getAppServices';
 import {
   createFakeDatabase,
   type FakeDatabase,
@@ -46,7 +49,7 @@ function restoreNotifications(disk: PhoneDisk, hasForegroundService: boolean) {
   return notifications;
 }
 
-/** Returns the fakes, with their stored state on `disk`, and the browser's pickers and components. */
+/** Returns the fakes, with their stored state on `disk`, the real push transport, and the browser's pickers and components. */
 export async function createBrowserPlatform(apiUrl: string, disk: PhoneDisk) {
   const {os, deviceId} = readSettings();
   const sqlJs = await initSqlJs();
@@ -56,8 +59,13 @@ export async function createBrowserPlatform(apiUrl: string, disk: PhoneDisk) {
     onWrite: () => disk.scheduleWrite('database', () => database.exportImage()),
   });
 
-  return {
+  const push: PushService = createLongPollTransport(() =>
+    getAppServices(platform),
+  );
+
+  const platform = {
     ...fakes,
+    push,
     database,
     files: createFakeFileStore({
       entries: disk.openMap<string, FileEntry>('file'),
@@ -76,6 +84,7 @@ export async function createBrowserPlatform(apiUrl: string, disk: PhoneDisk) {
     documents: browserDocuments,
     components: browserComponents,
   };
+  return platform;
 }
 
 export type BrowserPlatform = Awaited<ReturnType<typeof createBrowserPlatform>>;
