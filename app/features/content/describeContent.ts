@@ -35,7 +35,10 @@ const DESCRIBERS: {
 } = {
   place: ({name, category, address, photoUrls}, {t}) => ({
     title: name,
-    detail: joinDetails(t(`common.placeCategories.${category}`), address.split(',', 1)[0]),
+    detail: joinDetails(
+      t(`common.placeCategories.${category}`),
+      address.split(',', 1)[0],
+    ),
     imageUrl: photoUrls[0],
     glyph: {category},
   }),
@@ -54,7 +57,7 @@ const DESCRIBERS: {
   route: ({name, type, lengthKm}, {t, formatter}) => ({
     title: name,
     detail: joinDetails(
-      t(`content.routeTypes.${type}`),
+      t(`routes.types.${type}`),
       formatter.formatKilometers(lengthKm),
     ),
     glyph: {icon: ROUTE_TYPE_ICONS[type], tone: 'success'},

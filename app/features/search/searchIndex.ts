@@ -5,14 +5,26 @@ import {eq, sql} from 'drizzle-orm';
 import type {TFunction} from 'i18next';
 
 import type {LocalDatabase} from '../../platform/PlatformServices';
-import {events, offers, places, routes, tours} from '../../services/content/contentTables';
+import {
+  events,
+  offers,
+  places,
+  routes,
+  tours,
+} from '../../services/content/contentTables';
 import {defineStatements} from '../../services/database/defineStatements';
 import {getNewsSummaries} from '../news/newsQueries';
 import type {SearchEntry, SearchIndex} from './searchContent';
 
 const getStatements = defineStatements(database => ({
   selectPlaces: database
-    .select({id: places.id, title: places.name, searchKey: places.searchKey, category: places.category, address: places.address})
+    .select({
+      id: places.id,
+      title: places.name,
+      searchKey: places.searchKey,
+      category: places.category,
+      address: places.address,
+    })
     .from(places)
     .orderBy(places.searchKey)
     .prepare(),
@@ -29,7 +41,12 @@ const getStatements = defineStatements(database => ({
     .orderBy(events.startsAt)
     .prepare(),
   selectRoutes: database
-    .select({id: routes.id, title: routes.name, searchKey: routes.searchKey, type: routes.type})
+    .select({
+      id: routes.id,
+      title: routes.name,
+      searchKey: routes.searchKey,
+      type: routes.type,
+    })
     .from(routes)
     .orderBy(routes.searchKey)
     .prepare(),
@@ -58,20 +75,41 @@ function createEntry(
   {id, title, searchKey}: {id: string; title: string; searchKey: string},
   extraKey: string | null = null,
 ): SearchEntry {
-  return {type, id, title, titleKey: searchKey, searchKey: `${searchKey} ${extraKey ?? ''}`};
+  return {
+    type,
+    id,
+    title,
+    titleKey: searchKey,
+    searchKey: `${searchKey} ${extraKey ?? ''}`,
+  };
 }
 
-function createPlaceEntries(database: LocalDatabase, t: TFunction): SearchEntry[] {
+function createPlaceEntries(
+  database: LocalDatabase,
+  t: TFunction,
+): SearchEntry[] {
   const categoryKeys = new Map(
-    PLACE_CATEGORIES.map(category => [category, createSearchKey(t(`common.placeCategories.${category}`))]),
+    PLACE_CATEGORIES.map(category => [
+      category,
+      createSearchKey(t(`common.placeCategories.${category}`)),
+    ]),
   );
-  return getStatements(database).selectPlaces.all().map(row =>
-    createEntry('place', row, `${categoryKeys.get(row.category)} ${createSearchKey(row.address)}`),
-  );
+  return getStatements(database)
+    .selectPlaces.all()
+    .map(row =>
+      createEntry(
+        'place',
+        row,
+        `${categoryKeys.get(row.category)} ${createSearchKey(row.address)}`,
+      ),
+    );
 }
 
 /** Reads the search keys of all stored content. Category names are indexed in the language of `t`. */
-export function getSearchIndex(database: LocalDatabase, t: TFunction): SearchIndex {
+export function getSearchIndex(
+  database: LocalDatabase,
+  t: TFunction,
+): SearchIndex {
   const statements = getStatements(database);
   return {
     place: createPlaceEntries(database, t),
@@ -80,9 +118,15 @@ export function getSearchIndex(database: LocalDatabase, t: TFunction): SearchInd
       visibleUntil: row.endsAt,
     })),
     news: getNewsSummaries(database).map(row => createEntry('news', row)),
-    route: statements.selectRoutes.all().map(row =>
-      createEntry('route', row, createSearchKey(t(`content.routeTypes.${row.type}`))),
-    ),
+    route: statements.selectRoutes
+      .all()
+      .map(row =>
+        createEntry(
+          'route',
+          row,
+          createSearchKey(t(`routes.types.${row.type}`)),
+        ),
+      ),
     offer: statements.selectOffers.all().map(row => ({
       ...createEntry('offer', row, row.placeKey),
       visibleFrom: row.startsAt,
