@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {App} from './App';
 import {navigationRef} from './navigation/navigationRef';
+import {getAppServices} from './services/getAppServices';
 import {renderOnTestPlatform} from './testing/renderOnTestPlatform';
 import {renderApp, renderScreen} from './testing/renderScreen';
 
@@ -13,7 +14,10 @@ it('starts offline on a fresh install and hides the splash screen', async () => 
 });
 
 it('syncs on launch', async () => {
-  const {services} = await renderApp({content: null, setUp: ({server}) => server.publish()});
+  const {services} = await renderApp({
+    content: null,
+    setUp: ({server}) => server.publish(),
+  });
 
   expect(services.store.getState().sync.municipality.name).toBe('Lindenbrück');
 });
@@ -26,8 +30,11 @@ it('opens a tab by its name', async () => {
 
 it('explains a failed start, and starts on a retry', async () => {
   // A copy of the platform has no services yet, so the app migrates its database.
+  const platformCopy = {};
   const {platform, user} = await renderOnTestPlatform(
-    testPlatform => <App platform={{...testPlatform}} />,
+    testPlatform => (
+      <App platform={Object.assign(platformCopy, testPlatform)} />
+    ),
     {
       setUp(context) {
         jest.spyOn(context.platform.database, 'all').mockImplementation(() => {
@@ -45,4 +52,7 @@ it('explains a failed start, and starts on a retry', async () => {
   await user.press(screen.getByRole('button', {name: 'Try again'}));
 
   expect(navigationRef.getCurrentRoute().name).toBe('Home');
+  // The garbage collection timers of the copy's queries would keep Jest running.
+  screen.unmount();
+  getAppServices(platformCopy).queryClient.clear();
 });

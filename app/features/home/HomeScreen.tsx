@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useRootNavigation} from '../../navigation/useRootNavigation';
+import {NotificationOfferCard} from '../../notifications/NotificationOfferCard';
 import {useMunicipality} from '../../services/content/useMunicipality';
 import {useNow} from '../../services/device/useNow';
 import {useRefresh} from '../../services/sync/useRefresh';
@@ -21,12 +22,18 @@ function HomeContent() {
   const contentQuery = useHomeContent();
 
   if (contentQuery.isPending) return <ListSkeleton />;
-  if (contentQuery.isError) return <ErrorState error={contentQuery.error} onRetry={contentQuery.refetch} />;
+  if (contentQuery.isError)
+    return (
+      <ErrorState error={contentQuery.error} onRetry={contentQuery.refetch} />
+    );
   const {warnings, news, events} = contentQuery.data;
   return (
     <>
-      {warnings.map(warning => <WarningBanner key={warning.id} warning={warning} />)}
+      {warnings.map(warning => (
+        <WarningBanner key={warning.id} warning={warning} />
+      ))}
       <OfferStrip />
+      <NotificationOfferCard />
       <HomeFeed news={news} events={events} />
     </>
   );
