@@ -6,6 +6,8 @@ import {expect, test} from './support/test';
 
 const VIEW_CENTER_X = 195;
 
+test.use({municipalityOverrides: {magneticDeclinationDeg: 0}});
+
 async function getOffsetFromCenter(label: Locator): Promise<number> {
   const {x, width} = (await label.boundingBox())!;
   return x + width / 2 - VIEW_CENTER_X;

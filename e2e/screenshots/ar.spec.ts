@@ -1,7 +1,7 @@
 import {offsetCoordinates} from '@townbell/domain/geo/coordinates';
 import {TOWN_CENTER} from '@townbell/domain/testing/builders';
 
-import {test} from '../support/test';
+import {expect, test} from '../support/test';
 
 test.use({townContent: 'demo'});
 
@@ -18,6 +18,11 @@ test('AR view', async ({phone, page, capture}) => {
   await capture('ar-location-denied');
 
   await phone.setPermission('location', 'granted');
+  await capture('ar-turn-hint');
+
+  await phone.setPosition(offsetCoordinates(TOWN_CENTER, {northM: -250}));
+  await phone.setHeading(352);
+  await expect(page.locator('input[readonly]')).toHaveValue('N 356°');
   await capture('ar-view');
 
   await page.getByRole('button', {name: /places within/}).click();

@@ -9,11 +9,11 @@ import {IconButton} from '../../ui/IconButton';
 import {FloatingHeader} from '../../ui/screens/FloatingHeader';
 import {Screen} from '../../ui/screens/Screen';
 import {BottomSheet} from '../../ui/sheets/BottomSheet';
+import {AimingHints} from './AimingHints';
 import {ArFooter} from './ArFooter';
 import {ArLabelLayer} from './ArLabelLayer';
 import {CompassPill} from './CompassPill';
 import {NearbyPlaceList} from './NearbyPlaceList';
-import {UprightHint} from './UprightHint';
 import {useCameraDirection} from './useCameraDirection';
 import type {Surroundings} from './useSurroundings';
 import {useSurroundingsTexts} from './useSurroundingsTexts';
@@ -62,9 +62,7 @@ export function ArCameraView({
           direction={direction}
           onPlacePress={onPlacePress}
         />
-        {surroundings.status === 'ready' && (
-          <UprightHint direction={direction} />
-        )}
+        <AimingHints places={surroundings.places} direction={direction} />
       </View>
       <ArFooter
         surroundings={surroundings}

@@ -27,7 +27,12 @@ export function ArFooter({
       style={[styles.footer, {bottom}]}
       contentContainerStyle={styles.content}>
       {emptyNotice && (
-        <Banner isAlert icon="location-outline" {...emptyNotice} />
+        <Banner
+          isAlert
+          tone="primary"
+          icon="location-outline"
+          {...emptyNotice}
+        />
       )}
       {status === 'locating' && (
         <FloatingPill

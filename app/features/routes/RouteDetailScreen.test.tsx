@@ -90,7 +90,7 @@ it('offers directions to the start from a distance', async () => {
     position: getCoordinates(-3000),
   });
 
-  await pressButton('Get to the start');
+  await pressButton('Directions to the start');
 
   expect(platform.linking.openedUrls).toEqual([
     expect.stringContaining('48.4'),

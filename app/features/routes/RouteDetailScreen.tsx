@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import type {RootScreenProps} from '../../navigation/routes';
 import {useContentItem} from '../../services/content/useContentItem';
 import {Button} from '../../ui/Button';
-import {FloatingPill} from '../../ui/FloatingPill';
 import {POSITION_ICON} from '../../ui/map/markerIcons';
 import {TownMap} from '../../ui/map/TownMap';
 import {useMapCamera} from '../../ui/map/useMapCamera';
@@ -12,7 +11,7 @@ import {BOTTOM_PANEL_OVERLAP, BottomPanel} from '../../ui/screens/BottomPanel';
 import {FallbackScreen} from '../../ui/screens/FallbackScreen';
 import {FloatingHeader} from '../../ui/screens/FloatingHeader';
 import {Screen} from '../../ui/screens/Screen';
-import {useDirections} from '../places/useDirections';
+import {StatusBarScrim} from '../../ui/screens/StatusBarScrim';
 import {RouteSummary} from './RouteSummary';
 import {useRouteFollowing} from './useRouteFollowing';
 import {useRouteLayers} from './useRouteLayers';
@@ -24,30 +23,12 @@ export function RouteDetailScreen({route}: RootScreenProps<'RouteDetail'>) {
   return <RouteDetails key={routeQuery.data.id} route={routeQuery.data} />;
 }
 
-function DirectionsPill({
-  name,
-  start: [lat, lon],
-}: {
-  name: string;
-  start: [number, number];
-}) {
-  const {t} = useTranslation();
-  const {onPress} = useDirections({name, lat, lon});
-  return (
-    <FloatingPill
-      icon="flag-outline"
-      label={t('routes.directionsToStart')}
-      onPress={onPress}
-    />
-  );
-}
-
 function RouteDetails({route}: {route: Route}) {
   const {t} = useTranslation();
   const {line, polylines, markers, overviewCamera} = useRouteLayers(route);
   const {mapRef, moveCamera} = useMapCamera();
   const following = useRouteFollowing(line, overviewCamera, moveCamera);
-  const {markerPosition, isFollowing, progress} = following;
+  const {markerPosition, isFollowing} = following;
   const positionMarker = markerPosition && {
     id: 'position',
     lat: markerPosition.lat,
@@ -56,7 +37,6 @@ function RouteDetails({route}: {route: Route}) {
     accessibilityLabel: t('routes.position'),
     zIndex: 1,
   };
-  const [start] = route.geometry;
 
   return (
     <Screen
@@ -78,11 +58,8 @@ function RouteDetails({route}: {route: Route}) {
           />
         )
       }>
-      <FloatingHeader>
-        {start && !progress?.isOnRoute && (
-          <DirectionsPill name={route.name} start={start} />
-        )}
-      </FloatingHeader>
+      <StatusBarScrim />
+      <FloatingHeader />
       <TownMap
         ref={mapRef}
         accessibilityLabel={t('routes.map', {name: route.name})}

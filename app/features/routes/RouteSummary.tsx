@@ -10,6 +10,7 @@ import {useFormatter} from '../../ui/format/useFormatter';
 import {Row, Stack} from '../../ui/Stack';
 import {usePermissionAction} from '../../ui/states/PermissionState';
 import {Text} from '../../ui/Text';
+import {DirectionsToStartButton} from './DirectionsToStartButton';
 import {ElevationChart} from './ElevationChart';
 import {RouteStatusBadge} from './RouteStatusBadge';
 import {RouteTypeBadge} from './RouteTypeBadge';
@@ -41,6 +42,7 @@ export function RouteSummary({route, line, following}: RouteSummaryProps) {
   const permissionAction = usePermissionAction('location');
   const {length, ascent} = useRouteFigures(route);
   const profile = useMemo(() => getElevationProfile(line), [line]);
+  const start = line.parts[0]?.[0];
   const currentPoint = following.progress?.isOnRoute
     ? following.progress.point
     : null;
@@ -90,6 +92,9 @@ export function RouteSummary({route, line, following}: RouteSummaryProps) {
         />
       )}
       {route.description ? <Text>{route.description}</Text> : null}
+      {start && !currentPoint && (
+        <DirectionsToStartButton name={route.name} start={start} />
+      )}
     </Stack>
   );
 }

@@ -3,8 +3,10 @@ import {useEffect, useRef, useState} from 'react';
 
 import type {MapCamera, MapViewport} from '../../platform/map';
 import {usePosition} from '../../services/device/usePosition';
-import {STREET_ZOOM, TOWN_ZOOM} from '../../ui/map/TownMap';
+import {TOWN_ZOOM} from '../../ui/map/TownMap';
 import {useRouteProgress} from './useRouteProgress';
+
+const FOLLOWING_ZOOM = 16;
 
 export type RouteFollowing = ReturnType<typeof useRouteFollowing>;
 
@@ -19,7 +21,7 @@ export function useRouteFollowing(
   const markerPosition = progress?.isOnRoute ? progress.point : position;
   const [isRequested, setIsRequested] = useState(false);
   const isFollowing = isRequested && permission.isGranted;
-  const zoomRef = useRef(STREET_ZOOM);
+  const zoomRef = useRef(FOLLOWING_ZOOM);
 
   useEffect(() => {
     if (!isFollowing || !markerPosition) return;

@@ -18,7 +18,7 @@ import {ROUTE_END_ICON, ROUTE_START_ICON} from '../../ui/map/markerIcons';
 
 /** A route whose ends are closer than this has a single marker. */
 const MAX_LOOP_GAP_M = 50;
-const MIN_MARGIN_M = 60;
+const MIN_MARGIN_M = 30;
 const MARGIN_FRACTION = 0.15;
 
 // The map's tiles are the same in both themes.
@@ -57,17 +57,21 @@ function getEndMarkers({parts}: RouteLine, t: TFunction): MapMarker[] {
   ];
 }
 
+/** The northern margin is larger, so that the line clears the status bar and the back button. */
 function getOverviewCamera({parts}: RouteLine): MapCamera {
-  const box = getBoundingBox(parts.flat());
-  const diagonalM = getDistanceM(
-    {lat: box.south, lon: box.west},
-    {lat: box.north, lon: box.east},
+  const {south, west, north, east} = expandBoundingBox(
+    getBoundingBox(parts.flat()),
+    MIN_MARGIN_M,
   );
+  const latMargin = (north - south) * MARGIN_FRACTION;
+  const lonMargin = (east - west) * MARGIN_FRACTION;
   return {
-    bounds: expandBoundingBox(
-      box,
-      Math.max(MIN_MARGIN_M, diagonalM * MARGIN_FRACTION),
-    ),
+    bounds: {
+      south: south - latMargin,
+      west: west - lonMargin,
+      north: north + 2 * latMargin,
+      east: east + lonMargin,
+    },
   };
 }
 

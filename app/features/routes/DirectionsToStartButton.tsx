@@ -1,0 +1,24 @@
+import type {Coordinates} from '@townbell/domain/geo/coordinates';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../ui/Button';
+import {useDirections} from '../places/useDirections';
+
+export function DirectionsToStartButton({
+  name,
+  start: {lat, lon},
+}: {
+  name: string;
+  start: Coordinates;
+}) {
+  const {t} = useTranslation();
+  const {onPress} = useDirections({name, lat, lon});
+  return (
+    <Button
+      variant="tinted"
+      icon="flag-outline"
+      label={t('routes.directionsToStart')}
+      onPress={onPress}
+    />
+  );
+}
