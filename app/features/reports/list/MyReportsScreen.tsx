@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {RootScreenProps} from '../../../navigation/routes';
+import {NotificationOfferCard} from '../../../notifications/NotificationOfferCard';
 import {useServices} from '../../../services/ServicesContext';
 import {ItemList} from '../../../ui/lists/ItemList';
 import {StackScreen} from '../../../ui/screens/StackScreen';
@@ -32,8 +33,17 @@ export function MyReportsScreen({navigation}: RootScreenProps<'MyReports'>) {
         renderItem={report => <MyReportCard report={report} />}
         onRefresh={sendAndRefresh}
         header={
-          hasSentReports && refreshError && (
-            <RefreshFailureBanner error={refreshError} onRetry={() => void sendAndRefresh()} />
+          hasSentReports &&
+          refreshError && (
+            <RefreshFailureBanner
+              error={refreshError}
+              onRetry={() => void sendAndRefresh()}
+            />
+          )
+        }
+        footer={
+          reportsQuery.data?.some(({state}) => state !== 'draft') && (
+            <NotificationOfferCard placement="report" />
           )
         }
         emptyState={
@@ -41,7 +51,10 @@ export function MyReportsScreen({navigation}: RootScreenProps<'MyReports'>) {
             icon="megaphone-outline"
             title={t('reports.list.emptyTitle')}
             message={t('reports.list.emptyMessage')}
-            action={{label: t('reports.list.emptyAction'), onPress: () => navigation.popTo('Tabs', {screen: 'Report'})}}
+            action={{
+              label: t('reports.list.emptyAction'),
+              onPress: () => navigation.popTo('Tabs', {screen: 'Report'}),
+            }}
           />
         }
       />
