@@ -1,13 +1,14 @@
 import {format} from 'node:util';
 
-// The tab navigator updates its own state from a timer after each transition, which can fire between two test steps.
-const TAB_TIMER_WARNING = 'An update to BottomTabView inside a test';
+// These library components update their own state from timers, which can fire between two test steps.
+const LIBRARY_TIMER_WARNING =
+  /^An update to (BottomTabView|VirtualizedList) inside a test/;
 
 const warnings: string[] = [];
 
 function recordWarning(...values: unknown[]): void {
   const message = format(...values);
-  if (!message.startsWith(TAB_TIMER_WARNING)) warnings.push(message);
+  if (!LIBRARY_TIMER_WARNING.test(message)) warnings.push(message);
 }
 
 // Throwing from `console.error` would not fail the test, because React and promise chains catch the error.

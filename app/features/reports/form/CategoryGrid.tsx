@@ -1,4 +1,7 @@
-import {REPORT_CATEGORIES, type ReportCategory} from '@townbell/domain/reports/reportInput';
+import {
+  REPORT_CATEGORIES,
+  type ReportCategory,
+} from '@townbell/domain/reports/reportInput';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
@@ -8,8 +11,11 @@ import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
 import {REPORT_CATEGORY_ICONS} from '../reportCategoryIcons';
 
-/** The window width, at the default text size, from which the longest label fits into a third of it. */
-const THREE_COLUMN_MIN_WIDTH = 350;
+/** `width` is the window's width divided by the font scale. The longest label must fit into a tile. */
+function getTileBasis(width: number) {
+  if (width >= 350) return '30%';
+  return width >= 220 ? '40%' : '100%';
+}
 
 interface CategoryGridProps {
   accessibilityLabel: string;
@@ -17,11 +23,15 @@ interface CategoryGridProps {
   onChange: (category: ReportCategory) => void;
 }
 
-export function CategoryGrid({accessibilityLabel, value, onChange}: CategoryGridProps) {
+export function CategoryGrid({
+  accessibilityLabel,
+  value,
+  onChange,
+}: CategoryGridProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {width, fontScale} = useWindowDimensions();
-  const flexBasis = width / fontScale >= THREE_COLUMN_MIN_WIDTH ? '30%' : '40%';
+  const flexBasis = getTileBasis(width / fontScale);
 
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.grid}>
@@ -37,8 +47,15 @@ export function CategoryGrid({accessibilityLabel, value, onChange}: CategoryGrid
             aria-checked={isSelected}
             onPress={() => onChange(category)}
             style={[styles.tile, {flexBasis}, isSelected && styles.selected]}>
-            <Icon name={REPORT_CATEGORY_ICONS[category]} size={24} color={color} />
-            <Text variant={isSelected ? 'smallStrong' : 'small'} color={color} align="center">
+            <Icon
+              name={REPORT_CATEGORY_ICONS[category]}
+              size={24}
+              color={color}
+            />
+            <Text
+              variant={isSelected ? 'smallStrong' : 'small'}
+              color={color}
+              align="center">
               {label}
             </Text>
           </Touchable>
@@ -62,5 +79,8 @@ const useStyles = createThemedStyles(({colors, radius, shadows, spacing}) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  selected: {borderColor: colors.primary, backgroundColor: colors.primaryContainer},
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryContainer,
+  },
 }));

@@ -10,6 +10,7 @@ import {SubmitBar} from '../../../ui/forms/SubmitBar';
 import {TabScreen} from '../../../ui/screens/TabScreen';
 import type {ComposingReport} from '../data/localReport';
 import {EmergencyLine} from './EmergencyLine';
+import {MyReportsButton} from './MyReportsButton';
 import {ReportFormContent} from './ReportFormContent';
 import {useDiscardPrompt} from './useDiscardPrompt';
 import {useReportForm} from './useReportForm';
@@ -50,13 +51,7 @@ export function NewReportForm({
   return (
     <TabScreen
       title={t('reports.form.title')}
-      action={
-        <Button
-          variant="text"
-          label={t('reports.list.title')}
-          onPress={openMyReports}
-        />
-      }
+      action={<MyReportsButton onPress={openMyReports} />}
       bottomBar={
         <SubmitBar
           submission={formState.submission}
