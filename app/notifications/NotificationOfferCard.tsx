@@ -23,7 +23,11 @@ export function NotificationOfferCard({
 }) {
   const {t} = useTranslation();
   const municipality = useMunicipality();
-  const {status, topics: defaultTopics, subscribe} = usePushSubscription();
+  const {
+    status,
+    topics: defaultTopics,
+    subscribeWithToast,
+  } = usePushSubscription();
   const [dismissedOffers, setDismissedOffers] = useSetting(
     'dismissedNotificationOffers',
   );
@@ -70,7 +74,7 @@ export function NotificationOfferCard({
       <Button
         variant="tinted"
         label={t('notifications.enable')}
-        onPress={() => subscribe(topics)}
+        onPress={() => subscribeWithToast(topics)}
       />
     </Card>
   );

@@ -35,8 +35,10 @@ export function usePushSubscription() {
     return token === null ? 'unavailable' : 'outdated';
   }
 
-  /** Shows the system prompt if necessary. The choice is stored even after a refusal, and applies once it is allowed. */
-  async function subscribe(pushTopics: PushTopic[]): Promise<void> {
+  async function storeTopics(
+    pushTopics: PushTopic[],
+    onStored?: (isGranted: boolean) => void,
+  ): Promise<void> {
     const isGranted =
       permission.isGranted || (await permission.request()) === 'granted';
     try {
@@ -46,7 +48,10 @@ export function usePushSubscription() {
       return;
     }
     await registration.update();
-    if (isEnabled) return;
+    onStored?.(isGranted);
+  }
+
+  function showResult(isGranted: boolean): void {
     if (!isGranted) showToast(t('notifications.toasts.denied'), 'info');
     else if (registration.hasFailed.get())
       showToast(t('notifications.toasts.unavailable'), 'info');
@@ -56,8 +61,12 @@ export function usePushSubscription() {
   return {
     status: getStatus(),
     topics,
+    /** Shows the system prompt if necessary. After a refusal, the topics apply once the permission is granted. */
     subscribe: (pushTopics: PushTopic[]) =>
-      void services.jobs.run(() => subscribe(pushTopics)),
+      void services.jobs.run(() => storeTopics(pushTopics)),
+    /** For a screen that does not show `status`. */
+    subscribeWithToast: (pushTopics: PushTopic[]) =>
+      void services.jobs.run(() => storeTopics(pushTopics, showResult)),
     retry: () => services.jobs.run(registration.update),
   };
 }

@@ -50,10 +50,10 @@ export function NotificationSettingsScreen() {
             />
           ))}
         </MenuSection>
+        <DeliverySection isReceiving={isReceiving} />
         <MenuSection title={t('notifications.localAlerts')}>
           <OfferAlertRow />
         </MenuSection>
-        <DeliverySection isReceiving={isReceiving} />
       </ScrollContent>
     </StackScreen>
   );

@@ -93,7 +93,7 @@ export function TextField<Values extends FieldValues, Output>(
             variant="caption"
             align="right"
             color={text.length > maxLength ? 'danger' : 'textSecondary'}
-            style={styles.counter}>
+            style={[styles.counter, !multiline && styles.singleLineCounter]}>
             {`${text.length} / ${maxLength}`}
           </Text>
         )}
@@ -118,8 +118,9 @@ const styles = StyleSheet.create({
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
   },
+  // Multi-line text scrolls through the input's padding, so only this counter can overlap it.
+  singleLineCounter: {marginTop: -spacing.sm},
   counter: {
-    marginTop: -spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
     pointerEvents: 'none',

@@ -52,7 +52,7 @@ export function BottomSheet({
           onResponderRelease={onClose}
           style={{
             flexGrow: isFullHeight ? 0 : 1,
-            minHeight: insets.top + spacing.xl,
+            minHeight: insets.top + spacing.sm,
           }}
         />
         <Animated.View

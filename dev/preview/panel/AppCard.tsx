@@ -49,6 +49,13 @@ export function AppCard({
         <Button label="Restart" onClick={onRestart} />
         <Button label="Reset phone" onClick={resetPhone} />
       </div>
+      {!state.isForeground &&
+        !state.notifications.isForegroundServiceRunning && (
+          <p className="hint">
+            A locked phone gets push messages in the background task, or at once
+            with Android’s instant delivery.
+          </p>
+        )}
       {taskResult && <p className="hint">Background task: {taskResult}</p>}
     </Card>
   );
