@@ -26,6 +26,17 @@ it('asks for a connection before the first download', async () => {
   ).toBeOnTheScreen();
 });
 
+it.each([
+  ['AR view', 'ArView'],
+  ['Routes', 'RouteList'],
+])('opens "%s" from its button', async (label, expectedRouteName) => {
+  const {user} = await renderMap();
+
+  await user.press(getButton(label));
+
+  expect(navigationRef.getCurrentRoute()?.name).toBe(expectedRouteName);
+});
+
 describe('markers', () => {
   it('shows a card with category, distance and status for a pressed marker', async () => {
     const {user} = await renderMap({position: TOWN_CENTER});

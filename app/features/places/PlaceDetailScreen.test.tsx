@@ -96,12 +96,14 @@ it('says so when no app takes the link', async () => {
   ).toBeOnTheScreen();
 });
 
-it('offers the 360° tour of the place', async () => {
+it('opens the 360° tour of the place', async () => {
   const tour = buildTour();
 
-  await renderPlace({panoramaTourId: tour.id}, {tours: [tour]});
+  const {user} = await renderPlace({panoramaTourId: tour.id}, {tours: [tour]});
 
-  expect(screen.getByRole('button', {name: '360° tour'})).toBeOnTheScreen();
+  await user.press(screen.getByRole('button', {name: '360° tour'}));
+
+  expect(navigationRef.getCurrentRoute()?.params).toEqual({tourId: tour.id});
 });
 
 it('offers no 360° tour once the tour is deleted', async () => {
