@@ -27,6 +27,14 @@ export const PLACE_CATEGORIES = [
 ] as const;
 export const MAX_PLACE_PHOTO_COUNT = 10;
 
+const BARE_WEB_ADDRESS = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?#]|$)/u;
+
+/** People write a website without its scheme, as in `www.town.example`. */
+const websiteSchema = z
+  .string()
+  .overwrite(text => (BARE_WEB_ADDRESS.test(text) ? `https://${text}` : text))
+  .pipe(webUrlSchema);
+
 export const placeInputSchema = z.object({
   name: createTextSchema(1, 200),
   category: z.enum(PLACE_CATEGORIES),
@@ -34,7 +42,7 @@ export const placeInputSchema = z.object({
   lon: longitudeSchema,
   address: createTextSchema(0, 300).default(''),
   phone: createOptionalSchema(createTextSchema(1, 60)),
-  website: createOptionalSchema(webUrlSchema),
+  website: createOptionalSchema(websiteSchema),
   description: createTextSchema(0, 5000).default(''),
   photoUrls: z.array(mediaUrlSchema).max(MAX_PLACE_PHOTO_COUNT).default([]),
   hours: weeklyHoursSchema.default([]),
@@ -49,7 +57,12 @@ export const placeInputSchema = z.object({
 export function createPlaceInputSchema(boundingBox: BoundingBox) {
   return placeInputSchema.superRefine(({lat, lon}, context) => {
     if (isWithinMunicipality({lat, lon}, boundingBox)) return;
-    addFieldIssue(context, ['lat'], {code: 'outside_municipality'}, `lat (${lat}) and lon (${lon}) must be within the municipality`);
+    addFieldIssue(
+      context,
+      ['lat'],
+      {code: 'outside_municipality'},
+      `lat (${lat}) and lon (${lon}) must be within the municipality`,
+    );
   });
 }
 

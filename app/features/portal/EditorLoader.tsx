@@ -25,7 +25,7 @@ interface EditorLoaderProps<Item extends PortalRecord> {
 }
 
 /** Fetches the item to edit and then keeps that version, so that no later refetch replaces or unmounts the form. */
-export function EditorLoader<Item extends PortalRecord>({
+function ItemLoader<Item extends PortalRecord>({
   resource: {kind, path, itemSchema},
   id,
   children,
@@ -47,4 +47,11 @@ export function EditorLoader<Item extends PortalRecord>({
   ) : (
     children(item)
   );
+}
+
+/** Starts again when navigation gives the open screen another `id`. */
+export function EditorLoader<Item extends PortalRecord>(
+  props: EditorLoaderProps<Item>,
+) {
+  return <ItemLoader key={props.id} {...props} />;
 }

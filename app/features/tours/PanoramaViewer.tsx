@@ -14,7 +14,7 @@ import {
   type PanoramaInteractionProps,
   PanoramaWebView,
 } from './PanoramaWebView';
-import type {ViewerHotspot} from './viewerMessages';
+import type {ViewerHotspot, ViewerScene} from './viewerMessages';
 
 interface PanoramaViewerProps extends PanoramaInteractionProps {
   /** The media URL of an equirectangular image. */
@@ -22,6 +22,7 @@ interface PanoramaViewerProps extends PanoramaInteractionProps {
   hotspots: readonly ViewerHotspot[];
   /** Shown over the loaded image. */
   hint?: string;
+  focus?: ViewerScene['focus'];
 }
 
 type LoadStatus = 'loading' | 'loaded' | 'failed';
@@ -42,6 +43,7 @@ export function PanoramaViewer({
   imageUrl,
   hotspots,
   hint,
+  focus,
   ...interactionProps
 }: PanoramaViewerProps) {
   const {t} = useTranslation();
@@ -74,7 +76,7 @@ export function PanoramaViewer({
     <View style={styles.viewer}>
       <PanoramaWebView
         {...interactionProps}
-        scene={{imageUrl: apiUrl + imageUrl, hotspots}}
+        scene={{imageUrl: apiUrl + imageUrl, hotspots, focus}}
         onLoad={() => setStatus('loaded')}
         onError={() => setStatus('failed')}
       />

@@ -12,6 +12,8 @@ export interface ViewerHotspot extends PanoramaDirection {
 export interface ViewerScene {
   imageUrl: string;
   hotspots: readonly ViewerHotspot[];
+  /** Turns the view of a loaded image to this direction. */
+  focus?: PanoramaDirection;
 }
 
 /** What the page posts to the app. */

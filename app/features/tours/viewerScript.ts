@@ -3,6 +3,7 @@ export const VIEWER_SCRIPT = `
 const DOWNLOAD_TIMEOUT_MS = 60000;
 const INITIAL_VERTICAL_FOV_RAD = 1.75;
 const MAX_PRESS_MOVEMENT_PX = 8;
+const TURN_DURATION_MS = 300;
 
 let scene = null;
 let download = null;
@@ -29,6 +30,11 @@ function renderHotspots() {
     viewer.addHotSpot({id, yaw, pitch, cssClass: 'hotspot', createTooltipFunc});
     return id;
   });
+}
+
+function turnView({yaw, pitch}) {
+  const durationMs = matchMedia('(prefers-reduced-motion)').matches ? 0 : TURN_DURATION_MS;
+  viewer.lookAt(pitch, yaw, undefined, durationMs);
 }
 
 function createViewer(image) {
@@ -78,7 +84,10 @@ addEventListener('message', ({data}) => {
   const previousImageUrl = scene?.imageUrl;
   scene = JSON.parse(data);
   if (scene.imageUrl !== previousImageUrl) loadImage(scene.imageUrl);
-  else if (!download) renderHotspots();
+  else if (!download) {
+    renderHotspots();
+    if (scene.focus) turnView(scene.focus);
+  }
 });
 
 addEventListener('pointerdown', event => {

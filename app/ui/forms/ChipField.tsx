@@ -1,8 +1,7 @@
 import type {FieldValues} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../styles/tokens';
 import {Chip} from '../Chip';
+import {ChipGroup} from '../ChipGroup';
 import type {Option, OptionValue} from '../option';
 import {Field} from './Field';
 import {type ControlledFieldProps, useField} from './useField';
@@ -32,10 +31,9 @@ export function ChipField<Values extends FieldValues, Output>({
 
   return (
     <Field {...fieldProps}>
-      <View
+      <ChipGroup
         role={isMultiple ? 'group' : 'radiogroup'}
-        aria-label={props.label}
-        style={styles.chips}>
+        accessibilityLabel={props.label}>
         {options.map(option => (
           <Chip
             key={String(option.value)}
@@ -48,16 +46,7 @@ export function ChipField<Values extends FieldValues, Output>({
             onPress={() => selectOption(option.value)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginVertical: -spacing.xs,
-  },
-});

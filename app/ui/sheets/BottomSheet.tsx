@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {spacing, TRANSITION_DURATION_MS} from '../../styles/tokens';
 import {IconButton} from '../IconButton';
+import {BottomBarHeightContext} from '../screens/useBottomInset';
 import {Row} from '../Stack';
 import {Text} from '../Text';
 import {HiddenContentContext} from './HiddenContentContext';
@@ -70,7 +71,10 @@ export function BottomSheet({
             />
           </Row>
           {isFullHeight ? (
-            <View style={styles.fill}>{children}</View>
+            // The sheet covers the screen's bottom bar, so its content must clear the inset itself.
+            <BottomBarHeightContext value={null}>
+              <View style={styles.fill}>{children}</View>
+            </BottomBarHeightContext>
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"

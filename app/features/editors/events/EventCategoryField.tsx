@@ -8,10 +8,10 @@ import {useTranslation} from 'react-i18next';
 
 import {useLocalQuery} from '../../../services/query/useLocalQuery';
 import {Chip} from '../../../ui/Chip';
+import {ChipGroup} from '../../../ui/ChipGroup';
 import {TextField} from '../../../ui/forms/TextField';
 import {type ControlledFieldProps, useField} from '../../../ui/forms/useField';
 import {Stack} from '../../../ui/Stack';
-import {ChipGroup} from '../../portal/ChipGroup';
 import {getCategoriesByFrequency} from './eventCategoryQueries';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -37,7 +37,7 @@ export function EventCategoryField<Values extends FieldValues, Output>(
     .slice(0, MAX_SUGGESTION_COUNT);
 
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <TextField {...props} />
       {suggestions.length > 0 && (
         <ChipGroup accessibilityLabel={t('editors.events.suggestions')}>

@@ -144,3 +144,13 @@ it('links a tour', async () => {
 
   expect(await saveChanges()).toMatchObject({panoramaTourId: 'old-town'});
 });
+
+it('accepts a website without its scheme', async () => {
+  const {user, saveChanges} = await renderEditor();
+
+  await replaceText(user, 'Website', 'www.cafe.example');
+
+  expect(await saveChanges()).toMatchObject({
+    website: 'https://www.cafe.example',
+  });
+});

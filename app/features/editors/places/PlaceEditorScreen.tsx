@@ -112,7 +112,7 @@ function PlaceForm({place}: {place: Place | null}) {
         control={control}
         name="website"
         keypad="url"
-        placeholder="https://"
+
         label={t('portal.fields.website')}
       />
       <TourField control={control} />

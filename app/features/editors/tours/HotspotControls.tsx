@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../ui/Button';
 import {Chip} from '../../../ui/Chip';
+import {ChipGroup} from '../../../ui/ChipGroup';
 import {Field} from '../../../ui/forms/Field';
 import {IconButton} from '../../../ui/IconButton';
 import type {Option} from '../../../ui/option';
 import {Row} from '../../../ui/Stack';
 import {useAnnouncement} from '../../../ui/useAnnouncement';
-import {ChipGroup} from '../../portal/ChipGroup';
 import {moveHotspot} from './sceneEditing';
 
 const STEPS = [

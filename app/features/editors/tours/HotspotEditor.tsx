@@ -75,6 +75,7 @@ export function HotspotEditor({
         <PanoramaViewer
           imageUrl={scene.imageUrl}
           hotspots={viewerHotspots}
+          focus={selectedHotspot}
           accessibilityLabel={getSceneLabel(scenes, scene.id, t)}
           onHotspotPress={setSelectedIndex}
           onPress={direction =>

@@ -4,10 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Chip} from '../../../ui/Chip';
+import {ChipGroup} from '../../../ui/ChipGroup';
 import {Divider} from '../../../ui/Divider';
 import {useFormatter} from '../../../ui/format/useFormatter';
+import {Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
-import {ChipGroup} from '../ChipGroup';
 import {ExpandableRow} from '../ExpandableRow';
 import {formatIntervals} from './formatIntervals';
 import {getIntervals, setIntervals, WEEKDAYS, WORKDAYS} from './hoursEditing';
@@ -33,7 +34,7 @@ export function WeeklyHoursRows({
       {label: t('portal.hours.everyDay'), weekdays: WEEKDAYS},
     ];
     return (
-      <View>
+      <Stack gap="sm">
         <Text variant="small" color="textSecondary">
           {t('portal.hours.copyTo')}
         </Text>
@@ -54,7 +55,7 @@ export function WeeklyHoursRows({
             />
           ))}
         </ChipGroup>
-      </View>
+      </Stack>
     );
   }
 

@@ -37,7 +37,6 @@ const NUMBER_FIRST_COUNTRY_CODES = new Set([
 ]);
 /** Projected coordinates are metres from a distant origin. */
 const MIN_PROJECTED_COORDINATE = 1000;
-const HOST_NAME = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?#]|$)/u;
 
 export type PlaceTextField =
   | 'name'
@@ -125,10 +124,7 @@ function readContact(
   const value = cleanText(
     text.split(field === 'phone' ? ';' : /;\s*(?=https?:|www\.)/)[0] ?? '',
   );
-  const isBareHost = field === 'website' && HOST_NAME.test(value);
-  const result = placeInputSchema.shape[field].safeParse(
-    isBareHost ? `https://${value}` : value,
-  );
+  const result = placeInputSchema.shape[field].safeParse(value);
   if (
     result.success &&
     (field === 'website' ||

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../styles/tokens';
+import {spacing} from '../styles/tokens';
 
 interface ChipGroupProps {
   accessibilityLabel: string;
@@ -23,5 +23,10 @@ export function ChipGroup({
 }
 
 const styles = StyleSheet.create({
-  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });
