@@ -27,7 +27,8 @@ export const PLACE_CATEGORIES = [
 ] as const;
 export const MAX_PLACE_PHOTO_COUNT = 10;
 
-const BARE_WEB_ADDRESS = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+([/?#]|$)/u;
+const BARE_WEB_ADDRESS =
+  /^[\w\u00C0-\uD7FF-]+(\.[\w\u00C0-\uD7FF-]+)+([/?#]|$)/;
 
 /** People write a website without its scheme, as in `www.town.example`. */
 const websiteSchema = z
