@@ -5,6 +5,7 @@ import {
 
 import deAr from './de/ar.json';
 import deAuth from './de/auth.json';
+import deBusiness from './de/business.json';
 import deCommon from './de/common.json';
 import deContent from './de/content.json';
 import deEditors from './de/editors.json';
@@ -30,6 +31,7 @@ import deSync from './de/sync.json';
 import deTours from './de/tours.json';
 import enAr from './en/ar.json';
 import enAuth from './en/auth.json';
+import enBusiness from './en/business.json';
 import enCommon from './en/common.json';
 import enContent from './en/content.json';
 import enEditors from './en/editors.json';
@@ -58,6 +60,7 @@ import enTours from './en/tours.json';
 export const en = {
   ar: enAr,
   auth: enAuth,
+  business: enBusiness,
   common: enCommon,
   content: enContent,
   editors: enEditors,
@@ -89,6 +92,7 @@ export const en = {
 export const de: typeof en = {
   ar: deAr,
   auth: deAuth,
+  business: deBusiness,
   common: deCommon,
   content: deContent,
   editors: deEditors,

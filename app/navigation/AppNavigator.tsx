@@ -3,6 +3,7 @@ import {useMemo} from 'react';
 import {StatusBar} from 'react-native';
 
 import {arScreens} from '../features/ar/arScreens';
+import {businessScreens} from '../features/business/businessScreens';
 import {editorScreens} from '../features/editors/editorScreens';
 import {eventScreens} from '../features/events/eventScreens';
 import {newsScreens} from '../features/news/newsScreens';
@@ -49,6 +50,7 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
         {routeScreens}
         {staffScreens}
         {editorScreens}
+        {businessScreens}
       </RootStack.Navigator>
     </NavigationContainer>
   );

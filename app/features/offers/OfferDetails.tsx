@@ -31,6 +31,7 @@ export function OfferDetails({
   const services = useServices();
   const {formatDateTime, formatPeriod} = useFormatter();
   const {data: place} = useContentItem('place', offer.placeId);
+  const imageUrl = offer.imageUrl ?? place?.photoUrls[0];
   const validityLabel = useValidityLabel(offer);
   const directions = useDirections({
     lat: offer.lat,
@@ -47,7 +48,7 @@ export function OfferDetails({
       title={offer.title}
       hero={
         <PhotoCarousel
-          images={offer.imageUrl === null ? [] : [offer.imageUrl]}
+          images={imageUrl ? [imageUrl] : []}
           fallback={OFFER_GLYPH}
         />
       }
