@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -30,6 +31,8 @@ export function SignInLayout({
 }: SignInLayoutProps) {
   const {t} = useTranslation();
   const isExpired = useSessionStatus(kind) === 'expired';
+  // Every portal screen in the stack shows sign-in, and only the top one should announce it.
+  const isFocused = useIsFocused();
 
   return (
     <StackScreen bottomBar={<SubmitBar {...submitBarProps} />}>
@@ -47,7 +50,7 @@ export function SignInLayout({
         </Stack>
         {isExpired && (
           <Banner
-            isAlert
+            isAlert={isFocused}
             tone="warning"
             icon="time-outline"
             title={t('auth.expired.title')}

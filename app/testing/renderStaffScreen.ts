@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {buildStaffAccount} from '@townbell/domain/testing/staffBuilders';
 
 import type {RootStackParamList} from '../navigation/routes';
@@ -22,12 +22,14 @@ export async function renderStaffScreen<Name extends keyof RootStackParamList>(
     },
   });
 
-  async function pressButton(name: string | RegExp) {
-    await context.user.press(await screen.findByRole('button', {name}));
+  async function pressButton(name: string | RegExp, role = 'button') {
+    const element = await screen.findByRole(role, {name});
+    await context.runAndSettle(() => fireEvent.press(element));
   }
 
   async function fillField(label: string, text: string) {
-    await context.user.paste(await screen.findByLabelText(label), text);
+    const field = await screen.findByLabelText(label);
+    await context.runAndSettle(() => fireEvent.changeText(field, text));
   }
 
   return {...context, pressButton, fillField};

@@ -42,7 +42,7 @@ test.describe('demo town', () => {
     await capture('staff-inbox-map');
 
     await pressButton(page, /No\. 2027/);
-    await capture('staff-report', {height: 1400});
+    await capture('staff-report', {height: 1700});
     await pressButton(page, /Erase personal data/);
     await capture('staff-report-erasure');
     await pressButton(page, 'Close');

@@ -2,7 +2,6 @@ import type {StaffAccount} from '@townbell/domain/staff/staffAccount';
 import {useTranslation} from 'react-i18next';
 
 import {Badge} from '../../../ui/Badge';
-import {GlyphTile} from '../../../ui/GlyphTile';
 import {IconButton} from '../../../ui/IconButton';
 import {RowCard} from '../../../ui/RowCard';
 import {showToast} from '../../../ui/showToast';
@@ -39,14 +38,6 @@ export function AccountCard({
     <RowCard
       title={name}
       subtitle={email}
-      leading={
-        <GlyphTile
-          icon={STAFF_ROLE_ICONS[role]}
-          tone={tone}
-          size={44}
-          isRound
-        />
-      }
       trailing={
         !isOwn && (
           <IconButton
@@ -59,7 +50,11 @@ export function AccountCard({
         )
       }>
       <Row wrap gap="xs">
-        <Badge tone={tone} label={t(`staff.roles.${role}`)} />
+        <Badge
+          tone={tone}
+          icon={STAFF_ROLE_ICONS[role]}
+          label={t(`staff.roles.${role}`)}
+        />
         {isOwn && <Badge label={t('staff.accounts.own')} />}
       </Row>
     </RowCard>

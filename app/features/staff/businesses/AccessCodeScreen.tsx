@@ -8,6 +8,7 @@ import {useMunicipality} from '../../../services/content/useMunicipality';
 import {spacing} from '../../../styles/tokens';
 import {Banner} from '../../../ui/Banner';
 import {Button} from '../../../ui/Button';
+import {Card} from '../../../ui/Card';
 import {getErrorMessage} from '../../../ui/format/getErrorMessage';
 import {GlyphTile} from '../../../ui/GlyphTile';
 import {Panel} from '../../../ui/Panel';
@@ -52,20 +53,21 @@ export function AccessCodeScreen({
   return (
     <StackScreen title={t('auth.business.accessCode')} bottomBar={actions}>
       <ScrollContent>
-        <Panel gap="lg" style={styles.panel}>
-          <GlyphTile icon="key-outline" tone="success" size={72} isRound />
-          <Text variant="heading" align="center">
+        <Panel gap="md" style={styles.panel}>
+          <GlyphTile icon="key-outline" tone="success" size={56} isRound />
+          <Text variant="bodyStrong" align="center">
             {name}
           </Text>
-          <Text
-            selectable
-            variant="title"
-            color="primary"
-            align="center"
-            headingLevel={null}
-            style={styles.code}>
-            {accessCode}
-          </Text>
+          <Card tone="primary" padding="sm" style={styles.codeBox}>
+            <Text
+              selectable
+              variant="heading"
+              color="primary"
+              align="center"
+              headingLevel={null}>
+              {accessCode}
+            </Text>
+          </Card>
           <Text variant="small" color="textSecondary" align="center">
             {t('staff.accessCode.instructions')}
           </Text>
@@ -83,6 +85,6 @@ export function AccessCodeScreen({
 }
 
 const styles = StyleSheet.create({
-  panel: {alignItems: 'center', paddingVertical: spacing.xl},
-  code: {fontVariant: ['tabular-nums']},
+  panel: {alignItems: 'center'},
+  codeBox: {alignSelf: 'stretch', paddingVertical: spacing.lg},
 });

@@ -19,16 +19,23 @@ export function BusinessListScreen({
 }: RootScreenProps<'StaffBusinessList'>) {
   const {t} = useTranslation();
 
+  function describePlaces(places: Business['places']) {
+    if (places.length === 0) return t('staff.businesses.noPlaces');
+    // A single place usually has the name of its business, so its address says more.
+    return places
+      .map(place =>
+        places.length === 1 && place.address ? place.address : place.name,
+      )
+      .join(', ');
+  }
+
   function renderBusiness({id, name, places, isSuspended}: Business) {
     const [firstPlace] = places;
     return (
       <RowCard
         hasChevron
         title={name}
-        subtitle={
-          places.map(place => place.name).join(', ') ||
-          t('staff.businesses.noPlaces')
-        }
+        subtitle={describePlaces(places)}
         leading={
           firstPlace ? (
             <GlyphTile category={firstPlace.category} size={48} />

@@ -4,23 +4,25 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../ui/Card';
 import {joinDetails} from '../../../ui/format/joinDetails';
 import {useFormatter} from '../../../ui/format/useFormatter';
-import {Row} from '../../../ui/Stack';
+import {ContentImage} from '../../../ui/images/ContentImage';
+import {Row, Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {ReportHeading} from '../../reports/ReportHeading';
+import {useReportPhotos} from '../report/useReportPhotos';
 import {AffectedBadge} from './AffectedBadge';
 
 interface InboxReportCardProps {
   report: InboxReport;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function InboxReportCard({report, onPress}: InboxReportCardProps) {
   const {t} = useTranslation();
   const {formatRelativeDateTime} = useFormatter();
-  const photoCount = report.photoUrls.length;
+  const photos = useReportPhotos(report.photoUrls, 'thumbnail');
 
   return (
-    <Card padding="lg" onPress={onPress}>
+    <Card padding="lg" gap="md" onPress={onPress}>
       <ReportHeading
         category={report.category}
         status={report.status}
@@ -28,16 +30,20 @@ export function InboxReportCard({report, onPress}: InboxReportCardProps) {
           number: report.referenceNumber,
         })}
       />
-      <Text numberOfLines={2}>{report.description}</Text>
-      <Row wrap gap="xs" justify="space-between">
-        <Text variant="small" color="textSecondary">
-          {joinDetails(
-            formatRelativeDateTime(report.createdAt),
-            photoCount > 0 && t('staff.inbox.photoCount', {count: photoCount}),
-          )}
-        </Text>
-        <AffectedBadge affectedCount={report.affectedCount} />
+      <Row gap="md" align="flex-start">
+        <Stack gap="xs" fill>
+          <Text numberOfLines={2}>{report.description}</Text>
+          <Text variant="small" color="textSecondary">
+            {joinDetails(
+              formatRelativeDateTime(report.createdAt),
+              photos.length > 0 &&
+                t('staff.inbox.photoCount', {count: photos.length}),
+            )}
+          </Text>
+        </Stack>
+        {photos.length > 0 && <ContentImage image={photos[0]} size={64} />}
       </Row>
+      <AffectedBadge affectedCount={report.affectedCount} />
     </Card>
   );
 }

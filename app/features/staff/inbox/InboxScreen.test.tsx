@@ -43,9 +43,9 @@ it('opens with the open reports and a count for each filter', async () => {
 });
 
 it('requests the selected status', async () => {
-  const {user, server} = await renderInbox([]);
+  const {pressButton, server} = await renderInbox([]);
 
-  await user.press(await screen.findByRole('radio', {name: 'Resolved · 4'}));
+  await pressButton('Resolved · 4', 'radio');
 
   expect(getLastQuery(server)).toEqual({status: 'resolved'});
 });

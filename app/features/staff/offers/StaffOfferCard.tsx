@@ -1,10 +1,14 @@
+import {OfferPhaseBadge} from '../../business/OfferPhaseBadge';
+
 import {
   type ManagedOffer,
   managedOfferSchema,
 } from '@townbell/domain/content/managedOffer';
+import {getOfferPhase} from '@townbell/domain/offers/offerPhase';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {useNow} from '../../../services/device/useNow';
 import {spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {showToast} from '../../../ui/showToast';
@@ -15,6 +19,7 @@ import {useStaffAction} from '../useStaffAction';
 /** Shows all of an offer's text, because staff judge it from here. */
 export function StaffOfferCard({offer}: {offer: ManagedOffer}) {
   const {t} = useTranslation();
+  const now = useNow();
   const takedown = useStaffAction({
     write: api =>
       api.patch(`/offers/${offer.id}`, {status: 'ended'}, managedOfferSchema),
@@ -25,7 +30,7 @@ export function StaffOfferCard({offer}: {offer: ManagedOffer}) {
     takedown.confirmAction({
       title: t('staff.offers.takedown.title', {title: offer.title}),
       message: t('staff.offers.takedown.message'),
-      confirmLabel: t('staff.offers.takedown.action'),
+      confirmLabel: t('staff.offers.takedown.confirm'),
     });
   }
 
@@ -48,7 +53,17 @@ export function StaffOfferCard({offer}: {offer: ManagedOffer}) {
       )}
     </>
   );
-  return <OfferCard offer={offer} footer={footer} />;
+  return (
+    <OfferCard
+      offer={offer}
+      statusBadge={
+        <OfferPhaseBadge
+          phase={offer.isTakenDown ? 'takenDown' : getOfferPhase(offer, now)}
+        />
+      }
+      footer={footer}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

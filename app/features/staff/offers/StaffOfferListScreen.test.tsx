@@ -25,7 +25,7 @@ it('removes an offer from the active list after a takedown', async () => {
   await pressButton('Take down Free cake');
   server.stubRoute('GET /offers', buildListResponse([]));
 
-  await pressButton('Take down');
+  await pressButton('Take offer down');
 
   expect(await screen.findByText('No active offers')).toBeVisible();
   expect(server.getRequests(`PATCH /offers/${offer.id}`)[0].body).toEqual({

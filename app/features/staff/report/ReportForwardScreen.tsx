@@ -13,8 +13,8 @@ import {TextField} from '../../../ui/forms/TextField';
 import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
 import {FallbackScreen} from '../../../ui/screens/FallbackScreen';
 import {FormScreen} from '../../../ui/screens/FormScreen';
-import {InboxReportCard} from '../inbox/InboxReportCard';
 import {useStaffFormSubmit} from '../useStaffFormSubmit';
+import {ReportContextCard} from './ReportContextCard';
 import {useStaffReport} from './useStaffReport';
 
 function ForwardForm({report}: {report: StaffReport}) {
@@ -37,7 +37,7 @@ function ForwardForm({report}: {report: StaffReport}) {
       form={form}
       submission={submission}
       submitLabel={t('staff.forward.submit')}>
-      <InboxReportCard report={report} />
+      <ReportContextCard report={report} />
       <TextField
         control={form.control}
         name="recipientEmail"

@@ -11,8 +11,8 @@ import {TextField} from '../../../ui/forms/TextField';
 import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
 import {FallbackScreen} from '../../../ui/screens/FallbackScreen';
 import {FormScreen} from '../../../ui/screens/FormScreen';
-import {InboxReportCard} from '../inbox/InboxReportCard';
 import {useStaffFormSubmit} from '../useStaffFormSubmit';
+import {ReportContextCard} from './ReportContextCard';
 import {useStaffReport} from './useStaffReport';
 
 function NoteForm({report}: {report: StaffReport}) {
@@ -30,7 +30,7 @@ function NoteForm({report}: {report: StaffReport}) {
       form={form}
       submission={submission}
       submitLabel={t('staff.note.submit')}>
-      <InboxReportCard report={report} />
+      <ReportContextCard report={report} />
       <TextField
         autoFocus
         multiline

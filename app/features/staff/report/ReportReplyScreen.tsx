@@ -15,8 +15,8 @@ import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
 import {FallbackScreen} from '../../../ui/screens/FallbackScreen';
 import {FormScreen} from '../../../ui/screens/FormScreen';
 import {REPORT_STATUS_GLYPHS} from '../../reports/ReportStatusBadge';
-import {InboxReportCard} from '../inbox/InboxReportCard';
 import {useStaffFormSubmit} from '../useStaffFormSubmit';
+import {ReportContextCard} from './ReportContextCard';
 import {useStaffReport} from './useStaffReport';
 
 function ReplyForm({report}: {report: StaffReport}) {
@@ -48,7 +48,7 @@ function ReplyForm({report}: {report: StaffReport}) {
       form={form}
       submission={submission}
       submitLabel={t('staff.reply.submit')}>
-      <InboxReportCard report={report} />
+      <ReportContextCard report={report} />
       <ChipField
         control={form.control}
         name="status"

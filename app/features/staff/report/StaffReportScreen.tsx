@@ -27,10 +27,10 @@ export function StaffReportScreen({
   const actions = (
     <>
       <Button
+        fill
         variant="tinted"
         label={t('staff.note.action')}
         accessibilityLabel={t('staff.note.title')}
-        icon="lock-closed-outline"
         onPress={() => navigation.navigate('StaffReportNote', route.params)}
       />
       <Button

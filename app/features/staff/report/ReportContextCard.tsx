@@ -1,0 +1,19 @@
+import type {StaffReport} from '@townbell/domain/reports/staffReport';
+import {useTranslation} from 'react-i18next';
+
+import {joinDetails} from '../../../ui/format/joinDetails';
+import {RowCard} from '../../../ui/RowCard';
+
+/** Names the report that a form is about. */
+export function ReportContextCard({report}: {report: StaffReport}) {
+  const {t} = useTranslation();
+  return (
+    <RowCard
+      title={joinDetails(
+        t(`reports.categories.${report.category}`),
+        report.referenceNumber,
+      )}
+      subtitle={report.description}
+    />
+  );
+}
