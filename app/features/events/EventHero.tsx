@@ -18,10 +18,20 @@ export function EventHero({place, date}: {place: Place | null; date: string}) {
   return (
     <View aria-hidden style={[styles.hero, {paddingTop: insets.top}]}>
       <View style={styles.page}>
-        <Text variant="smallStrong" color="onPrimary" align="center" maxFontSizeMultiplier={1} style={styles.month}>
+        <Text
+          variant="smallStrong"
+          color="onPrimary"
+          align="center"
+          maxFontSizeMultiplier={1}
+          style={styles.month}>
           {formatShortMonth(date)}
         </Text>
-        <Text variant="largeTitle" headingLevel={null} align="center" maxFontSizeMultiplier={1} style={styles.day}>
+        <Text
+          variant="largeTitle"
+          headingLevel={null}
+          align="center"
+          maxFontSizeMultiplier={1}
+          style={styles.day}>
           {Number(date.slice(8))}
         </Text>
       </View>
@@ -30,14 +40,23 @@ export function EventHero({place, date}: {place: Place | null; date: string}) {
 }
 
 const useStyles = createThemedStyles(({colors, radius, shadows, spacing}) => ({
-  hero: {flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryContainer},
+  hero: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
   page: {
-    width: 128,
+    minWidth: 128,
     overflow: 'hidden',
     borderRadius: radius.panel,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  month: {paddingVertical: spacing.sm, textTransform: 'uppercase', backgroundColor: colors.primary},
-  day: {fontSize: 56, lineHeight: 92},
+  month: {
+    padding: spacing.sm,
+    textTransform: 'uppercase',
+    backgroundColor: colors.primary,
+  },
+  day: {fontSize: 52, lineHeight: 78},
 }));
