@@ -1,5 +1,6 @@
 import type {Coordinates} from '@townbell/domain/geo/coordinates';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {Button} from '../../ui/Button';
 import {useDirections} from '../places/useDirections';
@@ -15,10 +16,13 @@ export function DirectionsToStartButton({
   const {onPress} = useDirections({name, lat, lon});
   return (
     <Button
-      variant="tinted"
+      variant="text"
+      style={styles.button}
       icon="flag-outline"
       label={t('routes.directionsToStart')}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({button: {alignSelf: 'flex-start'}});

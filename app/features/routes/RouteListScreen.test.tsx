@@ -13,13 +13,15 @@ function renderRoutes(routes) {
 it('shows the length and ascent', async () => {
   await renderRoutes([hike]);
 
-  expect(screen.getByText('8.4 km · 210 m ascent')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: /Castle loop/})).toHaveTextContent(
+    /8.4 km.*210 m ascent/,
+  );
 });
 
 it('omits an unknown ascent', async () => {
   await renderRoutes([ride]);
 
-  expect(screen.getByText('20 km')).toBeOnTheScreen();
+  expect(screen.queryByText(/ascent/)).not.toBeOnTheScreen();
 });
 
 it('filters by type', async () => {

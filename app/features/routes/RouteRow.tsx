@@ -1,9 +1,11 @@
 import type {Route} from '@townbell/domain/content/route';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {useRootNavigation} from '../../navigation/useRootNavigation';
-import {joinDetails} from '../../ui/format/joinDetails';
+import {spacing} from '../../styles/tokens';
 import {RowCard} from '../../ui/RowCard';
+import {Text} from '../../ui/Text';
 import {RouteThumbnail} from './RouteThumbnail';
 import {RouteTypeBadge} from './RouteTypeBadge';
 import {useRouteFigures} from './useRouteFigures';
@@ -16,11 +18,22 @@ export function RouteRow({route}: {route: Route}) {
   return (
     <RowCard
       title={route.name}
-      subtitle={joinDetails(length, ascent && t('routes.ascentOf', {ascent}))}
       leading={<RouteThumbnail route={route} />}
       hasChevron
       onPress={() => navigation.navigate('RouteDetail', {routeId: route.id})}>
+      <View style={styles.figures}>
+        <Text variant="smallStrong">{length}</Text>
+        {ascent && (
+          <Text variant="small" color="textSecondary">
+            {t('routes.ascentOf', {ascent})}
+          </Text>
+        )}
+      </View>
       <RouteTypeBadge type={route.type} />
     </RowCard>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+});

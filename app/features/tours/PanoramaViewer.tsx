@@ -101,7 +101,7 @@ export function PanoramaViewer({
 
 const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
   viewer: {flex: 1},
-  center: {alignItems: 'center', justifyContent: 'center'},
+  center: {alignItems: 'center', justifyContent: 'center', padding: spacing.xl},
   loading: {
     padding: spacing.xl,
     borderRadius: radius.panel,
