@@ -84,3 +84,16 @@ it('asks before it closes a filled form', async () => {
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   expect(getRouteNames()).toEqual(['Tabs', 'NewsEditor']);
 });
+
+it('keeps the text typed in the Report tab', async () => {
+  const {platform, user, runAndSettle} = await renderScreen('Report');
+  await user.paste(screen.getByLabelText('Description'), 'A broken bench');
+  await runAndSettle(() =>
+    tapNotification(platform, {type: 'report', targetId: 'id-1'}),
+  );
+
+  await runAndSettle(() => navigationRef.goBack());
+  await runAndSettle(() => navigationRef.navigate('Tabs', {screen: 'Report'}));
+
+  expect(screen.getByDisplayValue('A broken bench')).toBeOnTheScreen();
+});

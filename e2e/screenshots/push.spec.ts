@@ -1,6 +1,6 @@
 import {renderIllustration} from '../../dev/demo/illustrations/renderIllustration';
 import {fillNewsComposer} from '../support/newsComposer';
-import {pressButton} from '../support/reportForm';
+import {fillReportForm, pressButton, sendReport} from '../support/reportForm';
 import {expect, test} from '../support/test';
 
 test.use({townContent: 'demo'});
@@ -29,6 +29,13 @@ test('notification settings on Android', async ({phone, page, capture}) => {
   await phone.goOffline();
   await page.getByRole('switch', {name: 'Events'}).click();
   await capture('notifications-choice-not-sent');
+});
+
+test('notification offer after a first report', async ({phone, capture}) => {
+  await phone.open({permissions: {location: 'granted'}});
+  await fillReportForm(phone, {category: 'Waste'});
+  await sendReport(phone);
+  await capture('notifications-offer-report');
 });
 
 test('staff news list', async ({town, phone, page, capture}) => {
