@@ -55,7 +55,7 @@ it('still shows after a report when it was dismissed on Home', async () => {
     settings: {dismissedNotificationOffers: ['home']},
   });
 
-  expect(screen.getByText('Know when the town hall answers')).toBeOnTheScreen();
+  expect(screen.getByText('Don’t miss the reply')).toBeOnTheScreen();
 });
 
 it('is hidden before the first sync', async () => {

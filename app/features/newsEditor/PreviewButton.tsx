@@ -44,6 +44,7 @@ export function PreviewButton({
   return (
     <>
       <Button
+        fill
         variant="tinted"
         label={t('newsEditor.preview')}
         onPress={openPreview}
