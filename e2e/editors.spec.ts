@@ -20,7 +20,7 @@ test.beforeEach(async ({town, phone}) => {
   await phone.open({staffToken: (await town.signInAsStaff('editor')).token});
 });
 
-test('a resident receives a new place with its hours', async ({
+test('a resident receives a new place with its photo and hours', async ({
   phone,
   page,
   createPhone,
@@ -39,12 +39,11 @@ test('a resident receives a new place with its hours', async ({
   await resident.open();
   await resident.openTab('Map');
   await pressButton(resident.page, /Mill café/);
+  await pressButton(resident.page, /Mill café.*Food & drink.*Open/);
 
+  await expect(resident.page.getByText(/09:00\s?–\s?17:00/)).toHaveCount(5);
   await expect(
-    resident.page.getByText(/^Open/).filter({visible: true}).last(),
-  ).toBeVisible();
-  await expect(
-    resident.page.getByText('Mill café').filter({visible: true}),
+    resident.page.getByRole('button', {name: 'Open photo 1 of 1'}),
   ).toBeVisible();
 });
 
