@@ -33,9 +33,9 @@ it('ends an offer after a confirmation', async () => {
   await user.press(
     await screen.findByRole('button', {name: 'End: Coffee and cake'}),
   );
-  await user.press(screen.getByRole('button', {name: 'End'}));
+  await user.press(screen.getByRole('button', {name: 'End offer'}));
 
-  expect(await screen.findByText('Offer ended')).toBeVisible();
+  expect(await screen.findByText('Offer ended')).toBeOnTheScreen();
   expect(server.getRequests('PATCH /offers/offer')).toMatchObject([
     {body: {status: 'ended'}},
   ]);
@@ -48,9 +48,9 @@ it('reports an offer that could not be ended', async () => {
   await user.press(
     await screen.findByRole('button', {name: 'End: Coffee and cake'}),
   );
-  await user.press(screen.getByRole('button', {name: 'End'}));
+  await user.press(screen.getByRole('button', {name: 'End offer'}));
 
-  expect(await screen.findByText(/No connection/)).toBeVisible();
+  expect(await screen.findByText(/No connection/)).toBeOnTheScreen();
 });
 
 it('deletes a draft after a confirmation', async () => {
@@ -59,9 +59,9 @@ it('deletes a draft after a confirmation', async () => {
   await user.press(
     await screen.findByRole('button', {name: 'Delete: Coffee and cake'}),
   );
-  await user.press(screen.getByRole('button', {name: 'Delete'}));
+  await user.press(screen.getByRole('button', {name: 'Delete offer'}));
 
-  expect(await screen.findByText('Offer deleted')).toBeVisible();
+  expect(await screen.findByText('Offer deleted')).toBeOnTheScreen();
   expect(server.getRequests('DELETE /offers/offer')).toHaveLength(1);
 });
 

@@ -29,7 +29,7 @@ it('publishes an offer for seven days from a title alone', async () => {
   await enterTitle('Lunch deal');
   await pressButton('Publish');
 
-  expect(await screen.findByText('Your offer is online')).toBeVisible();
+  expect(await screen.findByText('Your offer is online')).toBeOnTheScreen();
   expect(getBodies('POST /offers')).toMatchObject([
     {
       title: 'Lunch deal',

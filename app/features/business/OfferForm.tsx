@@ -49,6 +49,12 @@ export function OfferForm(props: OfferEditorOptions) {
         placeholder={t('business.form.titlePlaceholder')}
         maxLength={OFFER_TITLE_MAX_LENGTH}
       />
+      <ChipField
+        control={control}
+        name="placeId"
+        label={t('portal.fields.placeId')}
+        options={places.map(place => ({value: place.id, label: place.name}))}
+      />
       <TextField
         control={control}
         name="discountLabel"
@@ -72,12 +78,6 @@ export function OfferForm(props: OfferEditorOptions) {
         name="imageUrl"
         label={t('portal.fields.imageUrl')}
         isOptional
-      />
-      <ChipField
-        control={control}
-        name="placeId"
-        label={t('portal.fields.placeId')}
-        options={places.map(place => ({value: place.id, label: place.name}))}
       />
       <OfferPeriodFields form={editor.form} />
     </EditorScreen>

@@ -5,6 +5,7 @@ import {
 } from '@townbell/domain/offers/offerPeriod';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {useTimeZone} from '../../services/content/useMunicipality';
 import {Chip} from '../../ui/Chip';
@@ -13,7 +14,7 @@ import {InstantField} from '../../ui/forms/InstantField';
 import {Row} from '../../ui/Stack';
 import type {OfferFormState} from './offerFormValues';
 
-const PRESET_DAY_COUNTS = [1, DEFAULT_OFFER_DAY_COUNT, 14, 30];
+const PRESET_DAY_COUNTS = [1, DEFAULT_OFFER_DAY_COUNT, 30];
 
 export function OfferPeriodFields({form}: {form: OfferFormState}) {
   const {t} = useTranslation();
@@ -29,26 +30,28 @@ export function OfferPeriodFields({form}: {form: OfferFormState}) {
         label={t('portal.fields.startsAt')}
       />
       <Field label={t('business.form.duration')}>
-        <Row wrap>
-          {PRESET_DAY_COUNTS.map(dayCount => {
-            const presetEnd = getOfferEnd(startsAt, dayCount, timeZone);
-            return (
-              <Chip
-                key={dayCount}
-                variant="input"
-                role="radio"
-                label={t('business.form.dayCount', {count: dayCount})}
-                isSelected={presetEnd === endsAt}
-                onPress={() =>
-                  form.setValue('endsAt', presetEnd, {
-                    shouldDirty: true,
-                    shouldValidate: true,
-                  })
-                }
-              />
-            );
-          })}
-        </Row>
+        <View role="radiogroup" aria-label={t('business.form.duration')}>
+          <Row wrap>
+            {PRESET_DAY_COUNTS.map(dayCount => {
+              const presetEnd = getOfferEnd(startsAt, dayCount, timeZone);
+              return (
+                <Chip
+                  key={dayCount}
+                  variant="input"
+                  role="radio"
+                  label={t('business.form.dayCount', {count: dayCount})}
+                  isSelected={presetEnd === endsAt}
+                  onPress={() =>
+                    form.setValue('endsAt', presetEnd, {
+                      shouldDirty: true,
+                      shouldValidate: true,
+                    })
+                  }
+                />
+              );
+            })}
+          </Row>
+        </View>
       </Field>
       <InstantField
         control={control}

@@ -1,4 +1,4 @@
-import {ownPlaceInputSchema, type Place} from '@townbell/domain/content/place';
+import type {Place} from '@townbell/domain/content/place';
 import {useTranslation} from 'react-i18next';
 
 import type {RootScreenProps} from '../../navigation/routes';
@@ -11,10 +11,11 @@ import {HoursExceptionsField} from '../portal/hours/HoursExceptionsField';
 import {HoursField} from '../portal/hours/HoursField';
 import {useEditor} from '../portal/useEditor';
 import {OWN_PLACE_RESOURCE} from './businessResources';
+import {ownPlaceFormSchema} from './ownPlaceFormSchema';
 
 function OwnPlaceForm({place}: {place: Place}) {
   const {t} = useTranslation();
-  const form = useSchemaForm(ownPlaceInputSchema, {
+  const form = useSchemaForm(ownPlaceFormSchema, {
     hours: place.hours,
     hoursExceptions: place.hoursExceptions,
     phone: place.phone ?? '',
@@ -39,7 +40,7 @@ function OwnPlaceForm({place}: {place: Place}) {
         name="website"
         label={t('portal.fields.website')}
         keypad="url"
-        placeholder="https://"
+
         isOptional
       />
       <Banner message={t('business.places.otherFields')} />

@@ -33,7 +33,7 @@ export function useOfferActions(
     const isConfirmed = await confirm({
       title: t(`business.${removal}.title`, {title: offer.title}),
       message: t(`business.${removal}.message`),
-      confirmLabel: t(`business.${removal}.label`),
+      confirmLabel: t(`business.${removal}.confirm`),
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -5,6 +5,7 @@ import {
   isOfferAlertDue,
 } from '@townbell/domain/offers/offerAlert';
 
+import {displayNotification} from '../../notifications/notificationChannels';
 import type {LocalNotification} from '../../platform/notifications';
 import type {AppServices} from '../../services/appServices';
 import {memoizeByOwner} from '../../services/memoizeByOwner';
@@ -106,7 +107,7 @@ async function displayOfferAlert(services: AppServices): Promise<void> {
   if (!nearestOffer) return;
 
   // An alert that could not be recorded would repeat at every launch.
-  const {clock, notifications} = services.platform;
+  const {clock} = services.platform;
   const offerIds = offers.map(offer => offer.id);
   if (
     !storeSeenOffers(services, offerIds, {
@@ -114,7 +115,8 @@ async function displayOfferAlert(services: AppServices): Promise<void> {
     })
   )
     return;
-  await notifications.display(
+  await displayNotification(
+    services,
     createNotification(services, nearestOffer, offers.length - 1),
   );
 }
