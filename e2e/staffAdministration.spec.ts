@@ -8,7 +8,10 @@ test('creates a business whose access code signs in', async ({
   phone,
   page,
 }) => {
-  await town.saveItem('place', buildPlace({name: 'Corner bakery'}));
+  await town.saveItem(
+    'place',
+    buildPlace({name: 'Corner bakery', address: 'Mill Lane 2'}),
+  );
   await phone.open({staffToken: (await town.signInAsStaff()).token});
   await phone.navigate('StaffBusinessList');
   await pressButton(page, 'Add business');
@@ -21,7 +24,7 @@ test('creates a business whose access code signs in', async ({
   const accessCode = await page.getByText(/^\w{4}(-\w{4}){3}$/).innerText();
   await pressButton(page, 'Done');
   await expect(page.getByRole('button', {name: /Miller & Sons/})).toContainText(
-    'Corner bakery',
+    'Mill Lane 2',
   );
 
   await phone.openTab('More');

@@ -92,6 +92,20 @@ test('opens a report with its private photo from the inbox map', async ({
   await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
 });
 
+test('counts the reporter and each subscriber as affected', async ({
+  town,
+  phone,
+  page,
+}) => {
+  const report = await createReport(town.createDeviceClient());
+  await town.createDeviceClient().post(`/reports/${report.id}/subscription`);
+  await phone.open({staffToken: (await town.signInAsStaff()).token});
+
+  await phone.navigate('StaffInbox');
+
+  await expect(page.getByText('2 people affected')).toBeVisible();
+});
+
 test('forwards a report with its photo, then erases the personal data', async ({
   town,
   phone,

@@ -7,10 +7,12 @@ import {useFormSubmit} from '../ui/forms/useFormSubmit';
 import {useSchemaForm} from '../ui/forms/useSchemaForm';
 import {signInBusiness} from './signIn';
 import {SignInLayout} from './SignInLayout';
+import {useSessionStatus} from './useSessionStatus';
 
 export function BusinessSignInScreen() {
   const {t} = useTranslation();
   const services = useServices();
+  const isExpired = useSessionStatus('business') === 'expired';
   const form = useSchemaForm(businessSignInSchema, {accessCode: ''});
   const submission = useFormSubmit(form, {
     onSubmit: credentials => signInBusiness(services, credentials),
@@ -18,7 +20,7 @@ export function BusinessSignInScreen() {
 
   return (
     <SignInLayout
-      kind="business"
+      expiryMessage={isExpired ? t('auth.expired.business') : undefined}
       icon="storefront-outline"
       title={t('auth.business.title')}
       message={t('auth.business.message')}

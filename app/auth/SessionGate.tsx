@@ -27,10 +27,10 @@ export function SessionGate({
   kind: SessionKind;
   children: ReactNode;
 }) {
-  const {store, sessions} = useServices();
+  const {sessions} = useServices();
   const status = useSessionStatus(kind);
   const accountId = useSyncExternalStore(
-    store.subscribe,
+    sessions[kind].subscribe,
     sessions[kind].getAccountId,
   );
   const isSignedIn = status === 'signedIn';

@@ -40,7 +40,6 @@ export function StaffCodeStep({email, onChangeEmail}: StaffCodeStepProps) {
 
   return (
     <SignInLayout
-      kind="staff"
       icon="mail-unread-outline"
       title={t('auth.code.title')}
       message={t('auth.code.message', {email})}

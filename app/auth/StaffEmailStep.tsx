@@ -7,6 +7,7 @@ import {useFormSubmit} from '../ui/forms/useFormSubmit';
 import {useSchemaForm} from '../ui/forms/useSchemaForm';
 import {requestStaffCode} from './signIn';
 import {SignInLayout} from './SignInLayout';
+import {useSessionStatus} from './useSessionStatus';
 
 interface StaffEmailStepProps {
   initialEmail: string;
@@ -19,6 +20,7 @@ export function StaffEmailStep({
 }: StaffEmailStepProps) {
   const {t} = useTranslation();
   const services = useServices();
+  const isExpired = useSessionStatus('staff') === 'expired';
   const form = useSchemaForm(staffCodeRequestSchema, {email: initialEmail});
   const submission = useFormSubmit(form, {
     async onSubmit(recipient) {
@@ -30,7 +32,7 @@ export function StaffEmailStep({
 
   return (
     <SignInLayout
-      kind="staff"
+      expiryMessage={isExpired ? t('auth.expired.staff') : undefined}
       icon="id-card-outline"
       title={t('auth.staff.title')}
       message={t('auth.staff.message')}

@@ -19,6 +19,8 @@ export interface SessionManager {
   getToken: () => string | null;
   /** The account of the current or the expired session. */
   getAccountId: () => string | null;
+  /** Calls `listener` after the token or the account may have changed. */
+  subscribe: (listener: () => void) => () => void;
   /** Reads the stored token, unless an earlier call did. It never rejects. */
   restore: () => Promise<void>;
   signIn: (token: string) => Promise<void>;
@@ -85,6 +87,7 @@ export function createSessionManager(
     }),
     getToken: () => token ?? null,
     getAccountId: () => accountId,
+    subscribe: listener => store.subscribe(listener),
     restore,
     async signIn(nextToken) {
       await secureStorage.set(secretName, nextToken);

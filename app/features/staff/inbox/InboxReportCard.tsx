@@ -8,7 +8,7 @@ import {ContentImage} from '../../../ui/images/ContentImage';
 import {Row, Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {ReportHeading} from '../../reports/ReportHeading';
-import {useReportPhotos} from '../report/useReportPhotos';
+import {usePrivatePhotos} from '../report/usePrivatePhotos';
 import {AffectedBadge} from './AffectedBadge';
 
 interface InboxReportCardProps {
@@ -19,7 +19,7 @@ interface InboxReportCardProps {
 export function InboxReportCard({report, onPress}: InboxReportCardProps) {
   const {t} = useTranslation();
   const {formatRelativeDateTime} = useFormatter();
-  const photos = useReportPhotos(report.photoUrls, 'thumbnail');
+  const photos = usePrivatePhotos(report.photoUrls, 'thumbnail');
 
   return (
     <Card padding="lg" gap="md" onPress={onPress}>

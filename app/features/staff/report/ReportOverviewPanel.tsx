@@ -6,11 +6,11 @@ import {Panel} from '../../../ui/Panel';
 import {Text} from '../../../ui/Text';
 import {ReportHeading} from '../../reports/ReportHeading';
 import {AffectedBadge} from '../inbox/AffectedBadge';
-import {useReportPhotos} from './useReportPhotos';
+import {usePrivatePhotos} from './usePrivatePhotos';
 
 export function ReportOverviewPanel({report}: {report: StaffReport}) {
   const {formatRelativeDateTime} = useFormatter();
-  const photos = useReportPhotos(report.photoUrls, 'full');
+  const photos = usePrivatePhotos(report.photoUrls, 'full');
 
   return (
     <Panel gap="md">

@@ -5,12 +5,15 @@ import type {ImageSource} from '../../../platform/components';
 import {useServices} from '../../../services/ServicesContext';
 
 /** Returns the sources of a report's private photos, and none without a session. */
-export function useReportPhotos(
+export function usePrivatePhotos(
   photoUrls: readonly string[],
   size: MediaSize,
 ): ImageSource[] {
-  const {platform, sessions, store} = useServices();
-  const token = useSyncExternalStore(store.subscribe, sessions.staff.getToken);
+  const {platform, sessions} = useServices();
+  const token = useSyncExternalStore(
+    sessions.staff.subscribe,
+    sessions.staff.getToken,
+  );
 
   return useMemo(() => {
     if (token === null) return [];
