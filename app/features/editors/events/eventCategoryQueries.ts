@@ -1,21 +1,17 @@
-import {count, desc} from 'drizzle-orm';
-
 import type {LocalDatabase} from '../../../platform/PlatformServices';
 import {events} from '../../../services/content/contentTables';
 import {defineStatements} from '../../../services/database/defineStatements';
+import {getEventCategories} from '../../events/agenda';
 
 const getStatements = defineStatements(database => ({
   selectCategories: database
     .select({category: events.category})
     .from(events)
-    .groupBy(events.category)
-    .orderBy(desc(count()), events.category)
+
     .prepare(),
 }));
 
 /** Returns the categories in use, the most frequent first. */
 export function getCategoriesByFrequency(database: LocalDatabase): string[] {
-  return getStatements(database)
-    .selectCategories.all()
-    .map(row => row.category);
+  return getEventCategories(getStatements(database).selectCategories.all());
 }

@@ -57,7 +57,7 @@ export function useImportSetup(initialKind: ImportKind) {
     file,
     table,
     dryRun,
-    setKind(nextKind: ImportKind) {
+    setKind: (nextKind: ImportKind) => {
       form.reset(createImportDefaults(nextKind));
       setTable(null);
       dryRun.reset();
