@@ -8,7 +8,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {TabScreenProps} from '../../navigation/routes';
 import {useMunicipality} from '../../services/content/useMunicipality';
 import {createThemedStyles} from '../../styles/createThemedStyles';
+import {spacing} from '../../styles/tokens';
 import {Screen} from '../../ui/screens/Screen';
+import {StatusBarScrim} from '../../ui/screens/StatusBarScrim';
 import {TownDataGate} from '../sync/TownDataGate';
 import {MapControls} from './MapControls';
 import {MapFilterChips} from './MapFilterChips';
@@ -69,9 +71,10 @@ function MapContent({
       <View
         style={[
           styles.overlay,
+          {paddingTop: insets.top + spacing.sm},
           isListShown ? styles.opaque : styles.passThrough,
         ]}>
-        <View style={[styles.statusBar, {height: insets.top}]} />
+        <StatusBarScrim />
         <MapSearchField onSubmit={map.showMatches} />
         <MapFilterChips isFloating={!isListShown} />
         {renderBody()}
@@ -91,15 +94,10 @@ function MapContent({
   );
 }
 
-const useStyles = createThemedStyles(({colors, spacing}) => ({
+const useStyles = createThemedStyles(({colors}) => ({
   // It precedes the map, so that screen readers reach the search field first.
   overlay: {flex: 1, zIndex: 1, gap: spacing.xs},
   opaque: {backgroundColor: colors.background},
   passThrough: {pointerEvents: 'box-none'},
   // Keeps the status bar legible on any tiles.
-  statusBar: {
-    marginBottom: spacing.xs,
-    opacity: 0.7,
-    backgroundColor: colors.background,
-  },
 }));

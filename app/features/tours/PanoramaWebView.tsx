@@ -51,15 +51,19 @@ export function PanoramaWebView({
     if ('imageUrl' in event && event.imageUrl !== scene.imageUrl) return;
     switch (event.type) {
       case 'ready':
-        return setIsReady(true);
+        setIsReady(true);
+        break;
       case 'load':
-        return onLoad();
+        onLoad();
+        break;
       case 'error':
-        return onError();
+        onError();
+        break;
       case 'hotspotPress':
-        return onHotspotPress?.(event.index);
+        onHotspotPress?.(event.index);
+        break;
       case 'press':
-        return onPress?.({
+        onPress?.({
           yaw: Math.round(event.yaw),
           pitch: Math.round(event.pitch),
         });

@@ -16,7 +16,7 @@ const useStyles = createThemedStyles(({colors}) => ({
     left: 0,
     right: 0,
     zIndex: 1,
-    opacity: 0.6,
+    opacity: 0.7,
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
