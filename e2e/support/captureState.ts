@@ -28,7 +28,10 @@ async function applyVariant(
 ) {
   const {colorScheme, viewport, languageTag, fontScale} = variant;
   const {settings} = await phone.getState();
+  // A render that reads the colour scheme before Chromium has dispatched its change event suppresses that event.
+  await phone.waitUntilIdle();
   await phone.page.emulateMedia({colorScheme});
+  await phone.waitUntilIdle();
   await phone.page.setViewportSize({width: viewport.width, height});
   await phone.updateSettings({
     fontScale,
