@@ -5,13 +5,12 @@ import {
 } from '@townbell/domain/offers/offerPeriod';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {useTimeZone} from '../../services/content/useMunicipality';
 import {Chip} from '../../ui/Chip';
+import {ChipGroup} from '../../ui/ChipGroup';
 import {Field} from '../../ui/forms/Field';
 import {InstantField} from '../../ui/forms/InstantField';
-import {Row} from '../../ui/Stack';
 import type {OfferFormState} from './offerFormValues';
 
 const PRESET_DAY_COUNTS = [1, DEFAULT_OFFER_DAY_COUNT, 30];
@@ -30,28 +29,28 @@ export function OfferPeriodFields({form}: {form: OfferFormState}) {
         label={t('portal.fields.startsAt')}
       />
       <Field label={t('business.form.duration')}>
-        <View role="radiogroup" aria-label={t('business.form.duration')}>
-          <Row wrap>
-            {PRESET_DAY_COUNTS.map(dayCount => {
-              const presetEnd = getOfferEnd(startsAt, dayCount, timeZone);
-              return (
-                <Chip
-                  key={dayCount}
-                  variant="input"
-                  role="radio"
-                  label={t('business.form.dayCount', {count: dayCount})}
-                  isSelected={presetEnd === endsAt}
-                  onPress={() =>
-                    form.setValue('endsAt', presetEnd, {
-                      shouldDirty: true,
-                      shouldValidate: true,
-                    })
-                  }
-                />
-              );
-            })}
-          </Row>
-        </View>
+        <ChipGroup
+          role="radiogroup"
+          accessibilityLabel={t('business.form.duration')}>
+          {PRESET_DAY_COUNTS.map(dayCount => {
+            const presetEnd = getOfferEnd(startsAt, dayCount, timeZone);
+            return (
+              <Chip
+                key={dayCount}
+                variant="input"
+                role="radio"
+                label={t('business.form.dayCount', {count: dayCount})}
+                isSelected={presetEnd === endsAt}
+                onPress={() =>
+                  form.setValue('endsAt', presetEnd, {
+                    shouldDirty: true,
+                    shouldValidate: true,
+                  })
+                }
+              />
+            );
+          })}
+        </ChipGroup>
       </Field>
       <InstantField
         control={control}

@@ -1,4 +1,4 @@
-import type {Place} from '@townbell/domain/content/place';
+import {ownPlaceInputSchema, type Place} from '@townbell/domain/content/place';
 import {useTranslation} from 'react-i18next';
 
 import type {RootScreenProps} from '../../navigation/routes';
@@ -11,11 +11,10 @@ import {HoursExceptionsField} from '../portal/hours/HoursExceptionsField';
 import {HoursField} from '../portal/hours/HoursField';
 import {useEditor} from '../portal/useEditor';
 import {OWN_PLACE_RESOURCE} from './businessResources';
-import {ownPlaceFormSchema} from './ownPlaceFormSchema';
 
 function OwnPlaceForm({place}: {place: Place}) {
   const {t} = useTranslation();
-  const form = useSchemaForm(ownPlaceFormSchema, {
+  const form = useSchemaForm(ownPlaceInputSchema, {
     hours: place.hours,
     hoursExceptions: place.hoursExceptions,
     phone: place.phone ?? '',
