@@ -6,6 +6,7 @@ import {arScreens} from '../features/ar/arScreens';
 import {businessScreens} from '../features/business/businessScreens';
 import {editorScreens} from '../features/editors/editorScreens';
 import {eventScreens} from '../features/events/eventScreens';
+import {moreScreens} from '../features/more/moreScreens';
 import {newsScreens} from '../features/news/newsScreens';
 import {newsEditorScreens} from '../features/newsEditor/newsEditorScreens';
 import {notificationSettingsScreens} from '../features/notificationSettings/notificationSettingsScreens';
@@ -50,6 +51,7 @@ export function AppNavigator({onReady}: {onReady?: () => void}) {
         {routeScreens}
         {staffScreens}
         {editorScreens}
+        {moreScreens}
         {businessScreens}
       </RootStack.Navigator>
     </NavigationContainer>

@@ -3,10 +3,10 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {EventsScreen} from '../features/events/EventsScreen';
 import {HomeScreen} from '../features/home/HomeScreen';
 import {MapScreen} from '../features/map/MapScreen';
+import {MoreScreen} from '../features/more/MoreScreen';
 import {ReportTab} from '../features/reports/form/ReportTab';
 import type {TabParamList} from './routes';
 import {TabBar} from './TabBar';
-import {TitleOnlyTab} from './TitleOnlyTab';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -23,7 +23,7 @@ export function MainTabs() {
 
       <Tabs.Screen name="Report" component={ReportTab} />
 
-      <Tabs.Screen name="More" component={TitleOnlyTab} />
+      <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>
   );
 }

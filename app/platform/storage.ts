@@ -20,6 +20,7 @@ export interface FileStore {
   /** Returns a URI that image components and `appendUpload` accept. */
   getUri(path: string): string;
   exists(path: string): boolean;
+  getFreeBytes(): number;
   /** Rejects, and leaves `path` unchanged, unless the complete body of a 2xx response was written. */
   download(
     url: string,

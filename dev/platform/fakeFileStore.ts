@@ -34,6 +34,7 @@ export interface FakeFileStore extends FileStore {
   restoreWrites(): void;
 }
 
+const FREE_BYTES = 8_000_000_000;
 const DOCUMENT_DIRECTORY_URI = 'file:///documents/';
 
 async function fetchResponseBytes(
@@ -76,6 +77,7 @@ export function createFakeFileStore({
     writeFile,
     getUri: path => createUri(path, entries.get(path)),
     exists: path => entries.get(path) !== undefined,
+    getFreeBytes: () => (isDiskFull ? 0 : FREE_BYTES),
     async download(url, path, headers) {
       writeFile(path, await fetchBytes(url, headers));
     },

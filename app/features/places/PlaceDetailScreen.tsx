@@ -14,6 +14,7 @@ import {FallbackScreen} from '../../ui/screens/FallbackScreen';
 import {Row} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
 import {PlaceOffers} from '../offers/PlaceOffers';
+import {SaveButton} from '../saved/SaveButton';
 import {CategoryHero} from './CategoryHero';
 import {OpeningHoursPanel} from './OpeningHoursPanel';
 import {OpenStatusBadge} from './OpenStatusBadge';
@@ -42,6 +43,7 @@ function PlaceDetails({place}: {place: Place}) {
   return (
     <DetailScreen
       title={place.name}
+      action={<SaveButton type="place" id={place.id} />}
       hero={
         place.photoUrls.length > 0 ? (
           <PhotoCarousel

@@ -70,6 +70,7 @@ export function createFileStore(lifecycle: AppLifecycle): FileStore {
   return {
     getUri: getFileUri,
     exists: path => Paths.info(getFileUri(path)).exists,
+    getFreeBytes: () => Paths.availableDiskSpace,
     download: (url, path, headers) =>
       writeAtomically(path, file =>
         File.downloadFileAsync(url, file, {headers}),

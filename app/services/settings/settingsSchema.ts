@@ -7,6 +7,8 @@ import {
 import {pushTopicSchema} from '@townbell/domain/push/pushMessage';
 import * as z from 'zod';
 
+import {savedItemSchema} from '../../features/saved/savedItem';
+
 /** A new setting is one line here and needs no migration. `catch` gives its default, also for an invalid stored value. */
 export const settingsSchema = z.object({
   /** Null follows the device's language. */
@@ -28,6 +30,10 @@ export const settingsSchema = z.object({
   /** The id of the last displayed push message. */
   pushCursor: z.int().catch(0),
   dismissedNotificationOffers: z.array(z.enum(['home', 'report'])).catch([]),
+  /** Most recently saved first. */
+  savedItems: z.array(savedItemSchema).catch([]),
+  /** Exempts the town map's tiles from eviction. */
+  isTownMapKept: z.boolean().catch(false),
 });
 
 export type Settings = z.output<typeof settingsSchema>;
