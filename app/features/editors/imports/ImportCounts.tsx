@@ -41,4 +41,4 @@ export function ImportCounts({result}: {result: ImportResult}) {
   );
 }
 
-const styles = StyleSheet.create({card: {flexGrow: 1, flexBasis: '45%'}});
+const styles = StyleSheet.create({card: {flexGrow: 1, minWidth: '47.5%'}});
