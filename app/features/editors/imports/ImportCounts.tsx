@@ -19,7 +19,7 @@ export function ImportCounts({result}: {result: ImportResult}) {
   ] as const;
 
   return (
-    <Row gap="md" align="stretch" wrap>
+    <Row gap="sm" align="stretch" wrap>
       {counts
         .filter(({name, count}) => name !== 'removed' || count > 0)
         .map(({name, count, color}) => (
@@ -41,4 +41,4 @@ export function ImportCounts({result}: {result: ImportResult}) {
   );
 }
 
-const styles = StyleSheet.create({card: {flexGrow: 1, minWidth: '47.5%'}});
+const styles = StyleSheet.create({card: {flexGrow: 1, minWidth: '48.5%'}});
