@@ -15,7 +15,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({title, detail, action}: SectionHeaderProps) {
   return (
-    <Row justify="space-between" style={styles.header}>
+    <Row wrap justify="space-between" style={styles.header}>
       <Text variant="heading">{title}</Text>
       {detail ? (
         <Text variant="small" color="textSecondary" align="right">
