@@ -99,5 +99,4 @@ const useStyles = createThemedStyles(({colors}) => ({
   overlay: {flex: 1, zIndex: 1, gap: spacing.xs},
   opaque: {backgroundColor: colors.background},
   passThrough: {pointerEvents: 'box-none'},
-  // Keeps the status bar legible on any tiles.
 }));

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {MIN_TOUCH_TARGET, spacing} from '../../styles/tokens';
 import {Row} from '../Stack';
@@ -30,7 +30,7 @@ export function StackScreen({title, action, ...screenProps}: StackScreenProps) {
         </Text>
       ) : null}
       <Row gap="none" justify="flex-end" style={styles.side}>
-        {action}
+        {action ?? <View style={styles.spacer} />}
       </Row>
     </Row>
   );
@@ -40,4 +40,6 @@ export function StackScreen({title, action, ...screenProps}: StackScreenProps) {
 const styles = StyleSheet.create({
   header: {minHeight: 56, paddingHorizontal: spacing.xxs},
   side: {flexGrow: 1, minWidth: MIN_TOUCH_TARGET},
+  // Balances the back button, so that the title is centred.
+  spacer: {width: MIN_TOUCH_TARGET},
 });
