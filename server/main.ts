@@ -2,6 +2,7 @@ import {systemClock} from '@townbell/domain/time/clock';
 import {MS_PER_SECOND} from '@townbell/domain/time/durations';
 
 import {loadEnvironment, readServerConfig} from './config';
+import {isConnectionError} from './database/connectionErrors';
 import {createSmtpMailer} from './modules/mail/mailer';
 import {reportFatalError} from './reportFatalError';
 import {type RunningServer, startServer} from './startServer';
@@ -19,9 +20,23 @@ async function shutDown(server: RunningServer, signal: string): Promise<void> {
   await server.stop();
 }
 
+/** pg-boss's scheduler does not await its completion query, so a lost connection would end the process. */
+function ignoreConnectionRejections({context}: RunningServer): void {
+  process.on('unhandledRejection', error => {
+    if (!isConnectionError(error)) throw error;
+    context.logger.warn({err: error}, 'Background query lost its connection');
+  });
+}
+
 async function runServer(): Promise<void> {
   const {smtpUrl, mailFrom, ...config} = readServerConfig(loadEnvironment());
-  const server = await startServer({...config, mailer: createSmtpMailer({smtpUrl, mailFrom}), clock: systemClock});
+  const server = await startServer({
+    ...config,
+    mailer: createSmtpMailer({smtpUrl, mailFrom}),
+    clock: systemClock,
+  });
+
+  ignoreConnectionRejections(server);
 
   // npm forwards a signal that the terminal has also sent, so only the first one counts.
   const signal = await new Promise<string>(resolve => {

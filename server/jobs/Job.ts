@@ -3,6 +3,8 @@ import type {ServerContext} from '../context';
 /** Work that is enqueued with a transaction. It can run more than once, so it must be idempotent. */
 export interface QueuedJob<Data extends object = object> {
   name: string;
+  /** Defaults to 3. The first retry follows after 5 to 10 seconds, and each further delay is twice as long. */
+  retryLimit?: number;
   /** Rejecting retries the job. */
   run(context: ServerContext, data: Data): Promise<void>;
 }

@@ -15,7 +15,11 @@ const QUEUE_OPTIONS = {
   expireInSeconds: 120,
 };
 /** Job data can hold personal data, so finished jobs are deleted soon. */
-const MAINTENANCE_OPTIONS = {maintenanceIntervalSeconds: 30, archiveCompletedAfterSeconds: 3600, deleteAfterHours: 1};
+const MAINTENANCE_OPTIONS = {
+  maintenanceIntervalSeconds: 30,
+  archiveCompletedAfterSeconds: 3600,
+  deleteAfterHours: 1,
+};
 
 function createExecutor(client: pg.Pool | pg.PoolClient): PgBoss.Db {
   return {executeSql: (text, values) => client.query(text, values)};
@@ -43,15 +47,24 @@ export class JobQueue {
       await this.boss.start();
       const queueNames = (await this.boss.getQueues()).map(queue => queue.name);
       for (const {name} of this.jobs) {
-        if (!queueNames.includes(name)) await this.boss.createQueue(name, {name, ...QUEUE_OPTIONS});
+        if (!queueNames.includes(name))
+          await this.boss.createQueue(name, {name, ...QUEUE_OPTIONS});
       }
     });
   }
 
   /** Stores the job if and when `transaction` commits, and then starts it at once. */
-  async enqueue<Data extends object>(transaction: Transaction, job: QueuedJob<Data>, data: Data): Promise<void> {
-    const jobId = await this.boss.send(job.name, data, {db: createExecutor(transaction.$client)});
-    if (jobId === null) throw new Error(`job (${job.name}) must be listed in a module's jobs`);
+  async enqueue<Data extends object>(
+    transaction: Transaction,
+    job: QueuedJob<Data>,
+    data: Data,
+  ): Promise<void> {
+    const jobId = await this.boss.send(job.name, data, {
+      db: createExecutor(transaction.$client),
+      retryLimit: job.retryLimit ?? QUEUE_OPTIONS.retryLimit,
+    });
+    if (jobId === null)
+      throw new Error(`job (${job.name}) must be listed in a module's jobs`);
     transaction.afterCommit(() => this.workers.get(job.name)?.wake());
   }
 
@@ -59,10 +72,19 @@ export class JobQueue {
   async start(context: ServerContext): Promise<void> {
     this.scheduler = await this.createBoss(MAINTENANCE_OPTIONS).start();
     for (const job of this.jobs) {
-      if ('cron' in job) await this.scheduler.schedule(job.name, job.cron, {}, {tz: context.municipality.timeZone});
+      if ('cron' in job)
+        await this.scheduler.schedule(
+          job.name,
+          job.cron,
+          {},
+          {tz: context.municipality.timeZone},
+        );
       const processNextJob = () =>
         this.processNextJob(context, job).catch((error: unknown) => {
-          context.logger.warn({err: error, job: job.name}, 'Job queue unavailable');
+          context.logger.warn(
+            {err: error, job: job.name},
+            'Job queue unavailable',
+          );
           return false;
         });
       this.workers.set(job.name, new Worker(processNextJob));
@@ -73,7 +95,11 @@ export class JobQueue {
   async drain(context: ServerContext): Promise<void> {
     let foundJobs: boolean[];
     do {
-      foundJobs = await Promise.all(this.jobs.map(job => this.processNextJob(context, job, {ignoreStartAfter: true})));
+      foundJobs = await Promise.all(
+        this.jobs.map(job =>
+          this.processNextJob(context, job, {ignoreStartAfter: true}),
+        ),
+      );
     } while (foundJobs.includes(true));
   }
 
@@ -85,13 +111,25 @@ export class JobQueue {
   }
 
   private createBoss(options: PgBoss.ConstructorOptions): PgBoss {
-    const boss = new PgBoss({...options, db: createExecutor(this.context.database.$client)});
-    boss.on('error', error => this.context.logger.warn({err: error}, 'Job queue maintenance failed'));
+    const boss = new PgBoss({
+      ...options,
+      db: createExecutor(this.context.database.$client),
+    });
+    boss.on('error', error =>
+      this.context.logger.warn({err: error}, 'Job queue maintenance failed'),
+    );
     return boss;
   }
 
-  private async processNextJob(context: ServerContext, job: Job, options: PgBoss.FetchOptions = {}): Promise<boolean> {
-    const [storedJob] = await this.boss.fetch<object>(job.name, {...options, includeMetadata: true});
+  private async processNextJob(
+    context: ServerContext,
+    job: Job,
+    options: PgBoss.FetchOptions = {},
+  ): Promise<boolean> {
+    const [storedJob] = await this.boss.fetch<object>(job.name, {
+      ...options,
+      includeMetadata: true,
+    });
     if (!storedJob) return false;
 
     try {
@@ -100,7 +138,9 @@ export class JobQueue {
       const isDropped = storedJob.retryCount >= storedJob.retryLimit;
       context.logger[isDropped ? 'error' : 'warn'](
         {err: error, job: job.name, retryCount: storedJob.retryCount},
-        isDropped ? 'Job dropped after its last retry' : 'Job failed and will be retried',
+        isDropped
+          ? 'Job dropped after its last retry'
+          : 'Job failed and will be retried',
       );
       await this.boss.fail(job.name, storedJob.id);
       return true;

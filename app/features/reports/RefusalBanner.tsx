@@ -4,7 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../ui/Banner';
 import type {DraftReport} from './data/localReport';
 
-export function RefusalBanner({refusal: {code, fieldErrors}}: Pick<DraftReport, 'refusal'>) {
+export function RefusalBanner({
+  refusal: {code, fieldErrors},
+}: Pick<DraftReport, 'refusal'>) {
   const {t} = useTranslation();
   if (code === 'daily_limit_reached') {
     return (
@@ -12,6 +14,15 @@ export function RefusalBanner({refusal: {code, fieldErrors}}: Pick<DraftReport, 
         tone="warning"
         title={t('errors.api.daily_limit_reached')}
         message={t('reports.refusal.dailyLimit', {limit: DAILY_REPORT_LIMIT})}
+      />
+    );
+  }
+  if (code === 'lost_by_server') {
+    return (
+      <Banner
+        tone="warning"
+        title={t('reports.refusal.lostTitle')}
+        message={t('reports.refusal.lost')}
       />
     );
   }

@@ -1,4 +1,7 @@
-import {importOptionsSchema} from '@townbell/domain/imports/importRequest';
+import {
+  importOptionsSchema,
+  MAX_IMPORT_FILE_BYTES,
+} from '@townbell/domain/imports/importRequest';
 import {
   type GpxReading,
   gpxReadingSchema,
@@ -46,17 +49,19 @@ export const importsModule: ServerModule = {
   ],
   registerRoutes(api, context) {
     const config = {access: CONTENT_ROLES};
-    const consumes = ['multipart/form-data'];
+    const fileBodySchema = z.object({
+      file: z.file().max(MAX_IMPORT_FILE_BYTES),
+    });
 
     api.post(
       '/imports',
       {
-        config,
+        config: {
+          ...config,
+          multipartBody: fileBodySchema.extend({options: importOptionsSchema}),
+        },
         schema: {
           summary: 'Start an import of places, events or a route',
-          description:
-            'Parts: `file`, and `options` as JSON with `kind` and `isDryRun`.',
-          consumes,
           response: {202: importRunSchema},
         },
       },
@@ -87,12 +92,10 @@ export const importsModule: ServerModule = {
     api.post(
       '/imports/gpx',
       {
-        config,
+        config: {...config, multipartBody: fileBodySchema},
         schema: {
           summary:
             'Read the fields of a route from a GPX file, without storing it',
-          description: 'Part: `file`.',
-          consumes,
           response: {200: gpxReadingSchema},
         },
       },

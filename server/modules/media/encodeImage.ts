@@ -15,26 +15,44 @@ export interface EncodedImage {
 }
 
 function throwUnreadableImage(): never {
-  throw new ApiError('invalid_image', 'The file is damaged, or is not a JPEG, PNG or WebP image');
+  throw new ApiError(
+    'invalid_image',
+    'The file is damaged, or is not a JPEG, PNG or WebP image',
+  );
 }
 
 /** Reads only the header, so that an oversized image is refused before it is decoded. */
-async function validateImageHeader(bytes: Buffer): Promise<void> {
+async function validateImageHeader(
+  bytes: Buffer,
+  maxPixelCount: number,
+): Promise<void> {
   if (HEIC_SIGNATURE.test(bytes.toString('latin1', 4, 12))) {
-    throw new ApiError('unsupported_media_type', 'HEIC images are not supported; export the photo as JPEG');
+    throw new ApiError(
+      'unsupported_media_type',
+      'HEIC images are not supported; export the photo as JPEG',
+    );
   }
   if (bytes.length === 0) throwUnreadableImage();
 
-  const {format, width, height} = await sharp(bytes, {limitInputPixels: false}).metadata().catch(throwUnreadableImage);
+  const {format, width, height} = await sharp(bytes, {limitInputPixels: false})
+    .metadata()
+    .catch(throwUnreadableImage);
   if (!ACCEPTED_FORMATS.includes(format)) throwUnreadableImage();
-  if (width * height > MAX_IMAGE_PIXEL_COUNT) {
-    throw new ApiError('payload_too_large', `The image (${width} × ${height}) must have at most ${MAX_IMAGE_PIXEL_COUNT} pixels`);
+  if (width * height > maxPixelCount) {
+    throw new ApiError(
+      'payload_too_large',
+      `The image (${width} × ${height}) must have at most ${maxPixelCount} pixels`,
+    );
   }
 }
 
 /** Returns an upright JPEG without metadata whose longest side is at most `maxSidePx`. */
-export async function encodeImage(bytes: Buffer, maxSidePx: number): Promise<EncodedImage> {
-  await validateImageHeader(bytes);
+export async function encodeImage(
+  bytes: Buffer,
+  maxSidePx: number,
+  maxPixelCount = MAX_IMAGE_PIXEL_COUNT,
+): Promise<EncodedImage> {
+  await validateImageHeader(bytes, maxPixelCount);
   const {data, info} = await sharp(bytes, {autoOrient: true, failOn: 'error'})
     .resize(maxSidePx, maxSidePx, {fit: 'inside', withoutEnlargement: true})
     .flatten({background: 'white'})

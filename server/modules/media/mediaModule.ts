@@ -70,10 +70,12 @@ export const mediaModule: ServerModule = {
     api.post(
       '/media',
       {
-        config: {access: SESSION_ROLES},
+        config: {
+          access: SESSION_ROLES,
+          multipartBody: z.object({file: z.file().max(MAX_IMAGE_BYTES)}),
+        },
         schema: {
-          summary:
-            'Upload a JPEG, PNG or WebP image as the one file of a multipart body',
+          summary: 'Upload a JPEG, PNG or WebP image',
           querystring: z.object({kind: z.enum(IMAGE_KINDS).default('photo')}),
           response: {201: uploadedImageSchema},
         },

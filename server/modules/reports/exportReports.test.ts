@@ -33,6 +33,12 @@ it('uses semicolons and decimal commas for a German town', () => {
   expect(formatReport({}, {locale: 'de'})).toContain(';"48,4";"9,2";');
 });
 
+it('marks the reference number, so that a spreadsheet does not read it as a date', () => {
+  expect(exportRow({referenceNumber: '2027-0001'}).referenceNumber).toBe(
+    '#2027-0001',
+  );
+});
+
 it('keeps a negative coordinate a number', () => {
   expect(exportRow({lon: -3.5}).lon).toBe('-3.5');
 });

@@ -62,6 +62,8 @@ export function formatReportsCsv(
   };
   const data = inboxReports.map(report => ({
     ...report,
+    // A spreadsheet would read 2027-0001 as January 2027.
+    referenceNumber: `#${report.referenceNumber}`,
     createdAt: formatInstant(report.createdAt),
     updatedAt: formatInstant(report.updatedAt),
     lat: degreeFormat.format(report.lat),

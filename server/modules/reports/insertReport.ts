@@ -19,6 +19,8 @@ import {
 } from './schema';
 
 const THUMBNAIL_MAX_SIDE_PX = 400;
+/** Anyone can send a report, and an interlaced file of a few kilobytes decodes to as much as 8 bytes a pixel. */
+const MAX_PHOTO_PIXEL_COUNT = 2 * REPORT_PHOTO_MAX_SIDE_PX ** 2;
 
 export interface EncodedPhoto {
   full: Buffer;
@@ -33,7 +35,11 @@ export interface NewReport {
 }
 
 export async function encodeReportPhoto(bytes: Buffer): Promise<EncodedPhoto> {
-  const full = await encodeImage(bytes, REPORT_PHOTO_MAX_SIDE_PX);
+  const full = await encodeImage(
+    bytes,
+    REPORT_PHOTO_MAX_SIDE_PX,
+    MAX_PHOTO_PIXEL_COUNT,
+  );
   const thumbnail = await encodeImage(full.bytes, THUMBNAIL_MAX_SIDE_PX);
   return {full: full.bytes, thumbnail: thumbnail.bytes};
 }
@@ -92,14 +98,12 @@ export async function insertReport(
       .returning(),
   );
 
-  await transaction
-    .insert(reportHistory)
-    .values({
-      reportId: report.id,
-      type: 'status',
-      status: 'submitted',
-      createdAt: now,
-    });
+  await transaction.insert(reportHistory).values({
+    reportId: report.id,
+    type: 'status',
+    status: 'submitted',
+    createdAt: now,
+  });
   for (const [photoIndex, photo] of photos.entries()) {
     await transaction
       .insert(reportPhotos)

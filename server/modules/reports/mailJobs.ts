@@ -10,10 +10,14 @@ import {
 import {getReport} from './reportQueries';
 import {reportPhotos} from './schema';
 
+/** With the queue's backoff, the last retry follows after 22 to 46 hours. */
+const MAIL_RETRY_LIMIT = 14;
+
 // Each job reads the report when it runs, so the queue holds no contact details or photos, and an erasure applies to it.
 
 export const sendNewReportMailJob: QueuedJob<{reportId: string}> = {
   name: 'send-new-report-mail',
+  retryLimit: MAIL_RETRY_LIMIT,
   async run({database, mailer, municipality}, {reportId}) {
     if (municipality.reportNotificationEmail === null) return;
     const report = await getReport(database, reportId);
@@ -26,6 +30,7 @@ export const sendNewReportMailJob: QueuedJob<{reportId: string}> = {
 
 export const sendReplyMailJob: QueuedJob<{reportId: string; reply: string}> = {
   name: 'send-reply-mail',
+  retryLimit: MAIL_RETRY_LIMIT,
   async run({database, mailer, municipality}, {reportId, reply}) {
     const report = await getReport(database, reportId);
     if (report.contactEmail === null) return;
@@ -42,6 +47,7 @@ export const sendForwardMailJob: QueuedJob<{
   forwarding: Forwarding;
 }> = {
   name: 'send-forward-mail',
+  retryLimit: MAIL_RETRY_LIMIT,
   async run({database, mailer, municipality}, {reportId, forwarding}) {
     const report = await getReport(database, reportId);
     const photos = await database

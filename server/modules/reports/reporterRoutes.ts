@@ -3,8 +3,13 @@ import {
   deviceReportPageSchema,
   ownReportSchema,
 } from '@townbell/domain/reports/report';
-import {createReportInputSchema} from '@townbell/domain/reports/reportInput';
+import {
+  createReportInputSchema,
+  MAX_REPORT_PHOTO_COUNT,
+  REPORT_PHOTO_MAX_BYTES,
+} from '@townbell/domain/reports/reportInput';
 import {MS_PER_HOUR} from '@townbell/domain/time/durations';
+import * as z from 'zod';
 
 import type {ServerContext} from '../../context';
 import {parseInput} from '../../http/ApiError';
@@ -29,14 +34,21 @@ export function registerReporterRoutes(api: Api, context: ServerContext): void {
     context.municipality.boundingBox,
   );
 
+  const multipartBody = z.object({
+    report: reportInputSchema,
+    photos: z
+      .array(z.file().max(REPORT_PHOTO_MAX_BYTES))
+      .max(MAX_REPORT_PHOTO_COUNT)
+      .optional(),
+  });
+
   api.post(
     '/reports',
     {
-      config: {access: ['device']},
+      config: {access: ['device'], multipartBody},
       schema: {
         summary: 'Send a report',
-        description:
-          'Multipart: `report` (JSON) and up to three `photos`. A repeated `localId` answers 200 with the stored report.',
+        description: 'A repeated `localId` answers 200 with the stored report.',
         response: {200: ownReportSchema, 201: ownReportSchema},
       },
     },

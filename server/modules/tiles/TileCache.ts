@@ -24,27 +24,41 @@ export class TileCache {
   private fetchCount = 0;
   private readonly entries = new LRUCache<string, CacheEntry>({
     maxSize: MAX_MEMORY_BYTES,
-    sizeCalculation: ({tile}) => ENTRY_OVERHEAD_BYTES + (tile?.bytes.length ?? 0),
+    sizeCalculation: ({tile}) =>
+      ENTRY_OVERHEAD_BYTES + (tile?.bytes.length ?? 0),
     fetchMethod: url => this.loadEntry(url),
     ignoreFetchAbort: true,
   });
 
-  constructor(private readonly context: CoreContext) {}
+  constructor(
+    private readonly context: CoreContext,
+    private readonly logFailure: (error: unknown) => void,
+  ) {}
 
   /** Returns null where the source has no tile. Rejects if the source fails and no earlier copy exists. */
   async getTile(url: string): Promise<Tile | null> {
     const entry = this.entries.get(url);
-    if (entry && entry.expiresAtMs > this.context.clock.getNow().getTime()) return entry.tile;
+    if (entry && entry.expiresAtMs > this.context.clock.getNow().getTime())
+      return entry.tile;
     return (await this.entries.forceFetch(url, {forceRefresh: true})).tile;
   }
 
   private async loadEntry(url: string): Promise<CacheEntry> {
-    const {database, clock, logger} = this.context;
+    const {database, clock} = this.context;
     const now = clock.getNow();
     const urlHash = hashSecret(url);
-    const [storedTile] = await database.select().from(cachedTiles).where(eq(cachedTiles.urlHash, urlHash));
-    if (storedTile && now.getTime() - storedTile.fetchedAt.getTime() < TILE_MAX_AGE_MS) {
-      return {tile: storedTile, expiresAtMs: storedTile.fetchedAt.getTime() + TILE_MAX_AGE_MS};
+    const [storedTile] = await database
+      .select()
+      .from(cachedTiles)
+      .where(eq(cachedTiles.urlHash, urlHash));
+    if (
+      storedTile &&
+      now.getTime() - storedTile.fetchedAt.getTime() < TILE_MAX_AGE_MS
+    ) {
+      return {
+        tile: storedTile,
+        expiresAtMs: storedTile.fetchedAt.getTime() + TILE_MAX_AGE_MS,
+      };
     }
 
     const retryAtMs = now.getTime() + RETRY_INTERVAL_MS;
@@ -53,18 +67,23 @@ export class TileCache {
       if (!tile) return {tile: storedTile ?? null, expiresAtMs: retryAtMs};
 
       const values = {...tile, fetchedAt: now};
-      await database.insert(cachedTiles).values({urlHash, ...values}).onConflictDoUpdate({target: cachedTiles.urlHash, set: values});
+      await database
+        .insert(cachedTiles)
+        .values({urlHash, ...values})
+        .onConflictDoUpdate({target: cachedTiles.urlHash, set: values});
       return {tile, expiresAtMs: now.getTime() + TILE_MAX_AGE_MS};
     } catch (error) {
       if (!storedTile) throw error;
-      logger.warn({err: error}, 'Tile source failed; serving a stale tile');
+      this.logFailure(error);
       return {tile: storedTile, expiresAtMs: retryAtMs};
     }
   }
 
   private async fetchWithinLimit(url: string): Promise<Tile | null> {
     if (this.fetchCount >= MAX_CONCURRENT_FETCH_COUNT) {
-      throw new Error(`concurrent tile requests must be at most ${MAX_CONCURRENT_FETCH_COUNT}`);
+      throw new Error(
+        `concurrent tile requests must be at most ${MAX_CONCURRENT_FETCH_COUNT}`,
+      );
     }
     this.fetchCount += 1;
     try {

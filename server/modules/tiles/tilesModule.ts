@@ -1,5 +1,13 @@
-import {type BoundingBox, expandBoundingBox, MUNICIPALITY_MARGIN_M} from '@townbell/domain/geo/boundingBox';
-import {getTileRange, TILE_LAYERS, type TileAddress} from '@townbell/domain/geo/tiles';
+import {
+  type BoundingBox,
+  expandBoundingBox,
+  MUNICIPALITY_MARGIN_M,
+} from '@townbell/domain/geo/boundingBox';
+import {
+  getTileRange,
+  TILE_LAYERS,
+  type TileAddress,
+} from '@townbell/domain/geo/tiles';
 import sharp from 'sharp';
 import * as z from 'zod';
 
@@ -8,6 +16,7 @@ import {sendBytes} from '../../http/sendBytes';
 import type {ServerModule} from '../ServerModule';
 import type {Tile} from './fetchTile';
 import {TileCache} from './TileCache';
+import {createTileFailureLogger} from './tileFailureLogger';
 import {createTileUrl} from './tileUrl';
 import {trimTileCacheJob} from './trimTileCacheJob';
 
@@ -15,11 +24,26 @@ const TILE_SIZE_PX = 256;
 const GREY_TILE_COLOR = '#e4e5e7';
 
 const tileIndexSchema = z.coerce.number().int();
-const tileParamsSchema = z.object({layer: z.enum(TILE_LAYERS), z: tileIndexSchema.min(0), x: tileIndexSchema, y: tileIndexSchema});
+const tileParamsSchema = z.object({
+  layer: z.enum(TILE_LAYERS),
+  z: tileIndexSchema.min(0),
+  x: tileIndexSchema,
+  y: tileIndexSchema,
+});
 
 async function createGreyTile(): Promise<Tile> {
-  const image = sharp({create: {width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 3, background: GREY_TILE_COLOR}});
-  return {contentType: 'image/png', bytes: await image.png({palette: true}).toBuffer()};
+  const image = sharp({
+    create: {
+      width: TILE_SIZE_PX,
+      height: TILE_SIZE_PX,
+      channels: 3,
+      background: GREY_TILE_COLOR,
+    },
+  });
+  return {
+    contentType: 'image/png',
+    bytes: await image.png({palette: true}).toBuffer(),
+  };
 }
 
 function isTileInBox({z: zoom, x, y}: TileAddress, box: BoundingBox): boolean {
@@ -35,7 +59,8 @@ export const tilesModule: ServerModule = {
     const {boundingBox, tileSources} = context.municipality;
     const servedBox = expandBoundingBox(boundingBox, MUNICIPALITY_MARGIN_M);
     const greyTile = await createGreyTile();
-    const tileCache = new TileCache(context);
+    const logFailure = createTileFailureLogger(context);
+    const tileCache = new TileCache(context, logFailure);
 
     api.get(
       '/tiles/:layer/:z/:x/:y',
@@ -44,18 +69,27 @@ export const tilesModule: ServerModule = {
         schema: {
           summary: 'Get a map tile; grey outside the municipality',
           params: tileParamsSchema,
-          response: {200: describeBinaryResponse('The tile', 'image/*'), 503: z.undefined().describe('The tile source failed')},
+          response: {
+            200: describeBinaryResponse('The tile', 'image/*'),
+            503: z.undefined().describe('The tile source failed'),
+          },
         },
       },
       async (request, reply) => {
         const {layer, ...address} = request.params;
         const {maxZoom, urlTemplate} = tileSources[layer];
-        const isServed = address.z <= maxZoom && isTileInBox(address, servedBox);
+        const isServed =
+          address.z <= maxZoom && isTileInBox(address, servedBox);
         try {
-          const tile = isServed ? await tileCache.getTile(createTileUrl(urlTemplate, address)) : null;
-          sendBytes(reply, {...(tile ?? greyTile), cacheControl: 'public, max-age=86400'});
+          const tile = isServed
+            ? await tileCache.getTile(createTileUrl(urlTemplate, address))
+            : null;
+          sendBytes(reply, {
+            ...(tile ?? greyTile),
+            cacheControl: 'public, max-age=86400',
+          });
         } catch (error) {
-          request.log.warn({err: error, layer}, 'Tile unavailable');
+          logFailure(error);
           await reply.code(503).header('cache-control', 'no-store').send();
         }
       },

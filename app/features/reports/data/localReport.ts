@@ -7,7 +7,9 @@ import * as z from 'zod';
 import type {ApiErrorCode} from '../../../services/api/ApiError';
 
 export function createReportValuesSchema(boundingBox: BoundingBox) {
-  return createReportFormSchema(boundingBox).safeExtend({photoPaths: z.array(z.string())});
+  return createReportFormSchema(boundingBox).safeExtend({
+    photoPaths: z.array(z.string()),
+  });
 }
 
 type ReportValuesSchema = ReturnType<typeof createReportValuesSchema>;
@@ -32,11 +34,11 @@ export interface QueuedReport extends LocalReportBase {
   values: ValidReportValues;
 }
 
-/** A report that the server refused. */
+/** A report that the server refused, or lost in a restore. */
 export interface DraftReport extends LocalReportBase {
   state: 'draft';
   values: ReportValues;
-  refusal: {code: ApiErrorCode; fieldErrors: FieldErrors};
+  refusal: {code: ApiErrorCode | 'lost_by_server'; fieldErrors: FieldErrors};
 }
 
 /** The stored copy of a report on the server. */
@@ -44,6 +46,8 @@ export interface SentReport extends LocalReportBase {
   state: 'sent';
   report: DeviceReport;
   photoPaths: string[];
+  /** Identifies the device secret under which the server had the report. */
+  ownerKey?: string;
 }
 
 export type EditableReport = ComposingReport | DraftReport;
@@ -51,7 +55,9 @@ export type ListedReport = QueuedReport | DraftReport | SentReport;
 export type LocalReport = ComposingReport | ListedReport;
 
 export function getPhotoPaths(report: LocalReport): string[] {
-  return report.state === 'sent' ? report.photoPaths : (report.values.photoPaths ?? []);
+  return report.state === 'sent'
+    ? report.photoPaths
+    : (report.values.photoPaths ?? []);
 }
 
 export function isSubscription(report: LocalReport): boolean {

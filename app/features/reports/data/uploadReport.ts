@@ -5,6 +5,7 @@ import {ApiError, type ApiErrorCode} from '../../../services/api/ApiError';
 import type {AppServices} from '../../../services/appServices';
 import {resolveLocale} from '../../../locales/resolveLocale';
 import type {DraftReport, QueuedReport, SentReport} from './localReport';
+import {getOwnerKey} from './lostReports';
 
 /** The answers that concern the report itself. After any other failure it stays queued. */
 const REFUSAL_CODES: readonly ApiErrorCode[] = [
@@ -24,26 +25,48 @@ async function createBody(
     ...fields,
     localId,
     deviceId: (await getDeviceIdentity()).deviceId,
-    locale: resolveLocale(device.getLanguageTags(), settings.get('localeOverride')),
+    locale: resolveLocale(
+      device.getLanguageTags(),
+      settings.get('localeOverride'),
+    ),
   };
   const body = new FormData();
   body.append('report', JSON.stringify(input));
   // A missing file would make each attempt fail.
   for (const path of photoPaths.filter(path => files.exists(path))) {
-    await files.appendUpload(body, 'photos', {uri: files.getUri(path), name: 'photo.jpg', mimeType: 'image/jpeg'});
+    await files.appendUpload(body, 'photos', {
+      uri: files.getUri(path),
+      name: 'photo.jpg',
+      mimeType: 'image/jpeg',
+    });
   }
   return body;
 }
 
 /** Resolves to the report's next state, and rejects when it must stay queued. `localId` makes a repetition harmless. */
-export async function uploadReport(services: AppServices, queuedReport: QueuedReport): Promise<SentReport | DraftReport> {
+export async function uploadReport(
+  services: AppServices,
+  queuedReport: QueuedReport,
+): Promise<SentReport | DraftReport> {
   const {localId, listedAt, values} = queuedReport;
   try {
     const body = await createBody(services, queuedReport);
-    const report = await services.deviceApi.post('/reports', body, ownReportSchema);
-    return {state: 'sent', localId, listedAt, report, photoPaths: values.photoPaths};
+    const report = await services.deviceApi.post(
+      '/reports',
+      body,
+      ownReportSchema,
+    );
+    return {
+      state: 'sent',
+      localId,
+      listedAt,
+      report,
+      ownerKey: await getOwnerKey(services),
+      photoPaths: values.photoPaths,
+    };
   } catch (error) {
-    if (!(error instanceof ApiError && REFUSAL_CODES.includes(error.code))) throw error;
+    if (!(error instanceof ApiError && REFUSAL_CODES.includes(error.code)))
+      throw error;
     const refusal = {code: error.code, fieldErrors: error.fieldErrors};
     return {state: 'draft', localId, listedAt, values, refusal};
   }
