@@ -9,7 +9,6 @@ import {ScrollContent} from '../../ui/screens/ScrollContent';
 import {TabScreen} from '../../ui/screens/TabScreen';
 import {Text} from '../../ui/Text';
 import {LegalSection} from '../legal/LegalSection';
-import {getWebsiteLabel} from '../places/placeUrls';
 import {LanguageRow} from './LanguageRow';
 import {PortalRow} from './PortalRow';
 import {ShortcutGrid} from './ShortcutGrid';
@@ -27,9 +26,8 @@ export function MoreScreen() {
         {municipality && (
           <MenuSection title={t('more.town')}>
             <MenuRow
-              icon="globe-outline"
+              icon="browsers-outline"
               label={t('website.title')}
-              description={getWebsiteLabel(municipality.websiteUrl)}
               onPress={() => navigation.navigate('Website')}
             />
             <MenuRow

@@ -11,7 +11,7 @@ const SHORTCUTS = [
   {name: 'saved', screen: 'Saved', icon: 'heart', tone: 'primary'},
   {name: 'offers', screen: 'OffersNearby', icon: 'pricetag', tone: 'warning'},
   {name: 'routes', screen: 'RouteList', icon: 'trail-sign', tone: 'success'},
-  {name: 'tours', screen: 'TourList', icon: 'aperture', tone: 'info'},
+  {name: 'tours', screen: 'TourList', icon: 'globe', tone: 'info'},
 ] as const;
 
 /** Above this font scale, a label no longer fits half a row. */

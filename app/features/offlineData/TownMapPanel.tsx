@@ -100,8 +100,7 @@ export function TownMapPanel({
       )}
       {(state === 'partial' || state === 'complete') && (
         <Button
-          variant="text"
-          color="danger"
+          variant="danger"
           label={t('offlineData.townMap.remove')}
           {...removal}
         />

@@ -9,8 +9,8 @@ import {createTownMapPlan} from './townMapPlan';
 
 export const MAX_TILE_CACHE_BYTES = 100_000_000;
 /** The estimate for a tile while too few are stored to measure their average. */
-const DEFAULT_TILE_BYTES = 25_000;
-const MIN_SAMPLE_TILE_COUNT = 50;
+const DEFAULT_TILE_BYTES = 40_000;
+const MIN_SAMPLE_TILE_COUNT = 20;
 const EVICTION_TRIGGERS: readonly SyncTrigger[] = [
   'launch',
   'timer',
