@@ -41,7 +41,7 @@ body > div[style*='safe-area-inset'] {
 /* react-native-web gives each outermost Text and each TextInput a dir attribute. Icons keep their font and size. */
 [dir='auto']:not([style*='ionicons' i]) {
   font-family: var(--system-font) !important;
-  zoom: var(--font-scale);
+  zoom: min(var(--font-scale), var(--max-font-scale, var(--font-scale)));
 }
 
 [dir='auto'] [dir='auto'] {
@@ -167,9 +167,4 @@ body:has(.dark-surface) .system-bars {
 /* Generated content keeps the time out of text queries in tests. */
 .system-bars header::before {
   content: attr(data-time);
-}
-
-/* The tab bar limits the scale of its labels. */
-[role='tablist'] [dir='auto']:not([style*='ionicons' i]) {
-  zoom: min(var(--font-scale), 1.25);
 }
