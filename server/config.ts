@@ -3,23 +3,34 @@ import {existsSync} from 'node:fs';
 import * as z from 'zod';
 
 import {parseSettings} from './ConfigError';
-import {type MunicipalityConfig, readMunicipalityConfig} from './municipalityConfig';
+import {
+  type MunicipalityConfig,
+  readMunicipalityConfig,
+} from './municipalityConfig';
 
 const SESSION_SECRET_MIN_LENGTH = 32;
 
 const coreEnvironmentSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, {error: 'must start with postgres://'}),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, {error: 'must start with postgres://'}),
   MUNICIPALITY_FILE: z.string(),
 });
 
 const serverEnvironmentSchema = coreEnvironmentSchema.extend({
   SESSION_SECRET: z.string().min(SESSION_SECRET_MIN_LENGTH),
-  SMTP_URL: z.string().regex(/^smtps?:\/\//, {error: 'must start with smtp:// or smtps://'}),
+  SMTP_URL: z
+    .string()
+    .regex(/^smtps?:\/\//, {error: 'must start with smtp:// or smtps://'}),
   MAIL_FROM: z.string().includes('@'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z.union([z.stringbool({truthy: ['true'], falsy: ['false']}), z.string()]).default(false),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUST_PROXY: z
+    .union([z.stringbool({truthy: ['true'], falsy: ['false']}), z.string()])
+    .default(false),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'])
+    .default('info'),
 });
 
 /** The settings that the CLI needs. */
@@ -47,9 +58,18 @@ export function loadEnvironment(): Environment {
   return process.env;
 }
 
-function parseEnvironment<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.output<Schema> {
-  const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
-  return parseSettings(schema, Object.fromEntries(nonEmptyEntries), 'The environment');
+function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment,
+): z.output<Schema> {
+  const nonEmptyEntries = Object.entries(environment).filter(
+    ([, value]) => value !== '',
+  );
+  return parseSettings(
+    schema,
+    Object.fromEntries(nonEmptyEntries),
+    'The environment',
+  );
 }
 
 export function readCoreConfig(environment: Environment): CoreConfig {

@@ -16,8 +16,13 @@ beforeEach(async () => {
 function setDatabaseReachable(isReachable: boolean) {
   const name = new URL(server.databaseUrl).pathname.slice(1);
   return runWithMaintenanceClient(async client => {
-    await client.query(`alter database ${name} allow_connections ${isReachable}`);
-    await client.query('select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1', [name]);
+    await client.query(
+      `alter database ${name} allow_connections ${isReachable}`,
+    );
+    await client.query(
+      'select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1',
+      [name],
+    );
   });
 }
 
@@ -25,7 +30,9 @@ describe('a database outage', () => {
   it('is answered with 503', async () => {
     await setDatabaseReachable(false);
 
-    expect((await server.anonymous.get('/sync')).json().code).toBe('service_unavailable');
+    expect((await server.anonymous.get('/sync')).json().code).toBe(
+      'service_unavailable',
+    );
   });
 
   it('ends without a restart', async () => {
@@ -34,13 +41,17 @@ describe('a database outage', () => {
 
     await setDatabaseReachable(true);
 
-    expect((await server.anonymous.get('/health')).json()).toEqual({status: 'ok'});
+    expect((await server.anonymous.get('/health')).json()).toEqual({
+      status: 'ok',
+    });
   });
 
   it('inside a transaction leaks no connection', async () => {
     const pool = server.context.database.$client;
 
-    const write = writeContent(server.context, transaction => transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`));
+    const write = writeContent(server.context, transaction =>
+      transaction.execute(sql`select pg_terminate_backend(pg_backend_pid())`),
+    );
 
     await expect(write).rejects.toThrow();
     expect(pool.totalCount).toBe(pool.idleCount);
@@ -52,11 +63,20 @@ describe('errors', () => {
     ['/unknown', 'not_found'],
     ['/media/%ff', 'validation_failed'],
   ])('for GET %s have the code %s', async (url, code) => {
-    expect((await server.anonymous.get(url)).json()).toEqual({code, message: expect.any(String)});
+    expect((await server.anonymous.get(url)).json()).toEqual({
+      code,
+      message: expect.any(String),
+    });
   });
 
   it('name an oversized body', async () => {
-    expect((await server.anonymous.post('/auth/business', {accessCode: 'x'.repeat(2_000_000)})).json().code).toBe('payload_too_large');
+    expect(
+      (
+        await server.anonymous.post('/auth/business', {
+          accessCode: 'x'.repeat(2_000_000),
+        })
+      ).json().code,
+    ).toBe('payload_too_large');
   });
 });
 
@@ -72,7 +92,9 @@ describe('logs', () => {
 
   it('hold no values of a failed query', async () => {
     const staff = await signInAsStaff(server);
-    await server.context.database.execute(sql`alter table content_items add constraint always_violated check (false)`);
+    await server.context.database.execute(
+      sql`alter table content_items add constraint always_violated check (false)`,
+    );
 
     await staff.post('/places', buildPlace({name: 'Private name'}));
 

@@ -1,7 +1,11 @@
 import {describe, expect, it, onTestFinished} from 'vitest';
 
 import {startServer} from './startServer';
-import {buildMunicipalityConfig, FakeClock, RecordingMailer} from './testing/fakes';
+import {
+  buildMunicipalityConfig,
+  FakeClock,
+  RecordingMailer,
+} from './testing/fakes';
 import {createTemporaryDatabase} from './testing/temporaryDatabase';
 
 async function startInstance(databaseUrl: string) {
@@ -25,9 +29,14 @@ describe('startServer', () => {
     const database = await createTemporaryDatabase();
     onTestFinished(() => database.drop());
 
-    const servers = await Promise.all([startInstance(database.url), startInstance(database.url)]);
+    const servers = await Promise.all([
+      startInstance(database.url),
+      startInstance(database.url),
+    ]);
 
-    const responses = await Promise.all(servers.map(server => fetch(`${server.url}/sync`)));
+    const responses = await Promise.all(
+      servers.map(server => fetch(`${server.url}/sync`)),
+    );
     expect(responses.map(response => response.status)).toEqual([200, 200]);
   });
 });

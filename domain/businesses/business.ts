@@ -15,20 +15,28 @@ export const businessInputSchema = z.object({
 });
 
 /** The body of `POST /businesses`. Repeating an `id` answers `already_exists`, because a code is shown only once. */
-export const newBusinessSchema = businessInputSchema.extend({id: idSchema.optional()});
+export const newBusinessSchema = businessInputSchema.extend({
+  id: idSchema.optional(),
+});
 
 export const businessPatchSchema = createPatchSchema(businessInputSchema);
 
 export const businessSchema = businessInputSchema.extend({
   ...contentRecordShape,
-  places: z.array(placeSchema.pick({id: true, name: true, category: true, address: true})),
+  places: z.array(
+    placeSchema.pick({id: true, name: true, category: true, address: true}),
+  ),
 });
 
 /** The response of `POST /businesses` and `POST /businesses/:id/access-code`. */
-export const businessWithAccessCodeSchema = businessSchema.extend({accessCode: z.string()});
+export const businessWithAccessCodeSchema = businessSchema.extend({
+  accessCode: z.string(),
+});
 
 export type BusinessInput = z.output<typeof businessInputSchema>;
 export type NewBusiness = z.output<typeof newBusinessSchema>;
 export type BusinessPatch = z.output<typeof businessPatchSchema>;
 export type Business = z.output<typeof businessSchema>;
-export type BusinessWithAccessCode = z.output<typeof businessWithAccessCodeSchema>;
+export type BusinessWithAccessCode = z.output<
+  typeof businessWithAccessCodeSchema
+>;

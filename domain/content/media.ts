@@ -9,7 +9,11 @@ export const MAX_IMAGE_BYTES = 25 * 1024 * 1024;
 export const MAX_IMAGE_PIXEL_COUNT = 80_000_000;
 
 /** The response of `POST /media?kind=`, which takes one multipart file. */
-export const uploadedImageSchema = z.object({url: mediaUrlSchema, width: z.int(), height: z.int()});
+export const uploadedImageSchema = z.object({
+  url: mediaUrlSchema,
+  width: z.int(),
+  height: z.int(),
+});
 
 export type MediaSize = (typeof MEDIA_SIZES)[number];
 export type ImageKind = (typeof IMAGE_KINDS)[number];

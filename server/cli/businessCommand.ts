@@ -12,11 +12,21 @@ export function addBusinessCommand(program: Command): void {
     .command('add')
     .description('create a business and print its access code')
     .requiredOption('--name <name>', 'the name of the business')
-    .requiredOption('--place <id...>', 'a place that it owns; `places list` shows the ids')
-    .action(({name, place}: {name: string; place: string[]}, command: Command) =>
-      runCommand(command, async context => {
-        const {id, accessCode} = await createBusiness(context, parseInput(newBusinessSchema, {name, placeIds: place}));
-        return {json: {id, accessCode}, text: `Created business ${id}.\nAccess code, shown only once: ${accessCode}`};
-      }),
+    .requiredOption(
+      '--place <id...>',
+      'a place that it owns; `places list` shows the ids',
+    )
+    .action(
+      ({name, place}: {name: string; place: string[]}, command: Command) =>
+        runCommand(command, async context => {
+          const {id, accessCode} = await createBusiness(
+            context,
+            parseInput(newBusinessSchema, {name, placeIds: place}),
+          );
+          return {
+            json: {id, accessCode},
+            text: `Created business ${id}.\nAccess code, shown only once: ${accessCode}`,
+          };
+        }),
     );
 }

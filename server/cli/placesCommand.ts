@@ -15,9 +15,21 @@ export function addPlacesCommand(program: Command): void {
     .option('--search <text>', 'only places whose name contains this text')
     .action(({search}: {search?: string}, command: Command) =>
       runCommand(command, async ({database}) => {
-        const places = await selectItems(database, 'place', createSearchCondition(contentItems.searchKey, search));
-        const rows = places.map(place => [place.id, place.name, place.category, place.address]);
-        return {json: places, text: formatTable(['ID', 'NAME', 'CATEGORY', 'ADDRESS'], rows)};
+        const places = await selectItems(
+          database,
+          'place',
+          createSearchCondition(contentItems.searchKey, search),
+        );
+        const rows = places.map(place => [
+          place.id,
+          place.name,
+          place.category,
+          place.address,
+        ]);
+        return {
+          json: places,
+          text: formatTable(['ID', 'NAME', 'CATEGORY', 'ADDRESS'], rows),
+        };
       }),
     );
 }

@@ -9,6 +9,9 @@ export function instant() {
 }
 
 /** Like Drizzle's `inArray`, but with one parameter, so that `values` can have any length. */
-export function equalsAny(column: Column | SQL, values: readonly string[]): SQL {
+export function equalsAny(
+  column: Column | SQL,
+  values: readonly string[],
+): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }

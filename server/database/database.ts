@@ -23,9 +23,13 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
     keepAlive: true,
   });
   // Without these listeners, a lost connection would end the process.
-  pool.on('error', error => logger.warn({err: error}, 'Idle database connection lost'));
+  pool.on('error', error =>
+    logger.warn({err: error}, 'Idle database connection lost'),
+  );
   pool.on('connect', client => {
-    client.on('error', error => logger.debug({err: error}, 'Database connection error'));
+    client.on('error', error =>
+      logger.debug({err: error}, 'Database connection error'),
+    );
   });
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
@@ -46,7 +50,8 @@ export async function runTransaction<Result>(
   const client = await database.$client.connect();
   const commitCallbacks: (() => void)[] = [];
   const transaction = Object.assign(drizzle(client, DRIZZLE_OPTIONS), {
-    afterCommit: (commitCallback: () => void) => void commitCallbacks.push(commitCallback),
+    afterCommit: (commitCallback: () => void) =>
+      void commitCallbacks.push(commitCallback),
   });
 
   let result: Result;

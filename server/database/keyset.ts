@@ -21,18 +21,32 @@ export interface Keyset {
   orderBy: SQL[];
   /** One more than the page size; the extra row shows that another page follows. */
   rowLimit: number;
-  createPage<Row>(rows: Row[], getSortKey: (row: Row) => SortKey): ListPage<Row>;
+  createPage<Row>(
+    rows: Row[],
+    getSortKey: (row: Row) => SortKey,
+  ): ListPage<Row>;
 }
 
-function decodeCursor(cursor: string, {sortColumn, idColumn}: KeysetOrder): [string, string] {
+function decodeCursor(
+  cursor: string,
+  {sortColumn, idColumn}: KeysetOrder,
+): [string, string] {
   const cursorSchema = z.tuple([
-    sortColumn.dataType === 'date' ? instantSchema : z.string().refine(text => !text.includes('\0')),
+    sortColumn.dataType === 'date'
+      ? instantSchema
+      : z.string().refine(text => !text.includes('\0')),
     idColumn.columnType === 'PgUUID' ? z.guid() : idSchema,
   ]);
   try {
-    return cursorSchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    return cursorSchema.parse(
+      JSON.parse(Buffer.from(cursor, 'base64url').toString()),
+    );
   } catch {
-    throw createFieldError('cursor', {code: 'invalid'}, 'cursor must be a nextCursor of this list');
+    throw createFieldError(
+      'cursor',
+      {code: 'invalid'},
+      'cursor must be a nextCursor of this list',
+    );
   }
 }
 
@@ -43,23 +57,36 @@ function createCursorCondition(cursor: string, order: KeysetOrder): SQL {
 }
 
 /** Returns the query parts of one list page. Its cost does not grow with the page's offset. */
-export function createKeyset(order: KeysetOrder, {cursor, limit}: Pick<ListQuery, 'cursor' | 'limit'>): Keyset {
+export function createKeyset(
+  order: KeysetOrder,
+  {cursor, limit}: Pick<ListQuery, 'cursor' | 'limit'>,
+): Keyset {
   const sortBy = order.direction === 'asc' ? asc : desc;
   return {
-    condition: cursor === undefined ? undefined : createCursorCondition(cursor, order),
+    condition:
+      cursor === undefined ? undefined : createCursorCondition(cursor, order),
     orderBy: [sortBy(order.sortColumn), sortBy(order.idColumn)],
     rowLimit: limit + 1,
     createPage(rows, getSortKey) {
       const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
       return {
         items: rows.slice(0, limit),
-        nextCursor: lastRow ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString('base64url') : null,
+        nextCursor: lastRow
+          ? Buffer.from(JSON.stringify(getSortKey(lastRow))).toString(
+              'base64url',
+            )
+          : null,
       };
     },
   };
 }
 
 /** Selects the rows whose `searchKeyColumn`, written with `createSearchKey`, contains every term of `search`. */
-export function createSearchCondition(searchKeyColumn: Column, search = ''): SQL | undefined {
-  return and(...getSearchTerms(search).map(term => like(searchKeyColumn, `%${term}%`)));
+export function createSearchCondition(
+  searchKeyColumn: Column,
+  search = '',
+): SQL | undefined {
+  return and(
+    ...getSearchTerms(search).map(term => like(searchKeyColumn, `%${term}%`)),
+  );
 }

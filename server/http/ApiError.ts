@@ -1,5 +1,12 @@
-import {ERROR_STATUS_CODES, type ErrorCode} from '@townbell/domain/api/apiError';
-import {type FieldError, type FieldErrors, getFieldErrors} from '@townbell/domain/validation/fieldErrors';
+import {
+  ERROR_STATUS_CODES,
+  type ErrorCode,
+} from '@townbell/domain/api/apiError';
+import {
+  type FieldError,
+  type FieldErrors,
+  getFieldErrors,
+} from '@townbell/domain/validation/fieldErrors';
 import type * as z from 'zod';
 
 /** An expected failure. The API sends it as `{code, message, fieldErrors}`, and the CLI prints its message. */
@@ -16,11 +23,18 @@ export class ApiError extends Error {
   }
 }
 
-export function createNotFoundError(resourceName: string, id: string): ApiError {
+export function createNotFoundError(
+  resourceName: string,
+  id: string,
+): ApiError {
   return new ApiError('not_found', `${resourceName} (${id}) does not exist`);
 }
 
-export function createFieldError(fieldPath: string, fieldError: FieldError, message: string): ApiError {
+export function createFieldError(
+  fieldPath: string,
+  fieldError: FieldError,
+  message: string,
+): ApiError {
   return new ApiError('validation_failed', message, {[fieldPath]: fieldError});
 }
 
@@ -28,12 +42,17 @@ const MAX_REPORTED_ISSUE_COUNT = 100;
 
 export function createValidationError(error: z.ZodError): ApiError {
   const issues = error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
-  const message = issues.map(issue => `${issue.path.join('.') || 'input'}: ${issue.message}`).join('; ');
+  const message = issues
+    .map(issue => `${issue.path.join('.') || 'input'}: ${issue.message}`)
+    .join('; ');
   return new ApiError('validation_failed', message, getFieldErrors(issues));
 }
 
 /** Parses a caller's input, or throws `validation_failed` with an error for each field. */
-export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
   const result = schema.safeParse(input);
   if (!result.success) throw createValidationError(result.error);
   return result.data;

@@ -7,6 +7,9 @@ export const idParamsSchema = z.object({id: idSchema});
 export const noContentResponse = {204: z.undefined().describe('No content')};
 
 /** Describes a binary response in the OpenAPI document. */
-export function describeBinaryResponse(description: string, contentType: string) {
+export function describeBinaryResponse(
+  description: string,
+  contentType: string,
+) {
   return {description, content: {[contentType]: {schema: z.unknown()}}};
 }

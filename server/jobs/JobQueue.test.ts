@@ -10,7 +10,10 @@ async function createQueue() {
   const queue = new JobQueue(context, [job]);
   await queue.install();
   onTestFinished(() => queue.stop());
-  const enqueueJob = () => runTransaction(context.database, transaction => queue.enqueue(transaction, job, {id: 1}));
+  const enqueueJob = () =>
+    runTransaction(context.database, transaction =>
+      queue.enqueue(transaction, job, {id: 1}),
+    );
   return {context, logLines, job, queue, enqueueJob};
 }
 
@@ -18,7 +21,9 @@ describe('JobQueue', () => {
   it('runs a committed job on its worker', async () => {
     const {context, job, queue, enqueueJob} = await createQueue();
     await queue.start(context);
-    const receivedData = new Promise(resolve => job.run.mockImplementation(async (_context, data) => resolve(data)));
+    const receivedData = new Promise(resolve =>
+      job.run.mockImplementation(async (_context, data) => resolve(data)),
+    );
 
     await enqueueJob();
 
@@ -28,10 +33,13 @@ describe('JobQueue', () => {
   it('discards a job whose transaction rolls back', async () => {
     const {context, job, queue} = await createQueue();
 
-    const failedTransaction = runTransaction(context.database, async transaction => {
-      await queue.enqueue(transaction, job, {});
-      throw new Error('rollback');
-    });
+    const failedTransaction = runTransaction(
+      context.database,
+      async transaction => {
+        await queue.enqueue(transaction, job, {});
+        throw new Error('rollback');
+      },
+    );
     await expect(failedTransaction).rejects.toThrow('rollback');
     await queue.drain(context);
 

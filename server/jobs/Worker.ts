@@ -28,7 +28,8 @@ export class Worker {
     while (!this.isStopped) {
       const previousWakeCount = this.wakeCount;
       const hasFoundJob = await this.processNextJob();
-      if (!hasFoundJob && this.wakeCount === previousWakeCount) await this.waitForWake();
+      if (!hasFoundJob && this.wakeCount === previousWakeCount)
+        await this.waitForWake();
     }
   }
 

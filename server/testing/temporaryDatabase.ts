@@ -3,7 +3,10 @@ import {randomBytes} from 'node:crypto';
 import pg from 'pg';
 
 import {loadEnvironment} from '../config';
-import {describeUnreachableDatabase, isConnectionError} from '../database/connectionErrors';
+import {
+  describeUnreachableDatabase,
+  isConnectionError,
+} from '../database/connectionErrors';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres@localhost:5432/townbell_dev';
 
@@ -21,10 +24,16 @@ export function getDevelopmentDatabaseUrl(databaseName?: string): string {
 }
 
 /** Connects to the `postgres` database, from which others can be created and dropped. */
-export async function runWithMaintenanceClient<Result>(callback: (client: pg.Client) => Promise<Result>): Promise<Result> {
+export async function runWithMaintenanceClient<Result>(
+  callback: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = new pg.Client(getDevelopmentDatabaseUrl('postgres'));
   await client.connect().catch((error: unknown) => {
-    throw isConnectionError(error) ? new Error(describeUnreachableDatabase(getDevelopmentDatabaseUrl()), {cause: error}) : error;
+    throw isConnectionError(error)
+      ? new Error(describeUnreachableDatabase(getDevelopmentDatabaseUrl()), {
+          cause: error,
+        })
+      : error;
   });
   try {
     return await callback(client);
@@ -38,12 +47,26 @@ export function generateDatabaseName(): string {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await runWithMaintenanceClient(client => client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`));
+  await runWithMaintenanceClient(client =>
+    client.query(
+      `drop database if exists ${pg.escapeIdentifier(name)} with (force)`,
+    ),
+  );
 }
 
 /** Creates a copy of `templateName`; by default an empty database. */
-export async function createTemporaryDatabase(templateName = 'template0'): Promise<TemporaryDatabase> {
+export async function createTemporaryDatabase(
+  templateName = 'template0',
+): Promise<TemporaryDatabase> {
   const name = generateDatabaseName();
-  await runWithMaintenanceClient(client => client.query(`create database ${name} template ${pg.escapeIdentifier(templateName)}`));
-  return {name, url: getDevelopmentDatabaseUrl(name), drop: () => dropDatabase(name)};
+  await runWithMaintenanceClient(client =>
+    client.query(
+      `create database ${name} template ${pg.escapeIdentifier(templateName)}`,
+    ),
+  );
+  return {
+    name,
+    url: getDevelopmentDatabaseUrl(name),
+    drop: () => dropDatabase(name),
+  };
 }

@@ -15,8 +15,10 @@ export interface TestClient {
 }
 
 export function createTestClient(api: Api, token?: string): TestClient {
-  const authorization = token === undefined ? {} : {authorization: `Bearer ${token}`};
-  const request = (options: InjectOptions) => api.inject({...options, headers: {...authorization, ...options.headers}});
+  const authorization =
+    token === undefined ? {} : {authorization: `Bearer ${token}`};
+  const request = (options: InjectOptions) =>
+    api.inject({...options, headers: {...authorization, ...options.headers}});
   return {
     token,
     request,

@@ -9,7 +9,9 @@ import {createTestDatabase} from './testDatabase';
 
 const TEST_SESSION_SECRET = 'test-session-secret-of-sufficient-length';
 
-export interface TestServerOptions extends Partial<Omit<ServerOptions, 'database' | 'clock' | 'logger'>> {
+export interface TestServerOptions extends Partial<
+  Omit<ServerOptions, 'database' | 'clock' | 'logger'>
+> {
   /** Another test server's `databaseUrl`, for a second instance on its database. */
   databaseUrl?: string;
   clock?: FakeClock;
@@ -28,10 +30,18 @@ export interface TestServer extends Server {
 }
 
 /** Returns a server on a database of its own. Both are removed when the current test finishes. */
-export async function createTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const {databaseUrl = (await createTestDatabase()).url, clock = new FakeClock(), ...overrides} = options;
+export async function createTestServer(
+  options: TestServerOptions = {},
+): Promise<TestServer> {
+  const {
+    databaseUrl = (await createTestDatabase()).url,
+    clock = new FakeClock(),
+    ...overrides
+  } = options;
   const logLines: string[] = [];
-  const logger = createLogger('debug', {write: line => void logLines.push(line)});
+  const logger = createLogger('debug', {
+    write: line => void logLines.push(line),
+  });
   const database = openDatabase(databaseUrl, logger);
   onTestFinished(() => closeDatabase(database));
 

@@ -4,7 +4,11 @@ import {describe, expect, it} from 'vitest';
 
 import {createApi} from '../../http/createApi';
 import {seedItem} from '../../testing/seedItems';
-import {createDeviceClient, signInAsBusiness, signInAsStaff} from '../../testing/signIn';
+import {
+  createDeviceClient,
+  signInAsBusiness,
+  signInAsStaff,
+} from '../../testing/signIn';
 import {createTestClient} from '../../testing/testClient';
 import {createTestServer} from '../../testing/testServer';
 import {registerAccessControl} from './accessControl';
@@ -18,20 +22,30 @@ describe('sessions', () => {
 
     const response = await business.get('/auth/session');
 
-    expect(response.json()).toEqual({role: 'business', id: business.id, displayName: 'Bakery', places: [place]});
+    expect(response.json()).toEqual({
+      role: 'business',
+      id: business.id,
+      displayName: 'Bakery',
+      places: [place],
+    });
   });
 
   it.each([
     [29, 200],
     [31, 401],
-  ])('answers a session of %i days with %i', async (ageDays, expectedStatus) => {
-    const server = await createTestServer();
-    const staff = await signInAsStaff(server);
+  ])(
+    'answers a session of %i days with %i',
+    async (ageDays, expectedStatus) => {
+      const server = await createTestServer();
+      const staff = await signInAsStaff(server);
 
-    server.clock.advanceBy(ageDays * MS_PER_DAY);
+      server.clock.advanceBy(ageDays * MS_PER_DAY);
 
-    expect((await staff.get('/auth/session')).statusCode).toBe(expectedStatus);
-  });
+      expect((await staff.get('/auth/session')).statusCode).toBe(
+        expectedStatus,
+      );
+    },
+  );
 
   it('ends when the account is removed', async () => {
     const server = await createTestServer();
@@ -44,10 +58,15 @@ describe('sessions', () => {
 
   it('refuses a token signed with another secret', async () => {
     const server = await createTestServer();
-    const otherServer = await createTestServer({databaseUrl: server.databaseUrl, sessionSecret: 'another secret'});
+    const otherServer = await createTestServer({
+      databaseUrl: server.databaseUrl,
+      sessionSecret: 'another secret',
+    });
     const {token} = await signInAsStaff(otherServer);
 
-    const response = await createTestClient(server.api, token).get('/auth/session');
+    const response = await createTestClient(server.api, token).get(
+      '/auth/session',
+    );
 
     expect(response.statusCode).toBe(401);
   });
@@ -55,7 +74,9 @@ describe('sessions', () => {
   it('refuses a device secret', async () => {
     const server = await createTestServer();
 
-    expect((await createDeviceClient(server).get('/auth/session')).statusCode).toBe(401);
+    expect(
+      (await createDeviceClient(server).get('/auth/session')).statusCode,
+    ).toBe(401);
   });
 });
 
@@ -65,7 +86,9 @@ describe('access rules', () => {
     const api = await createApi(context.logger, false);
     registerAccessControl(api, context);
 
-    expect(() => api.get('/unguarded', () => 'secret')).toThrow('route (GET /unguarded) must declare config.access');
+    expect(() => api.get('/unguarded', () => 'secret')).toThrow(
+      'route (GET /unguarded) must declare config.access',
+    );
   });
 
   it('appear in the OpenAPI document', async () => {
@@ -73,6 +96,10 @@ describe('access rules', () => {
 
     const {paths} = (await anonymous.get('/openapi.json')).json();
 
-    expect(paths['/auth/session'].get['x-access']).toEqual(['staff', 'editor', 'business']);
+    expect(paths['/auth/session'].get['x-access']).toEqual([
+      'staff',
+      'editor',
+      'business',
+    ]);
   });
 });

@@ -11,35 +11,69 @@ import {staffUsers} from './schema';
 import {hashSecret} from './secrets';
 import type {SessionSubject} from './sessionTokens';
 
-async function findSessionCaller(database: Queryable, subject: SessionSubject): Promise<SessionCaller | undefined> {
+async function findSessionCaller(
+  database: Queryable,
+  subject: SessionSubject,
+): Promise<SessionCaller | undefined> {
   if (subject.accountType === 'staffUser') {
     const {id, role, displayName, email} = staffUsers;
-    const [staffUser] = await database.select({id, role, displayName, email}).from(staffUsers).where(eq(id, subject.id));
+    const [staffUser] = await database
+      .select({id, role, displayName, email})
+      .from(staffUsers)
+      .where(eq(id, subject.id));
     return staffUser;
   }
   const [business] = await database
-    .select({id: businesses.id, displayName: businesses.name, placeIds: businesses.placeIds})
+    .select({
+      id: businesses.id,
+      displayName: businesses.name,
+      placeIds: businesses.placeIds,
+    })
     .from(businesses)
-    .where(and(eq(businesses.id, subject.id), eq(businesses.sessionVersion, subject.sessionVersion)));
+    .where(
+      and(
+        eq(businesses.id, subject.id),
+        eq(businesses.sessionVersion, subject.sessionVersion),
+      ),
+    );
   return business && {role: 'business', ...business};
 }
 
-async function identifyCaller(context: ServerContext, token: string, access: AccessRule): Promise<Caller | undefined> {
-  if (access.includes('device') && deviceSecretSchema.safeParse(token).success) {
+async function identifyCaller(
+  context: ServerContext,
+  token: string,
+  access: AccessRule,
+): Promise<Caller | undefined> {
+  if (
+    access.includes('device') &&
+    deviceSecretSchema.safeParse(token).success
+  ) {
     return {role: 'device', deviceSecretHash: hashSecret(token.toLowerCase())};
   }
-  if (access.includes('pushToken')) return {role: 'pushToken', pushToken: token};
+  if (access.includes('pushToken'))
+    return {role: 'pushToken', pushToken: token};
 
   const subject = context.sessionTokens.verifyToken(token);
   return subject ? findSessionCaller(context.database, subject) : undefined;
 }
 
-async function authorizeCaller(context: ServerContext, access: AccessRule, authorizationHeader = ''): Promise<Caller> {
+async function authorizeCaller(
+  context: ServerContext,
+  access: AccessRule,
+  authorizationHeader = '',
+): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(authorizationHeader)?.[1];
   const caller = token && (await identifyCaller(context, token, access));
-  if (!caller) throw new ApiError('unauthorized', 'The Bearer token is missing, invalid or expired');
+  if (!caller)
+    throw new ApiError(
+      'unauthorized',
+      'The Bearer token is missing, invalid or expired',
+    );
   if (!access.includes(caller.role)) {
-    throw new ApiError('forbidden', `role (${caller.role}) must be one of: ${access.join(', ')}`);
+    throw new ApiError(
+      'forbidden',
+      `role (${caller.role}) must be one of: ${access.join(', ')}`,
+    );
   }
   return caller;
 }
@@ -49,13 +83,20 @@ export function registerAccessControl(api: Api, context: ServerContext): void {
   api.decorateRequest('caller', null);
   api.addHook('onRoute', route => {
     const access = route.config?.access;
-    if (!access) throw new Error(`route (${String(route.method)} ${route.url}) must declare config.access`);
+    if (!access)
+      throw new Error(
+        `route (${String(route.method)} ${route.url}) must declare config.access`,
+      );
     if (access.includes('public')) return;
 
     route.onRequest = [
       async (request, reply) => {
         reply.header('cache-control', 'private, no-store');
-        request.caller = await authorizeCaller(context, access, request.headers.authorization);
+        request.caller = await authorizeCaller(
+          context,
+          access,
+          request.headers.authorization,
+        );
       },
       ...[route.onRequest ?? []].flat(),
     ];

@@ -12,12 +12,18 @@ export const authModule: ServerModule = {
       '/auth/session',
       {
         config: {access: SESSION_ROLES},
-        schema: {summary: "Get the caller's role, and a business's own places", response: {200: sessionSchema}},
+        schema: {
+          summary: "Get the caller's role, and a business's own places",
+          response: {200: sessionSchema},
+        },
       },
       async request => {
         const caller = getCaller(request, SESSION_ROLES);
         if (caller.role !== 'business') return caller;
-        return {...caller, places: await findItems(database, 'place', caller.placeIds)};
+        return {
+          ...caller,
+          places: await findItems(database, 'place', caller.placeIds),
+        };
       },
     );
   },

@@ -13,8 +13,14 @@ export type Caller =
 
 export type AccessRule = readonly (Caller['role'] | 'public')[];
 
-export const CONTENT_ROLES = ['staff', 'editor'] as const satisfies SessionRole[];
-export const SESSION_ROLES = [...CONTENT_ROLES, 'business'] as const satisfies SessionRole[];
+export const CONTENT_ROLES = [
+  'staff',
+  'editor',
+] as const satisfies SessionRole[];
+export const SESSION_ROLES = [
+  ...CONTENT_ROLES,
+  'business',
+] as const satisfies SessionRole[];
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -27,12 +33,20 @@ declare module 'fastify' {
   }
 }
 
-function hasRole<Role extends Caller['role']>(caller: Caller | null, roles: readonly Role[]): caller is Caller & {role: Role} {
+function hasRole<Role extends Caller['role']>(
+  caller: Caller | null,
+  roles: readonly Role[],
+): caller is Caller & {role: Role} {
   return roles.some(role => role === caller?.role);
 }
 
 /** Returns the caller with the type of `roles`, which must cover the route's access rule. */
-export function getCaller<Role extends Caller['role']>({caller}: FastifyRequest, roles: readonly Role[]): Caller & {role: Role} {
+export function getCaller<Role extends Caller['role']>(
+  {caller}: FastifyRequest,
+  roles: readonly Role[],
+): Caller & {role: Role} {
   if (hasRole(caller, roles)) return caller;
-  throw new Error(`caller role (${String(caller?.role)}) must be one of roles (${roles.join(', ')})`);
+  throw new Error(
+    `caller role (${String(caller?.role)}) must be one of roles (${roles.join(', ')})`,
+  );
 }

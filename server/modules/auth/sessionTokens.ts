@@ -8,7 +8,11 @@ import type {Api} from '../../http/createApi';
 
 const sessionSubjectSchema = z.discriminatedUnion('accountType', [
   z.object({accountType: z.literal('staffUser'), id: z.string()}),
-  z.object({accountType: z.literal('business'), id: z.string(), sessionVersion: z.int()}),
+  z.object({
+    accountType: z.literal('business'),
+    id: z.string(),
+    sessionVersion: z.int(),
+  }),
 ]);
 
 /** Names an account. Its role and validity are read from the database on each request. */
@@ -20,7 +24,11 @@ export interface SessionTokens {
   verifyToken(token: string): SessionSubject | null;
 }
 
-export async function createSessionTokens(api: Api, secret: string, clock: Clock): Promise<SessionTokens> {
+export async function createSessionTokens(
+  api: Api,
+  secret: string,
+  clock: Clock,
+): Promise<SessionTokens> {
   await api.register(jwt, {secret});
   return {
     issueToken: subject =>
@@ -30,7 +38,10 @@ export async function createSessionTokens(api: Api, secret: string, clock: Clock
       ),
     verifyToken(token) {
       try {
-        const options = {algorithms: ['HS256' as const], clockTimestamp: clock.getNow().getTime()};
+        const options = {
+          algorithms: ['HS256' as const],
+          clockTimestamp: clock.getNow().getTime(),
+        };
         return sessionSubjectSchema.parse(api.jwt.verify(token, options));
       } catch {
         return null;

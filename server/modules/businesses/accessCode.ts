@@ -8,7 +8,9 @@ const GROUP_COUNT = 4;
 const GROUP_LENGTH = 4;
 
 function generateGroup(): string {
-  return Array.from({length: GROUP_LENGTH}, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join('');
+  return Array.from({length: GROUP_LENGTH}, () =>
+    ALPHABET.charAt(randomInt(ALPHABET.length)),
+  ).join('');
 }
 
 /** Returns a code such as `7KQ2-M9XD-40TB-HZ5R`. */
@@ -18,5 +20,11 @@ export function generateAccessCode(): string {
 
 /** Ignores letter case, spaces and dashes, and reads O as 0, and I and L as 1. */
 export function hashAccessCode(accessCode: string): string {
-  return hashSecret(accessCode.toUpperCase().replace(/[\s\p{Pd}]/gu, '').replace(/O/g, '0').replace(/[IL]/g, '1'));
+  return hashSecret(
+    accessCode
+      .toUpperCase()
+      .replace(/[\s\p{Pd}]/gu, '')
+      .replace(/O/g, '0')
+      .replace(/[IL]/g, '1'),
+  );
 }

@@ -8,8 +8,15 @@ import {createNotFoundError} from '../../http/ApiError';
 import {findItems} from '../content/contentQueries';
 import {businesses} from './schema';
 
-async function attachPlaces(database: Queryable, rows: (typeof businesses.$inferSelect)[]): Promise<Business[]> {
-  const places = await findItems(database, 'place', rows.flatMap(row => row.placeIds));
+async function attachPlaces(
+  database: Queryable,
+  rows: (typeof businesses.$inferSelect)[],
+): Promise<Business[]> {
+  const places = await findItems(
+    database,
+    'place',
+    rows.flatMap(row => row.placeIds),
+  );
   return rows.map(({id, name, placeIds, isSuspended, updatedAt}) => ({
     id,
     name,
@@ -21,18 +28,39 @@ async function attachPlaces(database: Queryable, rows: (typeof businesses.$infer
 }
 
 /** Returns the business, or throws `not_found`. */
-export async function getBusiness(database: Queryable, id: string): Promise<Business> {
-  const [business] = await attachPlaces(database, await database.select().from(businesses).where(eq(businesses.id, id)));
+export async function getBusiness(
+  database: Queryable,
+  id: string,
+): Promise<Business> {
+  const [business] = await attachPlaces(
+    database,
+    await database.select().from(businesses).where(eq(businesses.id, id)),
+  );
   if (!business) throw createNotFoundError('business', id);
   return business;
 }
 
-export async function listBusinesses(database: Queryable, query: ListQuery): Promise<ListPage<Business>> {
-  const keyset = createKeyset({sortColumn: businesses.searchKey, idColumn: businesses.id, direction: 'asc'}, query);
+export async function listBusinesses(
+  database: Queryable,
+  query: ListQuery,
+): Promise<ListPage<Business>> {
+  const keyset = createKeyset(
+    {
+      sortColumn: businesses.searchKey,
+      idColumn: businesses.id,
+      direction: 'asc',
+    },
+    query,
+  );
   const rows = await database
     .select()
     .from(businesses)
-    .where(and(createSearchCondition(businesses.searchKey, query.search), keyset.condition))
+    .where(
+      and(
+        createSearchCondition(businesses.searchKey, query.search),
+        keyset.condition,
+      ),
+    )
     .orderBy(...keyset.orderBy)
     .limit(keyset.rowLimit);
 

@@ -29,12 +29,25 @@ import {businesses} from './schema';
 
 const NEXT_SESSION_VERSION = sql`${businesses.sessionVersion} + 1`;
 
-async function validatePlaceIds(transaction: ContentTransaction, placeIds: string[]): Promise<string[]> {
-  await requireReferences(transaction, placeIds.map(id => ({fieldPath: 'placeIds', targetType: 'place', targetId: id})));
+async function validatePlaceIds(
+  transaction: ContentTransaction,
+  placeIds: string[],
+): Promise<string[]> {
+  await requireReferences(
+    transaction,
+    placeIds.map(id => ({
+      fieldPath: 'placeIds',
+      targetType: 'place',
+      targetId: id,
+    })),
+  );
   return [...new Set(placeIds)];
 }
 
-export function createBusiness(context: CoreContext, {id = randomUUID(), ...input}: NewBusiness): Promise<BusinessWithAccessCode> {
+export function createBusiness(
+  context: CoreContext,
+  {id = randomUUID(), ...input}: NewBusiness,
+): Promise<BusinessWithAccessCode> {
   const accessCode = generateAccessCode();
   return writeContent(context, async transaction => {
     const {rowCount} = await transaction
@@ -48,16 +61,25 @@ export function createBusiness(context: CoreContext, {id = randomUUID(), ...inpu
         updatedAt: transaction.now,
       })
       .onConflictDoNothing({target: businesses.id});
-    if (rowCount === 0) throw new ApiError('already_exists', `business (${id}) already exists`);
+    if (rowCount === 0)
+      throw new ApiError('already_exists', `business (${id}) already exists`);
     return {...(await getBusiness(transaction, id)), accessCode};
   });
 }
 
 /** Also ends the active offers that the business may no longer show. */
-export function updateBusiness(context: CoreContext, id: string, patch: BusinessPatch): Promise<Business> {
+export function updateBusiness(
+  context: CoreContext,
+  id: string,
+  patch: BusinessPatch,
+): Promise<Business> {
   return writeContent(context, async transaction => {
     const business = await getBusiness(transaction, id);
-    const {name, placeIds, isSuspended} = applyPatch(business, patch, businessInputSchema);
+    const {name, placeIds, isSuspended} = applyPatch(
+      business,
+      patch,
+      businessInputSchema,
+    );
     await transaction
       .update(businesses)
       .set({
@@ -66,33 +88,58 @@ export function updateBusiness(context: CoreContext, id: string, patch: Business
         searchKey: createSearchKey(name),
         placeIds: await validatePlaceIds(transaction, placeIds),
         sessionVersion: isSuspended ? NEXT_SESSION_VERSION : undefined,
-        updatedAt: new Date(getNextUpdatedAt(transaction.now, business.updatedAt)),
+        updatedAt: new Date(
+          getNextUpdatedAt(transaction.now, business.updatedAt),
+        ),
       })
       .where(eq(businesses.id, id));
 
     const permittedPlaceIds = isSuspended ? [] : placeIds;
-    await endActiveOffers(transaction, and(eq(contentItems.businessId, id), not(equalsAny(contentItems.placeId, permittedPlaceIds))));
+    await endActiveOffers(
+      transaction,
+      and(
+        eq(contentItems.businessId, id),
+        not(equalsAny(contentItems.placeId, permittedPlaceIds)),
+      ),
+    );
     return getBusiness(transaction, id);
   });
 }
 
 /** Replaces the access code and ends every session that began with the previous one. */
-export async function rotateAccessCode({database}: CoreContext, id: string): Promise<BusinessWithAccessCode> {
+export async function rotateAccessCode(
+  {database}: CoreContext,
+  id: string,
+): Promise<BusinessWithAccessCode> {
   const business = await getBusiness(database, id);
   const accessCode = generateAccessCode();
   await database
     .update(businesses)
-    .set({accessCodeHash: hashAccessCode(accessCode), sessionVersion: NEXT_SESSION_VERSION})
+    .set({
+      accessCodeHash: hashAccessCode(accessCode),
+      sessionVersion: NEXT_SESSION_VERSION,
+    })
     .where(eq(businesses.id, id));
   return {...business, accessCode};
 }
 
 /** Deletes the business and its offers. Its places remain. */
-export function deleteBusiness(context: CoreContext, id: string): Promise<void> {
+export function deleteBusiness(
+  context: CoreContext,
+  id: string,
+): Promise<void> {
   return writeContent(context, async transaction => {
     await getBusiness(transaction, id);
-    const offers = await selectItems(transaction, 'offer', eq(contentItems.businessId, id));
-    await deleteItems(transaction, 'offer', offers.map(offer => offer.id));
+    const offers = await selectItems(
+      transaction,
+      'offer',
+      eq(contentItems.businessId, id),
+    );
+    await deleteItems(
+      transaction,
+      'offer',
+      offers.map(offer => offer.id),
+    );
     await transaction.delete(businesses).where(eq(businesses.id, id));
   });
 }

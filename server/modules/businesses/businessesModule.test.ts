@@ -18,7 +18,9 @@ beforeEach(async () => {
   server = await createTestServer();
   staff = await signInAsStaff(server);
   await seedItem(server, 'place', buildPlace({id: 'cafe'}));
-  business = (await staff.post('/businesses', {name: 'Bakery', placeIds: ['cafe']})).json();
+  business = (
+    await staff.post('/businesses', {name: 'Bakery', placeIds: ['cafe']})
+  ).json();
 });
 
 function postAccessCode(accessCode: string, instance = server) {
@@ -26,45 +28,74 @@ function postAccessCode(accessCode: string, instance = server) {
 }
 
 async function signInAsOwner() {
-  return createTestClient(server.api, (await postAccessCode(business.accessCode)).json().token);
+  return createTestClient(
+    server.api,
+    (await postAccessCode(business.accessCode)).json().token,
+  );
 }
 
 describe('an access code', () => {
   it('starts a session', async () => {
     const owner = await signInAsOwner();
 
-    expect((await owner.get('/auth/session')).json()).toMatchObject({id: business.id, places: [{id: 'cafe'}]});
+    expect((await owner.get('/auth/session')).json()).toMatchObject({
+      id: business.id,
+      places: [{id: 'cafe'}],
+    });
   });
 
-  it.each(['', ' '])('is accepted in lower case with %j for each hyphen', async separator => {
-    expect((await postAccessCode(business.accessCode.toLowerCase().replaceAll('-', separator))).statusCode).toBe(200);
-  });
+  it.each(['', ' '])(
+    'is accepted in lower case with %j for each hyphen',
+    async separator => {
+      expect(
+        (
+          await postAccessCode(
+            business.accessCode.toLowerCase().replaceAll('-', separator),
+          )
+        ).statusCode,
+      ).toBe(200);
+    },
+  );
 
   it('is not stored', async () => {
-    const storedText = JSON.stringify(await server.context.database.select().from(businesses));
+    const storedText = JSON.stringify(
+      await server.context.database.select().from(businesses),
+    );
 
-    expect(storedText.replaceAll('-', '')).not.toContain(business.accessCode.replaceAll('-', ''));
+    expect(storedText.replaceAll('-', '')).not.toContain(
+      business.accessCode.replaceAll('-', ''),
+    );
   });
 
   it('is replaced by rotation', async () => {
-    const {accessCode} = (await staff.post(`/businesses/${business.id}/access-code`)).json();
+    const {accessCode} = (
+      await staff.post(`/businesses/${business.id}/access-code`)
+    ).json();
 
-    expect((await postAccessCode(business.accessCode)).json().code).toBe('invalid_code');
+    expect((await postAccessCode(business.accessCode)).json().code).toBe(
+      'invalid_code',
+    );
     expect((await postAccessCode(accessCode)).statusCode).toBe(200);
   });
 
   it('is refused while the business is suspended', async () => {
     await staff.patch(`/businesses/${business.id}`, {isSuspended: true});
 
-    expect((await postAccessCode(business.accessCode)).json().code).toBe('business_suspended');
+    expect((await postAccessCode(business.accessCode)).json().code).toBe(
+      'business_suspended',
+    );
   });
 });
 
 describe('after ten wrong codes', () => {
-  beforeEach(() => Promise.all(Array.from({length: 10}, () => postAccessCode('wrong'))));
+  beforeEach(() =>
+    Promise.all(Array.from({length: 10}, () => postAccessCode('wrong'))),
+  );
 
   it('another instance throttles the next', async () => {
-    const otherServer = await createTestServer({databaseUrl: server.databaseUrl});
+    const otherServer = await createTestServer({
+      databaseUrl: server.databaseUrl,
+    });
 
     expect((await postAccessCode('wrong', otherServer)).statusCode).toBe(429);
   });
@@ -81,7 +112,8 @@ describe('after ten wrong codes', () => {
 });
 
 describe('managing a business', () => {
-  const patchBusiness = (patch: object) => staff.patch(`/businesses/${business.id}`, patch);
+  const patchBusiness = (patch: object) =>
+    staff.patch(`/businesses/${business.id}`, patch);
   const actions = {
     rotation: () => staff.post(`/businesses/${business.id}/access-code`),
     suspension: () => patchBusiness({isSuspended: true}),
@@ -89,24 +121,38 @@ describe('managing a business', () => {
     unassignment: () => patchBusiness({placeIds: []}),
   };
 
-  it.each(['rotation', 'suspension', 'deletion'] as const)('ends its sessions on %s', async actionName => {
-    const owner = await signInAsOwner();
+  it.each(['rotation', 'suspension', 'deletion'] as const)(
+    'ends its sessions on %s',
+    async actionName => {
+      const owner = await signInAsOwner();
 
-    await actions[actionName]();
+      await actions[actionName]();
 
-    expect((await owner.get('/offers')).statusCode).toBe(401);
-  });
+      expect((await owner.get('/offers')).statusCode).toBe(401);
+    },
+  );
 
-  it.each(['suspension', 'deletion', 'unassignment'] as const)('withdraws its offers on %s', async actionName => {
-    await seedItem(server, 'offer', buildOffer({businessId: business.id, placeId: 'cafe'}));
+  it.each(['suspension', 'deletion', 'unassignment'] as const)(
+    'withdraws its offers on %s',
+    async actionName => {
+      await seedItem(
+        server,
+        'offer',
+        buildOffer({businessId: business.id, placeId: 'cafe'}),
+      );
 
-    await actions[actionName]();
+      await actions[actionName]();
 
-    expect(await downloadItems(server, 'offer')).toEqual([]);
-  });
+      expect(await downloadItems(server, 'offer')).toEqual([]);
+    },
+  );
 
   it('keeps its offers on renaming', async () => {
-    const offer = await seedItem(server, 'offer', buildOffer({businessId: business.id, placeId: 'cafe'}));
+    const offer = await seedItem(
+      server,
+      'offer',
+      buildOffer({businessId: business.id, placeId: 'cafe'}),
+    );
 
     await patchBusiness({name: 'Patisserie'});
 
@@ -114,18 +160,29 @@ describe('managing a business', () => {
   });
 
   it('refuses an unknown place', async () => {
-    expect((await patchBusiness({placeIds: ['unknown']})).json().fieldErrors).toEqual({placeIds: {code: 'not_found'}});
+    expect(
+      (await patchBusiness({placeIds: ['unknown']})).json().fieldErrors,
+    ).toEqual({placeIds: {code: 'not_found'}});
   });
 
   it('refuses a save over a newer change', async () => {
     await patchBusiness({name: 'First'});
 
-    expect((await patchBusiness({name: 'Second', expectedUpdatedAt: business.updatedAt})).json().code).toBe('edit_conflict');
+    expect(
+      (
+        await patchBusiness({
+          name: 'Second',
+          expectedUpdatedAt: business.updatedAt,
+        })
+      ).json().code,
+    ).toBe('edit_conflict');
   });
 
   it('lists it without its access code', async () => {
     const {accessCode, ...expectedBusiness} = business;
 
-    expect((await staff.get('/businesses?search=bak')).json().items).toEqual([expectedBusiness]);
+    expect((await staff.get('/businesses?search=bak')).json().items).toEqual([
+      expectedBusiness,
+    ]);
   });
 });

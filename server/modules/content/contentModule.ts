@@ -1,4 +1,7 @@
-import {CONTENT_SCHEMAS, CONTENT_TYPES} from '@townbell/domain/content/contentTypes';
+import {
+  CONTENT_SCHEMAS,
+  CONTENT_TYPES,
+} from '@townbell/domain/content/contentTypes';
 import * as z from 'zod';
 
 import {createNotFoundError} from '../../http/ApiError';
@@ -20,7 +23,8 @@ export const contentModule: ServerModule = {
       },
       async ({params: {type, id}}, reply) => {
         const item = await getItem(database, type, id);
-        if ('status' in item && item.status !== 'active') throw createNotFoundError(type, id);
+        if ('status' in item && item.status !== 'active')
+          throw createNotFoundError(type, id);
         reply.header('cache-control', 'no-store');
         return item;
       },

@@ -1,15 +1,26 @@
 import type {ListPage, ListQuery} from '@townbell/domain/api/listPage';
-import type {ContentByType, ContentType} from '@townbell/domain/content/contentTypes';
+import type {
+  ContentByType,
+  ContentType,
+} from '@townbell/domain/content/contentTypes';
 import {and, eq, type SQL, sql} from 'drizzle-orm';
 
 import {equalsAny} from '../../database/columns';
 import type {Queryable} from '../../database/database';
-import {createKeyset, createSearchCondition, type KeysetOrder} from '../../database/keyset';
+import {
+  createKeyset,
+  createSearchCondition,
+  type KeysetOrder,
+} from '../../database/keyset';
 import {createNotFoundError} from '../../http/ApiError';
 import {contentItems} from './schema';
 
 /** Returns the items of `type` that match `condition`, in list order. */
-export async function selectItems<Type extends ContentType>(database: Queryable, type: Type, condition?: SQL): Promise<ContentByType[Type][]> {
+export async function selectItems<Type extends ContentType>(
+  database: Queryable,
+  type: Type,
+  condition?: SQL,
+): Promise<ContentByType[Type][]> {
   const rows = await database
     .select({item: sql<ContentByType[Type]>`${contentItems.item}`})
     .from(contentItems)
@@ -19,17 +30,29 @@ export async function selectItems<Type extends ContentType>(database: Queryable,
 }
 
 /** Returns those of `ids` that exist. */
-export function findItems<Type extends ContentType>(database: Queryable, type: Type, ids: readonly string[]): Promise<ContentByType[Type][]> {
+export function findItems<Type extends ContentType>(
+  database: Queryable,
+  type: Type,
+  ids: readonly string[],
+): Promise<ContentByType[Type][]> {
   return selectItems(database, type, equalsAny(contentItems.id, ids));
 }
 
-export async function findItem<Type extends ContentType>(database: Queryable, type: Type, id: string): Promise<ContentByType[Type] | undefined> {
+export async function findItem<Type extends ContentType>(
+  database: Queryable,
+  type: Type,
+  id: string,
+): Promise<ContentByType[Type] | undefined> {
   const [item] = await selectItems(database, type, eq(contentItems.id, id));
   return item;
 }
 
 /** Returns the item, or throws `not_found`. */
-export async function getItem<Type extends ContentType>(database: Queryable, type: Type, id: string): Promise<ContentByType[Type]> {
+export async function getItem<Type extends ContentType>(
+  database: Queryable,
+  type: Type,
+  id: string,
+): Promise<ContentByType[Type]> {
   const item = await findItem(database, type, id);
   if (!item) throw createNotFoundError(type, id);
   return item;
@@ -46,11 +69,21 @@ export async function listItems<Type extends ContentType>(
   {condition, direction = 'asc', ...query}: ItemListOptions,
 ): Promise<ListPage<ContentByType[Type]>> {
   const {id, item, searchKey, sortKey} = contentItems;
-  const keyset = createKeyset({sortColumn: sortKey, idColumn: id, direction}, query);
+  const keyset = createKeyset(
+    {sortColumn: sortKey, idColumn: id, direction},
+    query,
+  );
   const rows = await database
     .select({id, sortKey, item: sql<ContentByType[Type]>`${item}`})
     .from(contentItems)
-    .where(and(eq(contentItems.type, type), condition, createSearchCondition(searchKey, query.search), keyset.condition))
+    .where(
+      and(
+        eq(contentItems.type, type),
+        condition,
+        createSearchCondition(searchKey, query.search),
+        keyset.condition,
+      ),
+    )
     .orderBy(...keyset.orderBy)
     .limit(keyset.rowLimit);
 

@@ -10,18 +10,35 @@ import type {ContentTransaction} from './writeContent';
 const SCHEDULE_FIELDS = ['hours', 'hoursExceptions'];
 
 export type ImportRecord = typeof importRecords.$inferSelect;
-export type Provenance = Pick<typeof importRecords.$inferInsert, 'id' | 'source' | 'sourceKey' | 'openingHoursExpression'>;
+export type Provenance = Pick<
+  typeof importRecords.$inferInsert,
+  'id' | 'source' | 'sourceKey' | 'openingHoursExpression'
+>;
 
-export function matchImportRecords(type: ContentType, ids: readonly string[]): SQL | undefined {
+export function matchImportRecords(
+  type: ContentType,
+  ids: readonly string[],
+): SQL | undefined {
   return and(eq(importRecords.type, type), equalsAny(importRecords.id, ids));
 }
 
-export function findImportRecords(database: Queryable, type: ContentType, ids: readonly string[]): Promise<ImportRecord[]> {
-  return database.select().from(importRecords).where(matchImportRecords(type, ids));
+export function findImportRecords(
+  database: Queryable,
+  type: ContentType,
+  ids: readonly string[],
+): Promise<ImportRecord[]> {
+  return database
+    .select()
+    .from(importRecords)
+    .where(matchImportRecords(type, ids));
 }
 
 /** Records where items came from. It keeps `editedFields` and `isDeleted`, and restores no dropped expression. */
-export async function saveProvenance(transaction: ContentTransaction, type: ContentType, records: readonly Provenance[]): Promise<void> {
+export async function saveProvenance(
+  transaction: ContentTransaction,
+  type: ContentType,
+  records: readonly Provenance[],
+): Promise<void> {
   await transaction.execute(sql`
     insert into ${importRecords} (type, id, source, source_key, opening_hours_expression)
     select ${type}, id, source, "sourceKey", "openingHoursExpression"
@@ -46,7 +63,9 @@ export async function recordEditedFields(
 
   const rows = edits.map(({id, fields}) => ({
     id,
-    fields: fields.flatMap(field => (SCHEDULE_FIELDS.includes(field) ? SCHEDULE_FIELDS : field)),
+    fields: fields.flatMap(field =>
+      SCHEDULE_FIELDS.includes(field) ? SCHEDULE_FIELDS : field,
+    ),
   }));
   await transaction.execute(sql`
     update ${importRecords} set

@@ -1,6 +1,17 @@
-import {CONTENT_TYPES, type ContentByType, type ContentType} from '@townbell/domain/content/contentTypes';
+import {
+  CONTENT_TYPES,
+  type ContentByType,
+  type ContentType,
+} from '@townbell/domain/content/contentTypes';
 import {sql} from 'drizzle-orm';
-import {boolean, index, json, pgTable, primaryKey, text} from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 
 function createItemFieldColumn(fieldName: string) {
   return text().generatedAlwaysAs(sql.raw(`item ->> '${fieldName}'`));
@@ -51,5 +62,8 @@ export const importRecords = pgTable(
     /** Whether staff deleted the item. */
     isDeleted: boolean().notNull().default(false),
   },
-  table => [primaryKey({columns: [table.type, table.id]}), index('import_records_source_index').on(table.type, table.source)],
+  table => [
+    primaryKey({columns: [table.type, table.id]}),
+    index('import_records_source_index').on(table.type, table.source),
+  ],
 );

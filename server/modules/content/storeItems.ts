@@ -1,4 +1,8 @@
-import {CONTENT_SCHEMAS, type ContentByType, type ContentType} from '@townbell/domain/content/contentTypes';
+import {
+  CONTENT_SCHEMAS,
+  type ContentByType,
+  type ContentType,
+} from '@townbell/domain/content/contentTypes';
 import type {Place} from '@townbell/domain/content/place';
 import {createSearchKey, foldText} from '@townbell/domain/search/searchText';
 import {sql} from 'drizzle-orm';
@@ -10,7 +14,10 @@ import {contentItems} from './schema';
 import {type ContentTransaction, markItemsChanged} from './writeContent';
 
 /** An item whose `updatedAt` the write path sets. */
-export type ItemDraft<Type extends ContentType> = Omit<ContentByType[Type], 'updatedAt'> & {id: string};
+export type ItemDraft<Type extends ContentType> = Omit<
+  ContentByType[Type],
+  'updatedAt'
+> & {id: string};
 
 export interface StoredItem<Type extends ContentType> {
   item: ContentByType[Type];
@@ -20,14 +27,25 @@ export interface StoredItem<Type extends ContentType> {
 }
 
 /** Returns a time after `previousUpdatedAt` even if the clock has not advanced, because edit conflicts depend on it. */
-export function getNextUpdatedAt(now: Date, previousUpdatedAt: string | undefined): string {
-  const earliestMs = previousUpdatedAt === undefined ? 0 : Date.parse(previousUpdatedAt) + 1;
+export function getNextUpdatedAt(
+  now: Date,
+  previousUpdatedAt: string | undefined,
+): string {
+  const earliestMs =
+    previousUpdatedAt === undefined ? 0 : Date.parse(previousUpdatedAt) + 1;
   return new Date(Math.max(now.getTime(), earliestMs)).toISOString();
 }
 
 function getIndexKeys(item: ContentByType[ContentType]) {
-  if ('name' in item) return {searchKey: createSearchKey(item.name), sortKey: foldText(item.name)};
-  return {searchKey: createSearchKey(item.title), sortKey: 'publishedAt' in item ? item.publishedAt : item.startsAt};
+  if ('name' in item)
+    return {
+      searchKey: createSearchKey(item.name),
+      sortKey: foldText(item.name),
+    };
+  return {
+    searchKey: createSearchKey(item.title),
+    sortKey: 'publishedAt' in item ? item.publishedAt : item.startsAt,
+  };
 }
 
 function compareWithStoredItem<Type extends ContentType>(
@@ -37,14 +55,25 @@ function compareWithStoredItem<Type extends ContentType>(
   now: Date,
 ): StoredItem<Type> {
   // Parsing also puts the fields in the schema's order, so equal items have equal JSON.
-  const item = parseInput(CONTENT_SCHEMAS[type], {...draft, updatedAt: getNextUpdatedAt(now, previousItem?.updatedAt)}) as ContentByType[Type];
-  if (previousItem && JSON.stringify({...item, updatedAt: previousItem.updatedAt}) === JSON.stringify(previousItem)) {
+  const item = parseInput(CONTENT_SCHEMAS[type], {
+    ...draft,
+    updatedAt: getNextUpdatedAt(now, previousItem?.updatedAt),
+  }) as ContentByType[Type];
+  if (
+    previousItem &&
+    JSON.stringify({...item, updatedAt: previousItem.updatedAt}) ===
+      JSON.stringify(previousItem)
+  ) {
     return {item: previousItem, previousItem, isChanged: false};
   }
   return {item, previousItem, isChanged: true};
 }
 
-async function upsertRows(transaction: ContentTransaction, type: ContentType, items: ContentByType[ContentType][]): Promise<void> {
+async function upsertRows(
+  transaction: ContentTransaction,
+  type: ContentType,
+  items: ContentByType[ContentType][],
+): Promise<void> {
   const rows = items.map(item => ({id: item.id, item, ...getIndexKeys(item)}));
   await transaction.execute(sql`
     insert into ${contentItems} (type, id, item, search_key, sort_key)
@@ -52,13 +81,30 @@ async function upsertRows(transaction: ContentTransaction, type: ContentType, it
     from json_to_recordset(${JSON.stringify(rows)}) as (id text, item json, "searchKey" text, "sortKey" text)
     on conflict (type, id) do update
     set item = excluded.item, search_key = excluded.search_key, sort_key = excluded.sort_key`);
-  markItemsChanged(transaction, type, items.map(item => item.id));
+  markItemsChanged(
+    transaction,
+    type,
+    items.map(item => item.id),
+  );
 }
 
-async function moveOffersToPlaces(transaction: ContentTransaction, places: Place[]): Promise<void> {
-  const coordinatesById = new Map(places.map(({id, lat, lon}) => [id, {lat, lon}]));
-  const offers = await selectItems(transaction, 'offer', equalsAny(contentItems.placeId, [...coordinatesById.keys()]));
-  await storeItems(transaction, 'offer', offers.map(offer => ({...offer, ...coordinatesById.get(offer.placeId)})));
+async function moveOffersToPlaces(
+  transaction: ContentTransaction,
+  places: Place[],
+): Promise<void> {
+  const coordinatesById = new Map(
+    places.map(({id, lat, lon}) => [id, {lat, lon}]),
+  );
+  const offers = await selectItems(
+    transaction,
+    'offer',
+    equalsAny(contentItems.placeId, [...coordinatesById.keys()]),
+  );
+  await storeItems(
+    transaction,
+    'offer',
+    offers.map(offer => ({...offer, ...coordinatesById.get(offer.placeId)})),
+  );
 }
 
 /**
@@ -72,14 +118,28 @@ export async function storeItems<Type extends ContentType>(
 ): Promise<StoredItem<Type>[]> {
   if (drafts.length === 0) return [];
 
-  const previousItems = await findItems(transaction, type, drafts.map(draft => draft.id));
+  const previousItems = await findItems(
+    transaction,
+    type,
+    drafts.map(draft => draft.id),
+  );
   const previousItemsById = new Map(previousItems.map(item => [item.id, item]));
-  const results = drafts.map(draft => compareWithStoredItem(type, draft, previousItemsById.get(draft.id), transaction.now));
+  const results = drafts.map(draft =>
+    compareWithStoredItem(
+      type,
+      draft,
+      previousItemsById.get(draft.id),
+      transaction.now,
+    ),
+  );
 
-  const changedItems = results.filter(result => result.isChanged).map(result => result.item);
+  const changedItems = results
+    .filter(result => result.isChanged)
+    .map(result => result.item);
   if (changedItems.length > 0) {
     await upsertRows(transaction, type, changedItems);
-    if (type === 'place') await moveOffersToPlaces(transaction, changedItems as Place[]);
+    if (type === 'place')
+      await moveOffersToPlaces(transaction, changedItems as Place[]);
   }
   return results;
 }

@@ -13,23 +13,49 @@ export type ContentTransaction = Transaction & {
   changedIdsByType: Map<ContentType, Set<string>>;
 };
 
-export function markItemsChanged({changedIdsByType}: ContentTransaction, type: ContentType, ids: readonly string[]): void {
+export function markItemsChanged(
+  {changedIdsByType}: ContentTransaction,
+  type: ContentType,
+  ids: readonly string[],
+): void {
   if (ids.length === 0) return;
-  changedIdsByType.set(type, new Set([...(changedIdsByType.get(type) ?? []), ...ids]));
+  changedIdsByType.set(
+    type,
+    new Set([...(changedIdsByType.get(type) ?? []), ...ids]),
+  );
 }
 
-export async function markTypeChanged(transaction: ContentTransaction, type: ContentType): Promise<void> {
-  const rows = await transaction.select({id: contentItems.id}).from(contentItems).where(eq(contentItems.type, type));
-  markItemsChanged(transaction, type, rows.map(row => row.id));
+export async function markTypeChanged(
+  transaction: ContentTransaction,
+  type: ContentType,
+): Promise<void> {
+  const rows = await transaction
+    .select({id: contentItems.id})
+    .from(contentItems)
+    .where(eq(contentItems.type, type));
+  markItemsChanged(
+    transaction,
+    type,
+    rows.map(row => row.id),
+  );
 }
 
-async function publishChanges(transaction: ContentTransaction, previousRevision: number): Promise<void> {
+async function publishChanges(
+  transaction: ContentTransaction,
+  previousRevision: number,
+): Promise<void> {
   // Adding or deleting one news item moves another out of or into the latest ten.
-  if (transaction.changedIdsByType.has('news')) await markTypeChanged(transaction, 'news');
+  if (transaction.changedIdsByType.has('news'))
+    await markTypeChanged(transaction, 'news');
 
   let revision = previousRevision;
   for (const [type, ids] of transaction.changedIdsByType) {
-    revision = await publishItems(transaction, {type, ids: [...ids], revision, now: transaction.now});
+    revision = await publishItems(transaction, {
+      type,
+      ids: [...ids],
+      revision,
+      now: transaction.now,
+    });
   }
   if (revision > previousRevision) await commitRevision(transaction, revision);
 }
@@ -45,7 +71,10 @@ export function writeContent<Result>(
 ): Promise<Result> {
   return runTransaction(database, async baseTransaction => {
     const {revision} = await lockSyncState(baseTransaction);
-    const transaction = Object.assign(baseTransaction, {now: clock.getNow(), changedIdsByType: new Map<ContentType, Set<string>>()});
+    const transaction = Object.assign(baseTransaction, {
+      now: clock.getNow(),
+      changedIdsByType: new Map<ContentType, Set<string>>(),
+    });
     const result = await callback(transaction);
     await publishChanges(transaction, revision);
     return result;

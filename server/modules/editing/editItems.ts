@@ -1,6 +1,9 @@
 import {randomUUID} from 'node:crypto';
 
-import type {ContentByType, ContentType} from '@townbell/domain/content/contentTypes';
+import type {
+  ContentByType,
+  ContentType,
+} from '@townbell/domain/content/contentTypes';
 
 import type {CoreContext} from '../../context';
 import {ApiError} from '../../http/ApiError';
@@ -35,13 +38,21 @@ export function createItemOnce<Type extends ContentType>(
   context: CoreContext,
   type: Type,
   input: {id?: string},
-  createItem: (transaction: ContentTransaction, id: string) => Promise<ContentByType[Type]>,
+  createItem: (
+    transaction: ContentTransaction,
+    id: string,
+  ) => Promise<ContentByType[Type]>,
 ): Promise<CreationResult<ContentByType[Type]>> {
   const id = input.id ?? randomUUID();
   return writeContent(context, async transaction => {
     const item = await findItem(transaction, type, id);
-    if (!item) return {item: await createItem(transaction, id), statusCode: 201};
-    if (getChangedFields(item, input).length === 0) return {item, statusCode: 200};
-    throw new ApiError('already_exists', `${type} (${id}) already exists with other values`);
+    if (!item)
+      return {item: await createItem(transaction, id), statusCode: 201};
+    if (getChangedFields(item, input).length === 0)
+      return {item, statusCode: 200};
+    throw new ApiError(
+      'already_exists',
+      `${type} (${id}) already exists with other values`,
+    );
   });
 }

@@ -7,7 +7,10 @@ import {createTestServer, type TestServer} from '../../testing/testServer';
 
 /** Three Saturdays, 19:00 to 21:00. Daylight saving time ends before the last. */
 const WEEKLY_CONCERT = {
-  ...buildEvent({startsAt: '2027-10-23T19:00:00+02:00', endsAt: '2027-10-23T21:00:00+02:00'}),
+  ...buildEvent({
+    startsAt: '2027-10-23T19:00:00+02:00',
+    endsAt: '2027-10-23T21:00:00+02:00',
+  }),
   repetition: {frequency: 'weekly', untilDate: '2027-11-06'},
 };
 
@@ -32,7 +35,11 @@ beforeEach(async () => {
 
 describe('a series', () => {
   it('keeps its wall-clock time across a daylight-saving transition', async () => {
-    expect(await listValues('startsAt')).toEqual(['2027-10-23T17:00:00.000Z', '2027-10-30T17:00:00.000Z', '2027-11-06T18:00:00.000Z']);
+    expect(await listValues('startsAt')).toEqual([
+      '2027-10-23T17:00:00.000Z',
+      '2027-10-30T17:00:00.000Z',
+      '2027-11-06T18:00:00.000Z',
+    ]);
   });
 
   it('is not created again by a retry', async () => {
@@ -48,27 +55,43 @@ describe('a series', () => {
   });
 
   it('moves the following occurrences to the same wall-clock time', async () => {
-    await staff.patch(`${secondPath}?scope=following`, {startsAt: '2027-10-31T10:00:00+01:00', endsAt: '2027-10-31T11:00:00+01:00'});
+    await staff.patch(`${secondPath}?scope=following`, {
+      startsAt: '2027-10-31T10:00:00+01:00',
+      endsAt: '2027-10-31T11:00:00+01:00',
+    });
 
-    expect(await listValues('startsAt')).toEqual(['2027-10-23T17:00:00.000Z', '2027-10-31T09:00:00.000Z', '2027-11-07T09:00:00.000Z']);
+    expect(await listValues('startsAt')).toEqual([
+      '2027-10-23T17:00:00.000Z',
+      '2027-10-31T09:00:00.000Z',
+      '2027-11-07T09:00:00.000Z',
+    ]);
   });
 
   it('keeps a cancellation when the following occurrences are renamed', async () => {
     await staff.patch(secondPath, {isCancelled: true});
 
-    await staff.patch(`/events/${WEEKLY_CONCERT.id}?scope=following`, {title: 'Jazz', isCancelled: false});
+    await staff.patch(`/events/${WEEKLY_CONCERT.id}?scope=following`, {
+      title: 'Jazz',
+      isCancelled: false,
+    });
 
-    expect((await listEvents())[1]).toMatchObject({title: 'Jazz', isCancelled: true});
+    expect((await listEvents())[1]).toMatchObject({
+      title: 'Jazz',
+      isCancelled: true,
+    });
   });
 
   it.each([
     ['this', 2],
     ['following', 1],
-  ])('after a deletion with scope %s has %i left', async (scope, expectedCount) => {
-    await staff.delete(`${secondPath}?scope=${scope}`);
+  ])(
+    'after a deletion with scope %s has %i left',
+    async (scope, expectedCount) => {
+      await staff.delete(`${secondPath}?scope=${scope}`);
 
-    expect(await listEvents()).toHaveLength(expectedCount);
-  });
+      expect(await listEvents()).toHaveLength(expectedCount);
+    },
+  );
 });
 
 describe('GET /events', () => {

@@ -9,7 +9,10 @@ export const healthModule: ServerModule = {
       '/health',
       {
         config: {access: ['public']},
-        schema: {summary: 'Check that the server reaches its database', response: {200: z.object({status: z.literal('ok')})}},
+        schema: {
+          summary: 'Check that the server reaches its database',
+          response: {200: z.object({status: z.literal('ok')})},
+        },
       },
       async () => {
         await database.execute(sql`select 1`);

@@ -21,6 +21,16 @@ export const deleteUnusedImagesJob: ScheduledJob = {
         select from ${contentItems}, regexp_matches(${contentItems.item}::text, ${IMAGE_REFERENCE_PATTERN}, 'g') as reference
         where reference[1] = ${images.id}
       )`;
-      await transaction.delete(images).where(and(lt(images.uploadedAt, new Date(transaction.now.getTime() - GRACE_PERIOD_MS)), isUnused));
+      await transaction
+        .delete(images)
+        .where(
+          and(
+            lt(
+              images.uploadedAt,
+              new Date(transaction.now.getTime() - GRACE_PERIOD_MS),
+            ),
+            isUnused,
+          ),
+        );
     }),
 };

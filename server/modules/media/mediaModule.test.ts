@@ -34,21 +34,32 @@ describe('POST /media', () => {
     ['photo', 'full', 2048],
     ['panorama', 'full', 4096],
   ])('reduces a %s in size %s to %i px', async (kind, size, expectedWidth) => {
-    const {url} = (await uploadImage(await buildJpeg({width: 4200, height: 2100}), kind)).json();
+    const {url} = (
+      await uploadImage(await buildJpeg({width: 4200, height: 2100}), kind)
+    ).json();
 
-    expect(await getMetadata(`${url}?size=${size}`)).toMatchObject({width: expectedWidth});
+    expect(await getMetadata(`${url}?size=${size}`)).toMatchObject({
+      width: expectedWidth,
+    });
   });
 
   it('turns a photo upright and removes its metadata', async () => {
-    const photo = await sharp(await buildJpeg({width: 64, height: 32})).withMetadata({orientation: 6}).toBuffer();
+    const photo = await sharp(await buildJpeg({width: 64, height: 32}))
+      .withMetadata({orientation: 6})
+      .toBuffer();
 
-    const {width, exif} = await getMetadata((await uploadImage(photo)).json().url);
+    const {width, exif} = await getMetadata(
+      (await uploadImage(photo)).json().url,
+    );
 
     expect({width, exif}).toEqual({width: 32, exif: undefined});
   });
 
   it('names HEIC as the cause', async () => {
-    expect((await uploadImage(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0'))).json().message).toContain('HEIC');
+    expect(
+      (await uploadImage(Buffer.from('\0\0\0\x18ftypheic\0\0\0\0'))).json()
+        .message,
+    ).toContain('HEIC');
   });
 
   it.each([
@@ -56,7 +67,9 @@ describe('POST /media', () => {
     ['text', 'hello'],
     ['SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
   ])('refuses %s', async (_name, content) => {
-    expect((await uploadImage(Buffer.from(content))).json().code).toBe('invalid_image');
+    expect((await uploadImage(Buffer.from(content))).json().code).toBe(
+      'invalid_image',
+    );
   });
 
   it('refuses too many pixels by the header', async () => {
@@ -69,15 +82,26 @@ describe('POST /media', () => {
   });
 
   it('refuses too many bytes', async () => {
-    expect((await uploadImage(Buffer.alloc(MAX_IMAGE_BYTES + 1))).json().code).toBe('payload_too_large');
+    expect(
+      (await uploadImage(Buffer.alloc(MAX_IMAGE_BYTES + 1))).json().code,
+    ).toBe('payload_too_large');
   });
 
   it('refuses a square panorama', async () => {
-    expect((await uploadImage(await buildJpeg({width: 64, height: 64}), 'panorama')).json().fieldErrors).toEqual({file: {code: 'invalid'}});
+    expect(
+      (
+        await uploadImage(await buildJpeg({width: 64, height: 64}), 'panorama')
+      ).json().fieldErrors,
+    ).toEqual({file: {code: 'invalid'}});
   });
 
   it('refuses a multipart body without a boundary', async () => {
-    const response = await business.request({method: 'POST', url: '/media', body: 'x', headers: {'content-type': 'multipart/form-data'}});
+    const response = await business.request({
+      method: 'POST',
+      url: '/media',
+      body: 'x',
+      headers: {'content-type': 'multipart/form-data'},
+    });
 
     expect(response.statusCode).toBe(400);
   });
@@ -88,13 +112,20 @@ describe('the cleanup job', () => {
     {ageDays: 8, isUsed: false, expectedStatus: 404},
     {ageDays: 8, isUsed: true, expectedStatus: 200},
     {ageDays: 1, isUsed: false, expectedStatus: 200},
-  ])('leaves status $expectedStatus after $ageDays days when isUsed is $isUsed', async ({ageDays, isUsed, expectedStatus}) => {
-    const {url} = (await uploadImage(await buildJpeg())).json();
-    await seedItem(server, 'place', buildPlace({photoUrls: isUsed ? [url] : []}));
+  ])(
+    'leaves status $expectedStatus after $ageDays days when isUsed is $isUsed',
+    async ({ageDays, isUsed, expectedStatus}) => {
+      const {url} = (await uploadImage(await buildJpeg())).json();
+      await seedItem(
+        server,
+        'place',
+        buildPlace({photoUrls: isUsed ? [url] : []}),
+      );
 
-    server.clock.advanceBy(ageDays * MS_PER_DAY);
-    await deleteUnusedImagesJob.run(server.context);
+      server.clock.advanceBy(ageDays * MS_PER_DAY);
+      await deleteUnusedImagesJob.run(server.context);
 
-    expect((await server.anonymous.get(url)).statusCode).toBe(expectedStatus);
-  });
+      expect((await server.anonymous.get(url)).statusCode).toBe(expectedStatus);
+    },
+  );
 });

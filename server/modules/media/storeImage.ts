@@ -21,14 +21,31 @@ export async function storeImage(
   bytes: Buffer,
   kind: ImageKind = 'photo',
 ): Promise<UploadedImage> {
-  const {bytes: full, width, height} = await encodeImage(bytes, FULL_SIDE_PX[kind]);
-  if (kind === 'panorama' && Math.abs(width / height - 2) > MAX_ASPECT_RATIO_DEVIATION) {
-    throw createFieldError('file', {code: 'invalid'}, `A panorama (${width} × ${height}) must be twice as wide as it is high`);
+  const {
+    bytes: full,
+    width,
+    height,
+  } = await encodeImage(bytes, FULL_SIDE_PX[kind]);
+  if (
+    kind === 'panorama' &&
+    Math.abs(width / height - 2) > MAX_ASPECT_RATIO_DEVIATION
+  ) {
+    throw createFieldError(
+      'file',
+      {code: 'invalid'},
+      `A panorama (${width} × ${height}) must be twice as wide as it is high`,
+    );
   }
   const {bytes: thumbnail} = await encodeImage(full, THUMBNAIL_SIDE_PX);
-  const id = createHash('sha256').update(full).digest('base64url').slice(0, IMAGE_ID_LENGTH);
+  const id = createHash('sha256')
+    .update(full)
+    .digest('base64url')
+    .slice(0, IMAGE_ID_LENGTH);
   const uploadedAt = clock.getNow();
 
-  await database.insert(images).values({id, thumbnail, full, uploadedAt}).onConflictDoUpdate({target: images.id, set: {uploadedAt}});
+  await database
+    .insert(images)
+    .values({id, thumbnail, full, uploadedAt})
+    .onConflictDoUpdate({target: images.id, set: {uploadedAt}});
   return {url: MEDIA_PATH_PREFIX + id, width, height};
 }

@@ -6,13 +6,30 @@ import {contentItems} from '../content/schema';
 import {storeItems} from '../content/storeItems';
 import {type ContentTransaction, writeContent} from '../content/writeContent';
 
-export async function endActiveOffers(transaction: ContentTransaction, condition: SQL | undefined): Promise<void> {
-  const offers = await selectItems(transaction, 'offer', and(eq(contentItems.status, 'active'), condition));
-  await storeItems(transaction, 'offer', offers.map(offer => ({...offer, status: 'ended' as const})));
+export async function endActiveOffers(
+  transaction: ContentTransaction,
+  condition: SQL | undefined,
+): Promise<void> {
+  const offers = await selectItems(
+    transaction,
+    'offer',
+    and(eq(contentItems.status, 'active'), condition),
+  );
+  await storeItems(
+    transaction,
+    'offer',
+    offers.map(offer => ({...offer, status: 'ended' as const})),
+  );
 }
 
 export const endExpiredOffersJob: ScheduledJob = {
   name: 'end-expired-offers',
   cron: '* * * * *',
-  run: context => writeContent(context, transaction => endActiveOffers(transaction, lte(contentItems.endsAt, transaction.now.toISOString()))),
+  run: context =>
+    writeContent(context, transaction =>
+      endActiveOffers(
+        transaction,
+        lte(contentItems.endsAt, transaction.now.toISOString()),
+      ),
+    ),
 };

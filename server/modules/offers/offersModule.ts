@@ -1,6 +1,9 @@
 import {creationShape} from '@townbell/domain/api/creation';
 import {createListPageSchema} from '@townbell/domain/api/listPage';
-import {managedOfferSchema, offerListQuerySchema} from '@townbell/domain/content/managedOffer';
+import {
+  managedOfferSchema,
+  offerListQuerySchema,
+} from '@townbell/domain/content/managedOffer';
 import {offerInputSchema} from '@townbell/domain/content/offer';
 import {createPatchSchema} from '@townbell/domain/validation/patchSchema';
 
@@ -18,36 +21,96 @@ export const offersModule: ServerModule = {
   registerRoutes(api, context) {
     api.get(
       '/offers',
-      {config: {access: OFFER_ROLES}, schema: {summary: "List the caller's offers; for staff, all offers", querystring: offerListQuerySchema, response: {200: createListPageSchema(managedOfferSchema)}}},
-      request => listOffers(context.database, getCaller(request, OFFER_ROLES), request.query),
+      {
+        config: {access: OFFER_ROLES},
+        schema: {
+          summary: "List the caller's offers; for staff, all offers",
+          querystring: offerListQuerySchema,
+          response: {200: createListPageSchema(managedOfferSchema)},
+        },
+      },
+      request =>
+        listOffers(
+          context.database,
+          getCaller(request, OFFER_ROLES),
+          request.query,
+        ),
     );
 
     api.get(
       '/offers/:id',
-      {config: {access: OFFER_ROLES}, schema: {summary: 'Get an offer', params: idParamsSchema, response: {200: managedOfferSchema}}},
-      request => getOffer(context.database, getCaller(request, OFFER_ROLES), request.params.id),
+      {
+        config: {access: OFFER_ROLES},
+        schema: {
+          summary: 'Get an offer',
+          params: idParamsSchema,
+          response: {200: managedOfferSchema},
+        },
+      },
+      request =>
+        getOffer(
+          context.database,
+          getCaller(request, OFFER_ROLES),
+          request.params.id,
+        ),
     );
 
     api.post(
       '/offers',
-      {config: {access: ['business']}, schema: {summary: "Create an offer at one of the caller's places", body: offerInputSchema.safeExtend(creationShape), response: {200: managedOfferSchema, 201: managedOfferSchema}}},
+      {
+        config: {access: ['business']},
+        schema: {
+          summary: "Create an offer at one of the caller's places",
+          body: offerInputSchema.safeExtend(creationShape),
+          response: {200: managedOfferSchema, 201: managedOfferSchema},
+        },
+      },
       async (request, reply) => {
-        const {item, statusCode} = await createOffer(context, getCaller(request, ['business']), request.body);
+        const {item, statusCode} = await createOffer(
+          context,
+          getCaller(request, ['business']),
+          request.body,
+        );
         return reply.code(statusCode).send(item);
       },
     );
 
     api.patch(
       '/offers/:id',
-      {config: {access: OFFER_ROLES}, schema: {summary: 'Change an offer; staff take it down with status ended', params: idParamsSchema, body: createPatchSchema(offerInputSchema), response: {200: managedOfferSchema}}},
-      request => updateOffer(context, getCaller(request, OFFER_ROLES), request.params.id, request.body),
+      {
+        config: {access: OFFER_ROLES},
+        schema: {
+          summary: 'Change an offer; staff take it down with status ended',
+          params: idParamsSchema,
+          body: createPatchSchema(offerInputSchema),
+          response: {200: managedOfferSchema},
+        },
+      },
+      request =>
+        updateOffer(
+          context,
+          getCaller(request, OFFER_ROLES),
+          request.params.id,
+          request.body,
+        ),
     );
 
     api.delete(
       '/offers/:id',
-      {config: {access: OFFER_ROLES}, schema: {summary: 'Delete an offer', params: idParamsSchema, response: noContentResponse}},
+      {
+        config: {access: OFFER_ROLES},
+        schema: {
+          summary: 'Delete an offer',
+          params: idParamsSchema,
+          response: noContentResponse,
+        },
+      },
       async (request, reply) => {
-        await deleteOffer(context, getCaller(request, OFFER_ROLES), request.params.id);
+        await deleteOffer(
+          context,
+          getCaller(request, OFFER_ROLES),
+          request.params.id,
+        );
         return reply.code(204).send();
       },
     );

@@ -73,15 +73,13 @@ export async function addReportNote(
   authorName: string,
 ): Promise<void> {
   const report = await getReport(database, reportId);
-  await database
-    .insert(reportHistory)
-    .values({
-      reportId: report.id,
-      type: 'note',
-      text,
-      authorName,
-      createdAt: clock.getNow(),
-    });
+  await database.insert(reportHistory).values({
+    reportId: report.id,
+    type: 'note',
+    text,
+    authorName,
+    createdAt: clock.getNow(),
+  });
 }
 
 export function forwardReport(

@@ -1,6 +1,12 @@
 import {routeInputSchema} from '@townbell/domain/content/route';
 
-import {registerCreateRoute, registerDeleteRoute, registerGetRoute, registerListRoute, registerPatchRoute} from '../editing/itemRoutes';
+import {
+  registerCreateRoute,
+  registerDeleteRoute,
+  registerGetRoute,
+  registerListRoute,
+  registerPatchRoute,
+} from '../editing/itemRoutes';
 import type {ServerModule} from '../ServerModule';
 
 /** Cycling and hiking routes. */

@@ -23,10 +23,16 @@ export interface EncodedPage {
   token: string;
 }
 
-async function loadPage(database: Database, position: PagePosition): Promise<EncodedPage> {
+async function loadPage(
+  database: Database,
+  position: PagePosition,
+): Promise<EncodedPage> {
   const page = await readSyncPage(database, position);
   const json = Buffer.from(page.json);
-  const compressedJson = json.length < MIN_COMPRESSED_BYTES ? null : await compress(json, {level: constants.Z_BEST_COMPRESSION});
+  const compressedJson =
+    json.length < MIN_COMPRESSED_BYTES
+      ? null
+      : await compress(json, {level: constants.Z_BEST_COMPRESSION});
   return {json, gzip: compressedJson, token: page.token};
 }
 
@@ -37,37 +43,54 @@ export class SyncPageCache {
     max: MAX_CACHED_PAGE_COUNT,
     maxSize: MAX_CACHE_BYTES,
     sizeCalculation: page => page.json.length + (page.gzip?.length ?? 0),
-    fetchMethod: (_key, _stalePage, {context: position}) => loadPage(this.database, position),
+    fetchMethod: (_key, _stalePage, {context: position}) =>
+      loadPage(this.database, position),
     // Requests that wait for a page must get it even if its entry is evicted meanwhile.
     ignoreFetchAbort: true,
   });
 
   constructor(private readonly database: Database) {
-    this.headQuery = database.select({revision: syncState.revision, token: syncState.token}).from(syncState).prepare('sync_head');
+    this.headQuery = database
+      .select({revision: syncState.revision, token: syncState.token})
+      .from(syncState)
+      .prepare('sync_head');
   }
 
   async getPage(since: string): Promise<EncodedPage> {
     const head = getSingleState(await this.headQuery.execute());
     const position = await this.resolvePosition(since, head);
     const key = `${head.token} ${position.revision} ${String(position.isReset)}`;
-    const page = this.pages.get(key) ?? (await this.pages.forceFetch(key, {context: position}));
+    const page =
+      this.pages.get(key) ??
+      (await this.pages.forceFetch(key, {context: position}));
     // A commit came between the two reads. The page is valid, but not for this key, which a restore can bring back.
     if (page.token !== head.token) this.pages.delete(key);
     return page;
   }
 
-  private async resolvePosition(since: string, head: SyncCursor): Promise<PagePosition> {
+  private async resolvePosition(
+    since: string,
+    head: SyncCursor,
+  ): Promise<PagePosition> {
     if (since === '') return {revision: 0, isReset: false};
 
     const cursor = parseSyncCursor(since);
     const isKnown = cursor !== null && (await this.isKnownCursor(cursor, head));
-    return isKnown ? {revision: cursor.revision, isReset: false} : {revision: 0, isReset: true};
+    return isKnown
+      ? {revision: cursor.revision, isReset: false}
+      : {revision: 0, isReset: true};
   }
 
-  private async isKnownCursor({revision, token}: SyncCursor, head: SyncCursor): Promise<boolean> {
+  private async isKnownCursor(
+    {revision, token}: SyncCursor,
+    head: SyncCursor,
+  ): Promise<boolean> {
     if (token === head.token) return revision <= head.revision;
 
-    const [commit] = await this.database.select().from(syncCommits).where(eq(syncCommits.token, token));
+    const [commit] = await this.database
+      .select()
+      .from(syncCommits)
+      .where(eq(syncCommits.token, token));
     return commit !== undefined && revision <= commit.lastRevision;
   }
 }

@@ -42,7 +42,10 @@ export interface PublishOptions {
  * Makes the sync entries of `ids` agree with their source rows, and returns the highest revision in use afterwards.
  * An item that was never public, such as a draft, gets no entry, not even a tombstone.
  */
-export async function publishItems(transaction: Transaction, {type, ids, revision, now}: PublishOptions): Promise<number> {
+export async function publishItems(
+  transaction: Transaction,
+  {type, ids, revision, now}: PublishOptions,
+): Promise<number> {
   const {rowCount} = await transaction.execute(sql`
     insert into ${syncEntries} (type, id, revision, payload)
     select ${type}, candidate.id,

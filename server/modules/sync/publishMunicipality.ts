@@ -10,10 +10,13 @@ export function publishMunicipality(context: CoreContext): Promise<void> {
   const municipality = municipalitySchema.parse(context.municipality);
   return runTransaction(context.database, async transaction => {
     const state = await lockSyncState(transaction);
-    if (JSON.stringify(state.municipality) === JSON.stringify(municipality)) return;
+    if (JSON.stringify(state.municipality) === JSON.stringify(municipality))
+      return;
 
     const revision = state.revision + 1;
-    await transaction.update(syncState).set({municipality, municipalityRevision: revision});
+    await transaction
+      .update(syncState)
+      .set({municipality, municipalityRevision: revision});
     await commitRevision(transaction, revision);
   });
 }

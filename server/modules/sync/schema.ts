@@ -1,6 +1,14 @@
 import {CONTENT_TYPES} from '@townbell/domain/content/contentTypes';
 import type {Municipality} from '@townbell/domain/municipality/municipality';
-import {bigint, integer, json, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 /** One row, which every content transaction locks first. Revisions therefore commit in ascending order. */
 export const syncState = pgTable('sync_state', {

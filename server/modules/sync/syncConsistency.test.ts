@@ -19,11 +19,17 @@ beforeEach(async () => {
 });
 
 function seedPlaces(count: number) {
-  return seedItems(server, 'place', Array.from({length: count}, () => buildPlace()));
+  return seedItems(
+    server,
+    'place',
+    Array.from({length: count}, () => buildPlace()),
+  );
 }
 
 function deletePlace({context}: TestServer, id: string) {
-  return writeContent(context, transaction => deleteItems(transaction, 'place', [id]));
+  return writeContent(context, transaction =>
+    deleteItems(transaction, 'place', [id]),
+  );
 }
 
 function indexById(items: {id: string}[]) {
@@ -32,36 +38,66 @@ function indexById(items: {id: string}[]) {
 
 async function expectReplicaToConverge() {
   await replica.pullAllPages(server);
-  expect(indexById(replica.getItems('place'))).toEqual(indexById(await selectItems(server.context.database, 'place')));
+  expect(indexById(replica.getItems('place'))).toEqual(
+    indexById(await selectItems(server.context.database, 'place')),
+  );
 }
 
 /** Copies the content tables, and returns a function that puts the copies back. */
 async function createBackup() {
-  const columnsByTable = {content_items: 'type, id, item, search_key, sort_key', sync_entries: '*', sync_commits: '*', sync_state: '*'};
+  const columnsByTable = {
+    content_items: 'type, id, item, search_key, sort_key',
+    sync_entries: '*',
+    sync_commits: '*',
+    sync_state: '*',
+  };
   const {$client: pool} = server.context.database;
-  for (const [table, columns] of Object.entries(columnsByTable)) await pool.query(`create table ${table}_backup as select ${columns} from ${table}`);
+  for (const [table, columns] of Object.entries(columnsByTable))
+    await pool.query(
+      `create table ${table}_backup as select ${columns} from ${table}`,
+    );
   return async () => {
-    for (const table of Object.keys(columnsByTable)) await pool.query(`truncate ${table}; insert into ${table} table ${table}_backup`);
+    for (const table of Object.keys(columnsByTable))
+      await pool.query(
+        `truncate ${table}; insert into ${table} table ${table}_backup`,
+      );
   };
 }
 
 describe('sync loses nothing', () => {
   it('under concurrent writes and deletions on two instances', async () => {
-    const otherServer = await createTestServer({databaseUrl: server.databaseUrl});
+    const otherServer = await createTestServer({
+      databaseUrl: server.databaseUrl,
+    });
     const operations = fc.sample(
-      fc.record({instance: fc.constantFrom(server, otherServer), placeIndex: fc.nat(80), isDeletion: fc.boolean()}),
+      fc.record({
+        instance: fc.constantFrom(server, otherServer),
+        placeIndex: fc.nat(80),
+        isDeletion: fc.boolean(),
+      }),
       200,
     );
     async function runWriter(writerIndex: number) {
-      for (const [index, {instance, placeIndex, isDeletion}] of operations.entries()) {
+      for (const [
+        index,
+        {instance, placeIndex, isDeletion},
+      ] of operations.entries()) {
         if (index % 8 !== writerIndex) continue;
         const id = `place-${placeIndex}`;
-        await (isDeletion ? deletePlace(instance, id) : seedItem(instance, 'place', buildPlace({id, name: `Name ${index}`})));
+        await (isDeletion
+          ? deletePlace(instance, id)
+          : seedItem(
+              instance,
+              'place',
+              buildPlace({id, name: `Name ${index}`}),
+            ));
       }
     }
 
     const progress = {isWriting: true};
-    const writers = Promise.all(Array.from({length: 8}, (_value, index) => runWriter(index))).finally(() => {
+    const writers = Promise.all(
+      Array.from({length: 8}, (_value, index) => runWriter(index)),
+    ).finally(() => {
       progress.isWriting = false;
     });
     while (progress.isWriting) await replica.pullPage(otherServer);
@@ -77,16 +113,28 @@ describe('sync loses nothing', () => {
     const firstPage = await replica.pullPage(server);
     const secondPage = await replica.pullPage(server);
 
-    expect([firstPage.places.length, secondPage.places.length]).toEqual([SYNC_PAGE_SIZE, 30]);
+    expect([firstPage.places.length, secondPage.places.length]).toEqual([
+      SYNC_PAGE_SIZE,
+      30,
+    ]);
     await expectReplicaToConverge();
   });
 
   it('when read and unread rows change between two pages', async () => {
     const places = await seedPlaces(SYNC_PAGE_SIZE + 30);
     const {places: readPlaces} = await replica.pullPage(server);
-    const unreadPlaces = places.filter(place => !readPlaces.some(({id}) => id === place.id));
+    const unreadPlaces = places.filter(
+      place => !readPlaces.some(({id}) => id === place.id),
+    );
 
-    await seedItems(server, 'place', [...readPlaces.slice(-30), ...unreadPlaces].map(place => ({...place, name: 'Renamed'})));
+    await seedItems(
+      server,
+      'place',
+      [...readPlaces.slice(-30), ...unreadPlaces].map(place => ({
+        ...place,
+        name: 'Renamed',
+      })),
+    );
     await deletePlace(server, readPlaces[0]!.id);
 
     await expectReplicaToConverge();

@@ -4,7 +4,8 @@ export interface SyncCursor {
   token: string;
 }
 
-const CURSOR_PATTERN = /^(\d{1,15})_([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
+const CURSOR_PATTERN =
+  /^(\d{1,15})_([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})$/;
 
 export function formatSyncCursor({revision, token}: SyncCursor): string {
   return `${revision}_${token}`;

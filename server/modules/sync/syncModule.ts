@@ -18,17 +18,25 @@ export const syncModule: ServerModule = {
       {
         config: {access: ['public']},
         schema: {
-          summary: 'Get the next page of changes after a cursor, or start a full download',
+          summary:
+            'Get the next page of changes after a cursor, or start a full download',
           querystring: z.object({since: z.string().default('')}),
           response: {200: syncPageSchema},
         },
       },
       async (request, reply) => {
         const {json, gzip} = await pageCache.getPage(request.query.since);
-        const bytes = gzip && ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '') ? gzip : json;
+        const bytes =
+          gzip && ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')
+            ? gzip
+            : json;
         if (bytes === gzip) reply.header('content-encoding', 'gzip');
         reply.header('vary', 'accept-encoding');
-        sendBytes(reply, {bytes, contentType: 'application/json; charset=utf-8', cacheControl: 'no-store'});
+        sendBytes(reply, {
+          bytes,
+          contentType: 'application/json; charset=utf-8',
+          cacheControl: 'no-store',
+        });
       },
     );
   },

@@ -12,10 +12,17 @@ function getMercatorBounds({z, x, y}: TileAddress): number[] {
 }
 
 /** Fills `{z}`, `{x}` and `{y}` of an XYZ template, or `{bbox}` of a WMS template. */
-export function createTileUrl(urlTemplate: string, address: TileAddress): string {
+export function createTileUrl(
+  urlTemplate: string,
+  address: TileAddress,
+): string {
   return urlTemplate
     .replaceAll('{z}', String(address.z))
     .replaceAll('{x}', String(address.x))
     .replaceAll('{y}', String(address.y))
-    .replaceAll('{bbox}', () => getMercatorBounds(address).map(valueM => valueM.toFixed(3)).join(','));
+    .replaceAll('{bbox}', () =>
+      getMercatorBounds(address)
+        .map(valueM => valueM.toFixed(3))
+        .join(','),
+    );
 }

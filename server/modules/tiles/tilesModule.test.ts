@@ -23,22 +23,37 @@ beforeEach(async () => {
   onTestFinished(() => sourceServer.close());
 
   const tileSources = {
-    standard: {attribution: 'Map', maxZoom: 18, urlTemplate: `${sourceUrl}/{z}/{x}/{y}?key=secret`},
-    satellite: {attribution: 'Imagery', maxZoom: 18, urlTemplate: `${sourceUrl}/wms?BBOX={bbox}`},
+    standard: {
+      attribution: 'Map',
+      maxZoom: 18,
+      urlTemplate: `${sourceUrl}/{z}/{x}/{y}?key=secret`,
+    },
+    satellite: {
+      attribution: 'Imagery',
+      maxZoom: 18,
+      urlTemplate: `${sourceUrl}/wms?BBOX={bbox}`,
+    },
   };
-  server = await createTestServer({municipality: buildMunicipalityConfig({tileSources})});
+  server = await createTestServer({
+    municipality: buildMunicipalityConfig({tileSources}),
+  });
 });
 
 describe('GET /tiles', () => {
   it('asks the source once for concurrent requests', async () => {
-    await Promise.all([1, 2, 3].map(() => server.anonymous.get(TOWN_TILE_PATH)));
+    await Promise.all(
+      [1, 2, 3].map(() => server.anonymous.get(TOWN_TILE_PATH)),
+    );
 
     expect(source.requestedUrls).toEqual(['/14/8610/5667?key=secret']);
   });
 
   it('shares its cache with other instances', async () => {
     await server.anonymous.get(TOWN_TILE_PATH);
-    const otherServer = await createTestServer({databaseUrl: server.databaseUrl, municipality: server.context.municipality});
+    const otherServer = await createTestServer({
+      databaseUrl: server.databaseUrl,
+      municipality: server.context.municipality,
+    });
 
     const response = await otherServer.anonymous.get(TOWN_TILE_PATH);
 
@@ -49,22 +64,32 @@ describe('GET /tiles', () => {
   it('asks a WMS for the bounds in EPSG:3857', async () => {
     await server.anonymous.get('/tiles/satellite/1/1/0');
 
-    expect(source.requestedUrls).toEqual(['/wms?BBOX=0.000,0.000,20037508.343,20037508.343']);
+    expect(source.requestedUrls).toEqual([
+      '/wms?BBOX=0.000,0.000,20037508.343,20037508.343',
+    ]);
   });
 
-  it.each(['14/1/1', '19/275542/181360'])('answers %s with a grey tile without asking the source', async address => {
-    const response = await server.anonymous.get(`/tiles/standard/${address}`);
+  it.each(['14/1/1', '19/275542/181360'])(
+    'answers %s with a grey tile without asking the source',
+    async address => {
+      const response = await server.anonymous.get(`/tiles/standard/${address}`);
 
-    expect([response.statusCode, response.headers['content-type']]).toEqual([200, 'image/png']);
-    expect(source.requestedUrls).toEqual([]);
-  });
+      expect([response.statusCode, response.headers['content-type']]).toEqual([
+        200,
+        'image/png',
+      ]);
+      expect(source.requestedUrls).toEqual([]);
+    },
+  );
 
   it('replaces a stale tile', async () => {
     await server.anonymous.get(TOWN_TILE_PATH);
     server.clock.advanceBy(8 * MS_PER_DAY);
     source.body = await buildJpeg({color: 'red'});
 
-    expect((await server.anonymous.get(TOWN_TILE_PATH)).rawPayload).toEqual(source.body);
+    expect((await server.anonymous.get(TOWN_TILE_PATH)).rawPayload).toEqual(
+      source.body,
+    );
   });
 
   it('serves a stale tile while the source fails', async () => {
@@ -72,7 +97,9 @@ describe('GET /tiles', () => {
     server.clock.advanceBy(8 * MS_PER_DAY);
     source.statusCode = 500;
 
-    expect((await server.anonymous.get(TOWN_TILE_PATH)).rawPayload).toEqual(TILE_BYTES);
+    expect((await server.anonymous.get(TOWN_TILE_PATH)).rawPayload).toEqual(
+      TILE_BYTES,
+    );
   });
 
   it('sends no body when the source answers 200 with an error document', async () => {
@@ -93,6 +120,8 @@ describe('trimTileCache', () => {
 
     await trimTileCache(database, TILE_BYTES.length);
 
-    expect(await database.select().from(cachedTiles)).toMatchObject([{fetchedAt: server.clock.getNow()}]);
+    expect(await database.select().from(cachedTiles)).toMatchObject([
+      {fetchedAt: server.clock.getNow()},
+    ]);
   });
 });

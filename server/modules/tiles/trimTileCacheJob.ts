@@ -7,7 +7,10 @@ import {cachedTiles} from './schema';
 const MAX_STORED_BYTES = 1024 * 1024 * 1024;
 
 /** Deletes the oldest tiles until the rest take at most `maxBytes`. */
-export async function trimTileCache(database: Queryable, maxBytes: number): Promise<void> {
+export async function trimTileCache(
+  database: Queryable,
+  maxBytes: number,
+): Promise<void> {
   await database.execute(sql`
     delete from ${cachedTiles} where url_hash in (
       select url_hash from (

@@ -1,6 +1,12 @@
 import {tourInputSchema} from '@townbell/domain/content/tour';
 
-import {registerCreateRoute, registerDeleteRoute, registerGetRoute, registerListRoute, registerPatchRoute} from '../editing/itemRoutes';
+import {
+  registerCreateRoute,
+  registerDeleteRoute,
+  registerGetRoute,
+  registerListRoute,
+  registerPatchRoute,
+} from '../editing/itemRoutes';
 import type {ServerModule} from '../ServerModule';
 
 export const toursModule: ServerModule = {
