@@ -5,19 +5,18 @@ import {join} from 'node:path';
 import {promisify} from 'node:util';
 
 import {buildPlace} from '@townbell/domain/testing/builders';
-import initSqlJs from 'sql.js';
 import {describe, expect, it, onTestFinished} from 'vitest';
 
-import {createAppServices} from '../../app/services/appServices';
+import {deleteReportData} from '../../app/features/reports/data/deleteReportData';
 import {getAllContentItems} from '../../app/services/content/contentQueries';
 import {seedItem, seedItems} from '../../server/testing/seedItems';
 import {signInAsStaff} from '../../server/testing/signIn';
 import {createTemporaryDatabase} from '../../server/testing/temporaryDatabase';
 import {createTestServer} from '../../server/testing/testServer';
-import {createFakePlatform} from '../platform/fakePlatform';
+import {Phone} from './testing/phone';
+import {listenOnLoopback, selectStoredReports} from './testing/serverState';
 
 const runProgram = promisify(execFile);
-const sqlJs = await initSqlJs();
 
 // These two functions run the commands of docs/deployment.md.
 
@@ -45,16 +44,16 @@ async function restoreServer(dumpPath) {
   return createTestServer({databaseUrl: database.url});
 }
 
-async function syncPhone(platform, server) {
-  const apiUrl = await server.api.listen({host: '127.0.0.1', port: 0});
-  await createAppServices({...platform, apiUrl}, []).sync.run('launch');
+async function syncPhone(phone, server) {
+  phone.restart(await listenOnLoopback(server));
+  await phone.sync();
 }
 
 describe('a phone that synced between pg_dump and pg_restore', () => {
   it.each([0, 3, 10])(
     "ends with the server's content after %i writes to the restored database",
     async writeCount => {
-      const platform = createFakePlatform(sqlJs, '');
+      const phone = new Phone('');
       const server = await createTestServer();
       const staff = await signInAsStaff(server);
       const dumpedPlaces = await seedItems(server, 'place', [
@@ -67,7 +66,7 @@ describe('a phone that synced between pg_dump and pg_restore', () => {
         name: 'Renamed after the dump',
       });
       await seedItem(server, 'place', buildPlace());
-      await syncPhone(platform, server);
+      await syncPhone(phone, server);
       const restoredServer = await restoreServer(dumpPath);
       const newPlaces = await seedItems(
         restoredServer,
@@ -75,11 +74,51 @@ describe('a phone that synced between pg_dump and pg_restore', () => {
         Array.from({length: writeCount}, () => buildPlace()),
       );
 
-      await syncPhone(platform, restoredServer);
+      await syncPhone(phone, restoredServer);
 
-      expect(new Set(getAllContentItems(platform.database, 'place'))).toEqual(
-        new Set([...dumpedPlaces, ...newPlaces]),
-      );
+      expect(
+        new Set(getAllContentItems(phone.platform.database, 'place')),
+      ).toEqual(new Set([...dumpedPlaces, ...newPlaces]));
     },
   );
+});
+
+describe('a report that was sent between pg_dump and pg_restore', () => {
+  async function sendReportAfterDump(overrides = {}) {
+    const server = await createTestServer();
+    const dumpPath = await dumpDatabase(server);
+    const phone = new Phone('');
+    const localId = phone.queueReport(overrides);
+    await syncPhone(phone, server);
+    return {phone, localId, restoredServer: await restoreServer(dumpPath)};
+  }
+
+  it('is sent again', async () => {
+    const {phone, localId, restoredServer} = await sendReportAfterDump();
+
+    await syncPhone(phone, restoredServer);
+
+    expect(await selectStoredReports(restoredServer)).toMatchObject([
+      {localId},
+    ]);
+    expect(phone.getReportStates()).toEqual(['sent']);
+  });
+
+  it('becomes a draft if it has personal data', async () => {
+    const {phone, restoredServer} = await sendReportAfterDump({photoCount: 1});
+
+    await syncPhone(phone, restoredServer);
+
+    expect(await selectStoredReports(restoredServer)).toEqual([]);
+    expect(phone.getReportStates()).toEqual(['draft']);
+  });
+
+  it('is not sent again after "Delete my data"', async () => {
+    const {phone, restoredServer} = await sendReportAfterDump();
+    await deleteReportData(phone.services);
+
+    await syncPhone(phone, restoredServer);
+
+    expect(await selectStoredReports(restoredServer)).toEqual([]);
+  });
 });
