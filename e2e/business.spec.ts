@@ -1,6 +1,7 @@
 import {buildOffer, buildPlace} from '@townbell/domain/testing/builders';
 import {MS_PER_DAY} from '@townbell/domain/time/durations';
 
+import {renderIllustration} from '../dev/demo/illustrations/renderIllustration';
 import {pickOfferEndDate} from './support/offerForm';
 import {expect, test} from './support/test';
 
@@ -54,6 +55,35 @@ test('acceptance check 5: an offer ending yesterday is refused, and a valid one 
   await expect(
     resident.page.getByRole('button', {name: /Lunch deal/}),
   ).toBeVisible();
+});
+
+test('an image from the gallery is published with the offer', async ({
+  town,
+  phone,
+  page,
+}) => {
+  const place = await town.saveItem('place', buildPlace());
+  const owner = await town.signInAsBusiness([place.id]);
+  await phone.open({businessToken: owner.token});
+  await phone.navigate('OfferEditor');
+  await page.getByRole('textbox', {name: 'Title'}).fill('Lunch deal');
+  phone.selectFiles({
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await renderIllustration('pothole'),
+  });
+
+  await page.getByRole('button', {name: 'Add photo'}).click();
+  await page.getByRole('button', {name: 'Choose from gallery'}).click();
+  await expect(
+    page.getByRole('button', {name: 'Remove photo 1'}),
+  ).toBeVisible();
+  await page.getByRole('button', {name: 'Publish'}).click();
+
+  await expect(page.getByText('Your offer is online')).toBeVisible();
+  expect((await owner.get('/offers')).json().items).toMatchObject([
+    {title: 'Lunch deal', imageUrl: expect.stringMatching(/^\/media\//)},
+  ]);
 });
 
 test('an offer taken back to draft leaves the phones', async ({

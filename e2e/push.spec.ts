@@ -144,6 +144,17 @@ test('a phone that was offline gets each message of its topics once', async ({
   await pollTitles(phone).toEqual(['After the restart']);
 });
 
+async function dropNextPublishResponse(page) {
+  await page.route(
+    '**/news',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    {times: 1},
+  );
+}
+
 test('a publish whose response was lost is not published twice', async ({
   town,
   phone,
@@ -153,14 +164,7 @@ test('a publish whose response was lost is not published twice', async ({
   await phone.open({staffToken: staff.token});
   await turnOnNotifications(phone);
   await fillNewsComposer(phone);
-  await page.route(
-    '**/news',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    {times: 1},
-  );
+  await dropNextPublishResponse(page);
   await publishWithPush(phone);
   await pollTitles(phone).toEqual([NEWS_TITLE]);
 
@@ -170,4 +174,27 @@ test('a publish whose response was lost is not published twice', async ({
   await expect(page.getByRole('button', {name: NEWS_TITLE})).toHaveCount(1);
   await postNews(town, 'Next item');
   await pollTitles(phone).toEqual([NEWS_TITLE, 'Next item']);
+});
+
+test('push that is switched on after a lost response is sent with the corrected title', async ({
+  town,
+  phone,
+  page,
+}) => {
+  await phone.open({staffToken: (await town.signInAsStaff()).token});
+  await turnOnNotifications(phone);
+  await fillNewsComposer(phone);
+  const pushSwitch = page.getByRole('switch', {
+    name: 'Send a push notification',
+  });
+  await pushSwitch.click();
+  await dropNextPublishResponse(page);
+  await page.getByRole('button', {name: 'Publish'}).click();
+  await expect(page.getByText(/^No connection/)).toBeVisible();
+
+  await page.getByRole('textbox', {name: 'Title'}).fill('Corrected title');
+  await pushSwitch.click();
+  await publishWithPush(phone);
+
+  await pollTitles(phone).toEqual(['Corrected title']);
 });

@@ -77,10 +77,7 @@ test('opens a report with its private photo from the inbox map', async ({
   await phone.navigate('StaffInbox');
 
   await pressButton(page, 'Show on the map');
-  await pressButton(
-    page,
-    `${report.referenceNumber} · Street lighting · Submitted`,
-  );
+  await pressButton(page, `${report.referenceNumber} · Street lighting · New`);
   await pressButton(page, /No\. 2027/);
 
   await expect(

@@ -52,7 +52,7 @@ export function OfferForm(props: OfferEditorOptions) {
       <ChipField
         control={control}
         name="placeId"
-        label={t('portal.fields.placeId')}
+        label={t('business.form.place')}
         options={places.map(place => ({value: place.id, label: place.name}))}
       />
       <TextField

@@ -40,7 +40,7 @@ export function useNewsEditor(item: NewsItem | null) {
       }),
       confirmLabel: t('newsEditor.push.confirm'),
     });
-    return isConfirmed ? {input} : null;
+    return isConfirmed ? {input, requiresPost: true} : null;
   }
 
   function onSaved() {

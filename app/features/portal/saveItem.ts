@@ -6,6 +6,8 @@ import type {PortalRecord, PortalResource} from './EditorLoader';
 export interface SaveRequest {
   input: object;
   query?: RequestOptions['query'];
+  /** `input` has a field that only POST acts on, such as `push`. */
+  requiresPost?: boolean;
 }
 
 export interface EditConflict {
@@ -20,13 +22,15 @@ export async function createItem<Item extends PortalRecord>(
   api: ApiClient,
   {path, itemSchema}: PortalResource<Item>,
   id: string,
-  {input, query}: SaveRequest,
+  {input, query, requiresPost}: SaveRequest,
 ): Promise<Item> {
+  const postItem = () => api.post(path, {...input, id}, itemSchema);
   try {
-    return await api.post(path, {...input, id}, itemSchema);
+    return await postItem();
   } catch (error) {
     if (!hasErrorCode(error, 'already_exists')) throw error;
-    return api.patch(`${path}/${id}`, input, itemSchema, {query});
+    const item = await api.patch(`${path}/${id}`, input, itemSchema, {query});
+    return requiresPost ? postItem() : item;
   }
 }
 

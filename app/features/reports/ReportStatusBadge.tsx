@@ -1,4 +1,7 @@
-import type {ReportStatus, UnsentStatus} from '@townbell/domain/reports/reportStatus';
+import type {
+  ReportStatus,
+  UnsentStatus,
+} from '@townbell/domain/reports/reportStatus';
 import {useTranslation} from 'react-i18next';
 
 import type {Tone} from '../../styles/colors';
@@ -7,7 +10,10 @@ import type {IconName} from '../../ui/Icon';
 
 export type DisplayedStatus = ReportStatus | UnsentStatus;
 
-export const REPORT_STATUS_GLYPHS: Record<DisplayedStatus, {icon: IconName; tone: Tone}> = {
+export const REPORT_STATUS_GLYPHS: Record<
+  DisplayedStatus,
+  {icon: IconName; tone: Tone}
+> = {
   draft: {icon: 'create-outline', tone: 'warning'},
   queued: {icon: 'time-outline', tone: 'neutral'},
   submitted: {icon: 'paper-plane', tone: 'primary'},
@@ -17,7 +23,18 @@ export const REPORT_STATUS_GLYPHS: Record<DisplayedStatus, {icon: IconName; tone
   rejected: {icon: 'close', tone: 'danger'},
 };
 
-export function ReportStatusBadge({status}: {status: DisplayedStatus}) {
+export function ReportStatusBadge({
+  status,
+  label,
+}: {
+  status: DisplayedStatus;
+  label?: string;
+}) {
   const {t} = useTranslation();
-  return <Badge label={t(`reports.statuses.${status}`)} {...REPORT_STATUS_GLYPHS[status]} />;
+  return (
+    <Badge
+      label={label ?? t(`reports.statuses.${status}`)}
+      {...REPORT_STATUS_GLYPHS[status]}
+    />
+  );
 }

@@ -18,6 +18,8 @@ interface PhotoTilesProps {
   maxCount?: number;
   onAdd?: () => void;
   onRemove?: (index: number) => void;
+  /** With two or more images, each gets a star that moves it to index 0. */
+  onMoveToStart?: (index: number) => void;
   isAdding?: boolean;
 }
 
@@ -27,6 +29,7 @@ export function PhotoTiles({
   maxCount = Infinity,
   onAdd,
   onRemove,
+  onMoveToStart,
   isAdding = false,
 }: PhotoTilesProps) {
   const {t} = useTranslation();
@@ -49,9 +52,26 @@ export function PhotoTiles({
             <Touchable
               aria-label={t('common.photos.remove', {number: index + 1})}
               onPress={() => onRemove(index)}
-              style={styles.removeTarget}>
-              <View style={styles.removeBadge}>
+              style={[styles.cornerTarget, styles.topRight]}>
+              <View style={styles.badge}>
                 <Icon name="close" size={16} />
+              </View>
+            </Touchable>
+          )}
+          {onMoveToStart && images.length > 1 && index === 0 && (
+            <View style={[styles.cornerTarget, styles.bottomLeft]}>
+              <View style={styles.badge}>
+                <Icon name="star" size={16} color="primary" />
+              </View>
+            </View>
+          )}
+          {onMoveToStart && index > 0 && (
+            <Touchable
+              aria-label={t('common.photos.moveToStart', {number: index + 1})}
+              onPress={() => onMoveToStart(index)}
+              style={[styles.cornerTarget, styles.bottomLeft]}>
+              <View style={styles.badge}>
+                <Icon name="star-outline" size={16} />
               </View>
             </Touchable>
           )}
@@ -77,16 +97,16 @@ export function PhotoTiles({
 }
 
 const useStyles = createThemedStyles(({colors, radius, shadows, spacing}) => ({
-  removeTarget: {
+  topRight: {top: -spacing.sm, right: -spacing.sm},
+  bottomLeft: {bottom: -spacing.sm, left: -spacing.sm},
+  cornerTarget: {
     position: 'absolute',
-    top: -spacing.sm,
-    right: -spacing.sm,
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  removeBadge: {
+  badge: {
     padding: spacing.xs,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,

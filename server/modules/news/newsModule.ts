@@ -2,6 +2,7 @@ import {creationShape} from '@townbell/domain/api/creation';
 import {newsInputSchema, newsItemSchema} from '@townbell/domain/content/news';
 import {newsPushSchema} from '@townbell/domain/push/pushMessage';
 
+import {runTransaction} from '../../database/database';
 import {CONTENT_ROLES} from '../auth/callers';
 import {createItemOnce, saveEditedItem} from '../editing/editItems';
 import {
@@ -56,6 +57,11 @@ export const newsModule: ServerModule = {
             return newsItem;
           },
         );
+        // The attempt that created the item may have had no `push`.
+        if (push && statusCode === 200)
+          await runTransaction(context.database, transaction =>
+            enqueueNewsPush(context.jobQueue, transaction, item, push.topic),
+          );
         return reply.code(statusCode).send(item);
       },
     );

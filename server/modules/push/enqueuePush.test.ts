@@ -78,6 +78,15 @@ it('sends once for a retried publish request', async () => {
   expect(await getMessages()).toHaveLength(1);
 });
 
+it('sends when only the retry of a publish request has the push field', async () => {
+  const request = {...news, id: randomUUID()};
+  await editor.post('/news', {...request, push: undefined});
+
+  await editor.post('/news', request);
+
+  expect(await getMessages()).toHaveLength(1);
+});
+
 it('shortens a long body between code points', async () => {
   await editor.post('/news', {...news, body: '🌊'.repeat(500)});
 

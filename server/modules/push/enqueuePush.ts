@@ -22,7 +22,10 @@ function createExcerpt(text: string): string {
     .trimEnd()}…`;
 }
 
-/** Enqueues one job, whatever the number of devices that subscribe to `topic`. */
+/**
+ * Enqueues one job, whatever the number of devices that subscribe to `topic`. The idempotency key names the item, so a
+ * repeated call delivers no second message.
+ */
 export function enqueueNewsPush(
   jobQueue: JobQueue,
   transaction: Transaction,
@@ -32,7 +35,7 @@ export function enqueueNewsPush(
   return jobQueue.enqueue(transaction, sendTopicPushJob, {
     topic,
     message: {
-      idempotencyKey: randomUUID(),
+      idempotencyKey: `news:${newsItem.id}`,
       channel: topic,
       title: newsItem.title,
       body: createExcerpt(newsItem.body),

@@ -57,6 +57,15 @@ it("mails a reply in the reporter's language", async () => {
   ]);
 });
 
+it("writes the report's time in the reporter's language and the town's time zone", async () => {
+  const report = await createReport(device, {...contact, locale: 'de'});
+
+  await staff.patch(`/reports/${report.id}`, {staffReply: 'Danke.'});
+
+  const [mail] = await getMailsTo(contact.contactEmail);
+  expect(mail.text).toContain('Gemeldet: 12. Mai 2027 um 12:00');
+});
+
 it('mails nothing to the reporter for a status change alone', async () => {
   const report = await createReport(device, contact);
 

@@ -1,7 +1,6 @@
 import type {Locale} from '@townbell/domain/municipality/locale';
 import type {Municipality} from '@townbell/domain/municipality/municipality';
 import type {ReportForwardInput} from '@townbell/domain/reports/staffReport';
-import {getTownTime} from '@townbell/domain/time/townTime';
 
 import type {Mail} from '../mail/mailer';
 import type {ReportRow} from './schema';
@@ -23,13 +22,17 @@ function formatSummary(
   locale: Locale,
   timeZone: string,
 ): string {
-  const {labels, categories, statuses} = REPORT_TEXTS[locale];
-  const {date, time} = getTownTime(report.createdAt, timeZone);
+  const {languageTag, labels, categories, statuses} = REPORT_TEXTS[locale];
+  const createdAt = report.createdAt.toLocaleString(languageTag, {
+    dateStyle: 'long',
+    timeStyle: 'short',
+    timeZone,
+  });
   const [lat, lon] = [report.lat.toFixed(6), report.lon.toFixed(6)];
   return [
     `${labels.category}: ${categories[report.category]}`,
     `${labels.status}: ${statuses[report.status]}`,
-    `${labels.createdAt}: ${date} ${time}`,
+    `${labels.createdAt}: ${createdAt}`,
     `${labels.position}: ${lat}, ${lon}`,
     `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}#map=18/${lat}/${lon}`,
   ].join('\n');

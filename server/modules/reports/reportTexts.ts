@@ -3,6 +3,7 @@ import type {ReportCategory} from '@townbell/domain/reports/reportInput';
 import type {ReportStatus} from '@townbell/domain/reports/reportStatus';
 
 const ENGLISH_TEXTS = {
+  languageTag: 'en-GB',
   categories: {
     damage: 'Damage',
     street_lighting: 'Street lighting',
@@ -28,12 +29,12 @@ const ENGLISH_TEXTS = {
   newReportSubject: (referenceNumber: string) =>
     `New report ${referenceNumber}`,
   newReportFooter:
-    'Photos and contact details are in the Staff Portal of the app.',
+    'Photos and contact details are in the staff portal of the app.',
   replySubject: (referenceNumber: string) =>
     `Reply to your report ${referenceNumber}`,
   replyIntroduction: (townName: string) =>
-    `Hello,\n\n${townName} has replied to your report:`,
-  replyFooter: 'You can follow your report in the app under “My Reports”.',
+    `Hello,\n\n${townName} town hall has replied to your report:`,
+  replyFooter: 'You can follow your report in the app under “My reports”.',
   forwardSubject: (referenceNumber: string) => `Report ${referenceNumber}`,
   forwardIntroduction: (senderName: string) =>
     `${senderName} has forwarded this report to you.`,
@@ -50,6 +51,7 @@ const ENGLISH_TEXTS = {
 export const REPORT_TEXTS: Record<Locale, typeof ENGLISH_TEXTS> = {
   en: ENGLISH_TEXTS,
   de: {
+    languageTag: 'de-DE',
     categories: {
       damage: 'Schaden',
       street_lighting: 'Straßenbeleuchtung',
@@ -69,7 +71,7 @@ export const REPORT_TEXTS: Record<Locale, typeof ENGLISH_TEXTS> = {
       category: 'Kategorie',
       status: 'Status',
       createdAt: 'Gemeldet',
-      position: 'Position',
+      position: 'Ort',
       contact: 'Kontakt',
     },
     newReportSubject: referenceNumber => `Neue Meldung ${referenceNumber}`,
@@ -78,7 +80,7 @@ export const REPORT_TEXTS: Record<Locale, typeof ENGLISH_TEXTS> = {
     replySubject: referenceNumber =>
       `Antwort auf Ihre Meldung ${referenceNumber}`,
     replyIntroduction: townName =>
-      `Guten Tag,\n\n${townName} hat auf Ihre Meldung geantwortet:`,
+      `Guten Tag,\n\ndas Rathaus ${townName} hat auf Ihre Meldung geantwortet:`,
     replyFooter:
       'Den aktuellen Stand sehen Sie in der App unter „Meine Meldungen“.',
     forwardSubject: referenceNumber => `Meldung ${referenceNumber}`,

@@ -136,6 +136,18 @@ it('keeps the first photo when the upload of the second fails', async () => {
   expect(await saveChanges()).toMatchObject({photoUrls: ['/media/first']});
 });
 
+it('moves a photo to the start and keeps the order of the others', async () => {
+  const {user, saveChanges} = await renderEditor({
+    photoUrls: ['/media/front', '/media/garden', '/media/counter'],
+  });
+
+  await pressButton(user, 'Make photo 3 the first');
+
+  expect(await saveChanges()).toMatchObject({
+    photoUrls: ['/media/counter', '/media/front', '/media/garden'],
+  });
+});
+
 it('links a tour', async () => {
   const {user, saveChanges} = await renderEditor();
 

@@ -1,11 +1,13 @@
 import {useEffect, useRef} from 'react';
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 
 import type {SessionKind} from '../../../auth/sessionSlice';
 import {Field} from '../../../ui/forms/Field';
 import {type ControlledFieldProps, useField} from '../../../ui/forms/useField';
 import {PhotoTiles} from '../../../ui/images/PhotoTiles';
 import {usePhotoPicker} from '../../../ui/images/usePhotoPicker';
+import {showToast} from '../../../ui/showToast';
 import {getStringValues} from '../getStringValues';
 import {useImageUpload} from './useImageUpload';
 
@@ -23,6 +25,7 @@ export function ImageField<Values extends FieldValues, Output>({
   maxCount = 1,
   ...props
 }: ImageFieldProps<Values, Output>) {
+  const {t} = useTranslation();
   const {value, onChange, fieldProps} = useField(props);
   const pickPhotos = usePhotoPicker();
   const mediaUrls = getStringValues(value);
@@ -36,6 +39,14 @@ export function ImageField<Values extends FieldValues, Output>({
   function setMediaUrls(nextUrls: string[]) {
     mediaUrlsRef.current = nextUrls;
     onChange(Array.isArray(value) ? nextUrls : (nextUrls[0] ?? null));
+  }
+
+  function moveToStart(movedIndex: number) {
+    setMediaUrls([
+      ...mediaUrls.filter((_url, index) => index === movedIndex),
+      ...mediaUrls.filter((_url, index) => index !== movedIndex),
+    ]);
+    showToast(t('portal.images.movedToStart'), 'info');
   }
 
   const upload = useImageUpload({
@@ -54,6 +65,7 @@ export function ImageField<Values extends FieldValues, Output>({
         maxCount={maxCount}
         isAdding={upload.isUploading}
         onAdd={upload.addImages}
+        onMoveToStart={moveToStart}
         onRemove={removedIndex =>
           setMediaUrls(
             mediaUrls.filter((_url, index) => index !== removedIndex),

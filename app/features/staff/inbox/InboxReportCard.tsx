@@ -9,6 +9,7 @@ import {Row, Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {ReportHeading} from '../../reports/ReportHeading';
 import {usePrivatePhotos} from '../report/usePrivatePhotos';
+import {getStaffStatusLabel} from '../getStaffStatusLabel';
 import {AffectedBadge} from './AffectedBadge';
 
 interface InboxReportCardProps {
@@ -26,6 +27,7 @@ export function InboxReportCard({report, onPress}: InboxReportCardProps) {
       <ReportHeading
         category={report.category}
         status={report.status}
+        statusLabel={getStaffStatusLabel(report.status, t)}
         subtitle={t('reports.referenceNumber', {
           number: report.referenceNumber,
         })}

@@ -1,5 +1,3 @@
-import {getOverviewCamera} from '../../map/mapCameras';
-
 import type {ReportPin} from '@townbell/domain/reports/staffReport';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,7 +12,9 @@ import {TownMap} from '../../../ui/map/TownMap';
 import {useMapCamera} from '../../../ui/map/useMapCamera';
 import {useMarkerClusters} from '../../../ui/map/useMarkerClusters';
 import {useBottomInset} from '../../../ui/screens/useBottomInset';
+import {getOverviewCamera} from '../../map/mapCameras';
 import {ReportHeading} from '../../reports/ReportHeading';
+import {getStaffStatusLabel} from '../getStaffStatusLabel';
 
 interface ReportPinMapProps {
   /** At least one. */
@@ -42,7 +42,7 @@ export function ReportPinMap({
         accessibilityLabel: joinDetails(
           referenceNumber,
           t(`reports.categories.${category}`),
-          t(`reports.statuses.${status}`),
+          getStaffStatusLabel(status, t),
         ),
       })),
     [pins, t],
@@ -86,6 +86,7 @@ export function ReportPinMap({
               <ReportHeading
                 category={pin.category}
                 status={pin.status}
+                statusLabel={getStaffStatusLabel(pin.status, t)}
                 subtitle={t('reports.referenceNumber', {
                   number: pin.referenceNumber,
                 })}

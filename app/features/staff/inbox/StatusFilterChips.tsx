@@ -5,6 +5,7 @@ import {Chip} from '../../../ui/Chip';
 import {ChipRow} from '../../../ui/ChipRow';
 import {joinDetails} from '../../../ui/format/joinDetails';
 import {useFormatter} from '../../../ui/format/useFormatter';
+import {getStaffStatusLabel} from '../getStaffStatusLabel';
 import {countReports, STATUS_FILTERS, type StatusFilter} from './statusFilter';
 
 interface StatusFilterChipsProps {
@@ -25,7 +26,7 @@ export function StatusFilterChips({
     const name =
       filter === 'all' || filter === 'open'
         ? t(`staff.inbox.filters.${filter}`)
-        : t(`reports.statuses.${filter}`);
+        : getStaffStatusLabel(filter, t);
     return joinDetails(
       name,
       counts && formatNumber(countReports(counts, filter)),

@@ -1,4 +1,5 @@
 import type {StaffReport} from '@townbell/domain/reports/staffReport';
+import {useTranslation} from 'react-i18next';
 
 import {useFormatter} from '../../../ui/format/useFormatter';
 import {PhotoTiles} from '../../../ui/images/PhotoTiles';
@@ -6,9 +7,11 @@ import {Panel} from '../../../ui/Panel';
 import {Text} from '../../../ui/Text';
 import {ReportHeading} from '../../reports/ReportHeading';
 import {AffectedBadge} from '../inbox/AffectedBadge';
+import {getStaffStatusLabel} from '../getStaffStatusLabel';
 import {usePrivatePhotos} from './usePrivatePhotos';
 
 export function ReportOverviewPanel({report}: {report: StaffReport}) {
+  const {t} = useTranslation();
   const {formatRelativeDateTime} = useFormatter();
   const photos = usePrivatePhotos(report.photoUrls, 'full');
 
@@ -17,6 +20,7 @@ export function ReportOverviewPanel({report}: {report: StaffReport}) {
       <ReportHeading
         category={report.category}
         status={report.status}
+        statusLabel={getStaffStatusLabel(report.status, t)}
         subtitle={formatRelativeDateTime(report.createdAt)}
       />
       <Text selectable>{report.description}</Text>
