@@ -30,6 +30,37 @@ const TEST_SUPPORT = {
   message: 'Only tests import test support code.',
 };
 
+const PLATFORM_SPECIFIC_APIS = {
+  regex: '^react-native$',
+  importNames: ['Alert', 'BackHandler', 'Image', 'SafeAreaView'],
+  message:
+    'These behave differently on each platform. Use useConfirm, useBackHandler, ContentImage or safe-area insets.',
+};
+
+const HERMES_BANS = [
+  'CallExpression[callee.property.name=/^(toSorted|toSpliced|groupBy|withResolvers|fromAsync)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name="crypto"]',
+].map(selector => ({
+  selector,
+  message:
+    'Hermes does not implement this built-in on every supported platform.',
+}));
+
+const NATIVE_PROP_BANS = [
+  {
+    selector:
+      'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
+    message: 'On a phone, Text ignores aria-live. Use accessibilityLiveRegion.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ActivityIndicator|Slider)$/] > JSXAttribute[name.name="aria-label"]',
+    message:
+      'On a phone, this component ignores aria-label. Use accessibilityLabel.',
+  },
+];
+
 function createDirectoryBan(...directories) {
   const alternatives = directories.join('|');
   return {
@@ -128,16 +159,20 @@ export default defineConfig(
             'NewExpression[callee.name="Date"][arguments.length=0], CallExpression[callee.object.name="Date"][callee.property.name="now"]',
           message: 'Read the time from the platform clock.',
         },
-        {
-          selector:
-            'CallExpression[callee.property.name=/^(toSorted|toSpliced|groupBy|withResolvers)$/]',
-          message:
-            'Hermes does not implement this built-in on every supported platform.',
-        },
+        ...HERMES_BANS,
+        ...NATIVE_PROP_BANS,
       ],
     },
   },
-  restrictImports(['app/**'], [...APP_BANS, DEVICE_LIBRARIES, NATIVE_ADAPTERS]),
+  {
+    files: ['domain/**/*.ts'],
+    ignores: TEST_SUPPORT_FILES,
+    rules: {'no-restricted-syntax': ['error', ...HERMES_BANS]},
+  },
+  restrictImports(
+    ['app/**'],
+    [...APP_BANS, DEVICE_LIBRARIES, NATIVE_ADAPTERS, PLATFORM_SPECIFIC_APIS],
+  ),
   restrictImports(['app/platform/native/**', 'index.js'], APP_BANS),
   restrictImports(
     ['server/**'],

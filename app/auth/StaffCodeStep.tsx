@@ -19,19 +19,28 @@ import {SignInLayout} from './SignInLayout';
 
 interface StaffCodeStepProps {
   email: string;
+  onCodeRequested: (email: string) => void;
   onChangeEmail: () => void;
+  onSignedIn: () => void;
 }
 
-export function StaffCodeStep({email, onChangeEmail}: StaffCodeStepProps) {
+export function StaffCodeStep({
+  email,
+  onCodeRequested,
+  onChangeEmail,
+  onSignedIn,
+}: StaffCodeStepProps) {
   const {t} = useTranslation();
   const services = useServices();
   const form = useSchemaForm(staffCodeVerificationSchema, {email, code: ''});
   const submission = useFormSubmit(form, {
     onSubmit: credentials => signInStaff(services, credentials),
+    onSuccess: onSignedIn,
   });
   const resend = useMutation({
     mutationFn: () => requestStaffCode(services, {email}),
     onSuccess() {
+      onCodeRequested(email);
       form.resetField('code');
       showToast(t('auth.code.resent'));
     },

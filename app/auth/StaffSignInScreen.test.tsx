@@ -76,3 +76,40 @@ it('keeps the address for a correction', async () => {
 
   expect(screen.getByDisplayValue('clerk@town.example')).toBeVisible();
 });
+
+describe('after a restart', () => {
+  async function restartAfterRequest(elapsedMinutes: number) {
+    const {services, platform} = await requestCode();
+    await screen.findByLabelText('8-digit code');
+    screen.unmount();
+    await renderWithProviders(<StaffSignInScreen />, {
+      now: new Date(
+        platform.clock.getNow().getTime() + elapsedMinutes * 60_000,
+      ),
+      settings: {staffCodeRequest: services.settings.get('staffCodeRequest')},
+    });
+  }
+
+  it('continues with the code step', async () => {
+    await restartAfterRequest(9);
+
+    expect(screen.getByText(/clerk@town\.example/)).toBeVisible();
+  });
+
+  it('starts again once the code has expired', async () => {
+    await restartAfterRequest(10);
+
+    expect(screen.getByLabelText('Work e-mail address')).toBeVisible();
+  });
+});
+
+it('removes the stored request after signing in', async () => {
+  const {user, server, services} = await requestCode();
+  server.stubRoute('POST /auth/staff/verify', {body: {token: 'new-token'}});
+
+  await submitCode(user, '12345678');
+
+  await waitFor(() =>
+    expect(services.settings.get('staffCodeRequest')).toBeNull(),
+  );
+});

@@ -97,3 +97,16 @@ it('keeps the text typed in the Report tab', async () => {
 
   expect(screen.getByDisplayValue('A broken bench')).toBeOnTheScreen();
 });
+
+it('closes a sheet that would cover the target', async () => {
+  const {platform, user, runAndSettle} = await renderScreen('More');
+  await user.press(screen.getByRole('button', {name: /^Language/}));
+
+  await runAndSettle(() =>
+    tapNotification(platform, {type: 'report', targetId: 'id-1'}),
+  );
+
+  expect(
+    screen.queryByText('Deutsch', {includeHiddenElements: true}),
+  ).not.toBeOnTheScreen();
+});

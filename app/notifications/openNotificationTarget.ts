@@ -3,6 +3,7 @@ import {CommonActions} from '@react-navigation/native';
 import {navigationRef} from '../navigation/navigationRef';
 import type {RootStackParamList} from '../navigation/routes';
 import type {NotificationTarget} from '../platform/notifications';
+import {closeOpenModals} from '../ui/sheets/openModals';
 
 type RootRoute = {
   [Name in keyof RootStackParamList]: {
@@ -33,6 +34,7 @@ export function openNotificationTarget(target: NotificationTarget): void {
   const tabsRoute = state?.routes[0];
   if (!tabsRoute)
     throw new Error('openNotificationTarget requires a ready navigator');
+  closeOpenModals();
   navigationRef.dispatch(
     CommonActions.reset({
       ...state,

@@ -41,6 +41,8 @@ export interface ImageViewerProps {
   images: ImageSource[];
   initialIndex: number;
   renderHeader: (imageIndex: number) => ReactNode;
+  /** The download of an image with headers failed. */
+  onError: () => void;
   onClose: () => void;
 }
 

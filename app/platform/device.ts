@@ -15,6 +15,8 @@ export interface DeviceInfo {
 export interface AppLifecycle {
   isForeground(): boolean;
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Replaces the navigation of Android's Back with `handler`. The latest handler takes precedence. */
+  interceptBack(handler: () => void): Unsubscribe;
   hideSplashScreen(): Promise<void>;
 }
 

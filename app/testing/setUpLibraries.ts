@@ -14,3 +14,9 @@ jest.mock(
     ).default,
 );
 setUpTests();
+
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual<{ModalDouble: unknown}>('./ModalDouble')
+    .ModalDouble,
+}));

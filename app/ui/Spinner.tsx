@@ -14,7 +14,7 @@ export function Spinner({size = 'small', color = 'primary'}: SpinnerProps) {
   const {colors} = useTheme();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       size={size}
       color={colors[color]}
     />

@@ -1,3 +1,4 @@
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 
@@ -36,11 +37,18 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The toast library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+  const keyboardHeight = useKeyboardState(({isVisible, height}) =>
+    isVisible ? height : 0,
+  );
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}
+      avoidKeyboard={false}
+      bottomOffset={
+        Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE
+      }
     />
   );
 }

@@ -1,4 +1,4 @@
-import {addDaysToDate, getWeekday} from '../time/calendarDate';
+import {addDaysToDate, getWeekday, parseTimeOfDay} from '../time/calendarDate';
 import {getTownTime, type TownTime} from '../time/townTime';
 import type {
   HoursException,
@@ -36,7 +36,10 @@ export function getHoursOnDate(
   const weekday = getWeekday(date);
   return getEffectiveHours(schedule, date)
     .filter(interval => interval.weekday === weekday)
-    .sort((first, second) => first.opens.localeCompare(second.opens));
+    .sort(
+      (first, second) =>
+        parseTimeOfDay(first.opens) - parseTimeOfDay(second.opens),
+    );
 }
 
 /** A seasonal place has intervals only in its exceptions. A closure alone says nothing about other dates. */

@@ -8,6 +8,7 @@ import {useIsScreenActive} from '../../services/device/useIsScreenActive';
 import {IconButton} from '../../ui/IconButton';
 import {FloatingHeader} from '../../ui/screens/FloatingHeader';
 import {Screen} from '../../ui/screens/Screen';
+import {StatusBarScrim} from '../../ui/screens/StatusBarScrim';
 import {BottomSheet} from '../../ui/sheets/BottomSheet';
 import {AimingHints} from './AimingHints';
 import {ArFooter} from './ArFooter';
@@ -44,6 +45,7 @@ export function ArCameraView({
 
   return (
     <Screen>
+      <StatusBarScrim />
       <FloatingHeader
         leading={
           <IconButton

@@ -80,7 +80,11 @@ function MapContent({
         {renderBody()}
       </View>
       {/* The map stays mounted behind the list, and so keeps its camera. */}
-      <View aria-hidden={isListShown} style={StyleSheet.absoluteFill}>
+      <View
+        aria-hidden={isListShown}
+        // Flattening this view would move the native map to another parent, which restarts it on Android.
+        collapsable={false}
+        style={StyleSheet.absoluteFill}>
         <PlaceMap
           municipality={municipality}
           places={map.markedPlaces}

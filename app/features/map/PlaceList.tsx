@@ -62,7 +62,10 @@ function ListHeader({placeCount}: {placeCount: number}) {
           action={permissionAction}
         />
       )}
-      <Text variant="small" color="textSecondary" aria-live="polite">
+      <Text
+        variant="small"
+        color="textSecondary"
+        accessibilityLiveRegion="polite">
         {t(position ? 'map.list.nearestFirst' : 'map.list.alphabetical', {
           count: placeCount,
         })}

@@ -4,6 +4,7 @@ import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import type {TabScreenProps} from '../../navigation/routes';
+import {useBackHandler} from '../../services/device/useBackHandler';
 import {useAppSelector} from '../../services/store/useAppSelector';
 import {useMapCamera} from '../../ui/map/useMapCamera';
 import {getOverviewCamera, getStreetCamera} from './mapCameras';
@@ -23,6 +24,12 @@ export function useMapScreen(
   const locateUser = useLocateUser(municipality, moveCamera);
   const allPlaces = placesQuery.data;
   const requestedPlaceId = route.params?.placeId;
+
+  const selectedPlace = matchingPlaces.find(({id}) => id === selectedPlaceId);
+
+  useBackHandler(viewMode !== 'map' || selectedPlace !== undefined, () =>
+    dispatch(viewMode === 'map' ? selectPlace(null) : setViewMode('map')),
+  );
 
   const focusPlace = useCallback(
     (place: MapPlace) => {
@@ -58,7 +65,7 @@ export function useMapScreen(
     placesQuery,
     matchingPlaces,
     markedPlaces,
-    selectedPlace: matchingPlaces.find(({id}) => id === selectedPlaceId),
+    selectedPlace,
     viewMode,
     mapRef,
     moveCamera,

@@ -41,7 +41,10 @@ export function OffersNearbyScreen({
         />
       )}
       {count > 0 && (
-        <Text variant="small" color="textSecondary" aria-live="polite">
+        <Text
+          variant="small"
+          color="textSecondary"
+          accessibilityLiveRegion="polite">
           {location.position
             ? t('offers.countByDistance', {count})
             : t('offers.countByEnd', {count})}

@@ -35,7 +35,7 @@ export function RadiusCard({radiusKm, onChange}: RadiusCardProps) {
           variant="heading"
           headingLevel={null}
           color="primary"
-          aria-live="polite">
+          accessibilityLiveRegion="polite">
           {formatKilometers(radiusKm)}
         </Text>
       </Row>
@@ -48,7 +48,8 @@ export function RadiusCard({radiusKm, onChange}: RadiusCardProps) {
           onPress={() => onChange(radiusKm - RADIUS_STEP_KM)}
         />
         <Slider
-          aria-label={t('offers.radius.label')}
+          accessibilityLabel={t('offers.radius.label')}
+          accessibilityValue={{text: formatKilometers(radiusKm)}}
           // In metres, because React Native accepts only integers here.
           aria-valuemin={MIN_OFFER_RADIUS_KM * 1000}
           aria-valuemax={MAX_OFFER_RADIUS_KM * 1000}

@@ -4,7 +4,12 @@ import {OffersNearbyScreen} from './OffersNearbyScreen';
 
 export const offerScreens = (
   <>
-    <RootStack.Screen name="OffersNearby" component={OffersNearbyScreen} />
+    {/* On iOS, dragging the slider to the right would otherwise go back. */}
+    <RootStack.Screen
+      name="OffersNearby"
+      component={OffersNearbyScreen}
+      options={{fullScreenGestureEnabled: false}}
+    />
     <RootStack.Screen name="OfferDetail" component={OfferDetailScreen} />
   </>
 );

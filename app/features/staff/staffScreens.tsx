@@ -15,7 +15,12 @@ import {StaffReportScreen} from './report/StaffReportScreen';
 export const staffScreens = (
   <RootStack.Group screenLayout={renderStaffLayout}>
     <RootStack.Screen name="StaffPortal" component={StaffPortalScreen} />
-    <RootStack.Screen name="StaffInbox" component={InboxScreen} />
+    {/* On iOS, panning the map to the right would otherwise go back. */}
+    <RootStack.Screen
+      name="StaffInbox"
+      component={InboxScreen}
+      options={{fullScreenGestureEnabled: false}}
+    />
     <RootStack.Screen name="StaffReportDetail" component={StaffReportScreen} />
     <RootStack.Screen name="StaffReportReply" component={ReportReplyScreen} />
     <RootStack.Screen name="StaffReportNote" component={ReportNoteScreen} />

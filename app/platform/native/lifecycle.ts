@@ -1,4 +1,4 @@
-import {AppState} from 'react-native';
+import {AppState, BackHandler} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 
 import type {AppLifecycle} from '../device';
@@ -14,6 +14,16 @@ export const lifecycle: AppLifecycle = {
       wasForeground = isForeground;
       listener(isForeground);
     });
+    return () => subscription.remove();
+  },
+  interceptBack(handler) {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handler();
+        return true;
+      },
+    );
     return () => subscription.remove();
   },
   hideSplashScreen: () => BootSplash.hide({fade: true}),

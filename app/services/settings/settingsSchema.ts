@@ -30,6 +30,11 @@ export const settingsSchema = z.object({
   /** The id of the last displayed push message. */
   pushCursor: z.int().catch(0),
   dismissedNotificationOffers: z.array(z.enum(['home', 'report'])).catch([]),
+  /** The staff sign-in that waits for its code. */
+  staffCodeRequest: z
+    .object({email: z.string(), expiresAtMs: z.number()})
+    .nullable()
+    .catch(null),
   /** Most recently saved first. */
   savedItems: z.array(savedItemSchema).catch([]),
   /** Exempts the town map's tiles from eviction. */

@@ -53,8 +53,8 @@ export function ContentImage({
           <Image
             key={index}
             source={source}
-            // A private photo must not outlive its erasure or a sign-out on disk.
-            cachePolicy={source.headers ? 'memory' : 'disk'}
+            // A report's photo, local or private, must not outlive its erasure or a sign-out on disk.
+            cachePolicy={mediaUrl === null ? 'memory' : 'memory-disk'}
             recyclingKey={source.uri}
             accessibilityLabel=""
             contentFit="cover"

@@ -7,6 +7,8 @@ import {usePlatform} from '../../platform/PlatformContext';
 import {spacing} from '../../styles/tokens';
 import {Badge} from '../Badge';
 import {IconButton} from '../IconButton';
+import {useOpenModal} from '../sheets/openModals';
+import {showToast} from '../showToast';
 import {Row} from '../Stack';
 import type {ImageReference} from './ContentImage';
 
@@ -21,17 +23,24 @@ export function PhotoViewer({images, initialIndex, onClose}: PhotoViewerProps) {
   const {t} = useTranslation();
   const {apiUrl, components} = usePlatform();
   const insets = useSafeAreaInsets();
+  useOpenModal(true, onClose);
   const sources = images.map(image =>
     typeof image === 'string'
       ? {uri: apiUrl + getMediaPath(image, 'full')}
       : image,
   );
 
+  function closeWithError() {
+    onClose();
+    showToast(t('errors.loadFailed'), 'error');
+  }
+
   return (
     <components.ImageViewer
       images={sources}
       initialIndex={initialIndex}
       onClose={onClose}
+      onError={closeWithError}
       renderHeader={imageIndex => (
         <Row
           gutter

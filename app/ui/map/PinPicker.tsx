@@ -84,7 +84,11 @@ export function PinPicker({
         />
       </Stack>
       <View style={styles.fill}>
-        <View aria-hidden={isSearching} style={styles.fill}>
+        <View
+          aria-hidden={isSearching}
+          // Flattening this view would move the native map to another parent, which restarts it on Android.
+          collapsable={false}
+          style={styles.fill}>
           <PinPickerMap
             mapRef={mapRef}
             pin={pin}

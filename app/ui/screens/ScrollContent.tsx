@@ -22,6 +22,7 @@ export function ScrollContent({
     <ScrollView
       contentContainerStyle={contentStyle}
       refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled">
       {children}
     </ScrollView>

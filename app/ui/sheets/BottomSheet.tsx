@@ -1,3 +1,4 @@
+import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
 import {type ReactNode, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
@@ -12,11 +13,14 @@ import {BottomBarHeightContext} from '../screens/useBottomInset';
 import {Row} from '../Stack';
 import {Text} from '../Text';
 import {HiddenContentContext} from './HiddenContentContext';
+import {useOpenModal} from './openModals';
 
 export interface BottomSheetProps {
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  /** iOS calls it once the sheet has left the screen. Android never does. */
+  onDismiss?: () => void;
   children: ReactNode;
   /** Gives the children the full height and no padding, for a list or a map that scrolls by itself. */
   isFullHeight?: boolean;
@@ -27,6 +31,7 @@ export function BottomSheet({
   isVisible,
   title,
   onClose,
+  onDismiss,
   children,
   isFullHeight = false,
 }: BottomSheetProps) {
@@ -34,15 +39,20 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isContentHidden = useContext(HiddenContentContext);
-  if (!isVisible || isContentHidden) return null;
+  const isOpen = isVisible && !isContentHidden;
+  useOpenModal(isOpen, onClose);
+  // Only a mounted Modal reports its dismissal.
+  if (!isOpen && !onDismiss) return null;
 
   return (
     <Modal
+      visible={isOpen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}>
+      onRequestClose={onClose}
+      onDismiss={onDismiss}>
       <Animated.View
         entering={FadeIn.duration(TRANSITION_DURATION_MS)}
         style={[StyleSheet.absoluteFill, styles.backdrop]}
@@ -71,10 +81,12 @@ export function BottomSheet({
             />
           </Row>
           {isFullHeight ? (
-            // The sheet covers the screen's bottom bar, so its content must clear the inset itself.
-            <BottomBarHeightContext value={null}>
-              <View style={styles.fill}>{children}</View>
-            </BottomBarHeightContext>
+            // The sheet covers the tab bar and the bottom bar, so its content must clear the inset itself.
+            <TabBarLayoutContext value={undefined}>
+              <BottomBarHeightContext value={null}>
+                <View style={styles.fill}>{children}</View>
+              </BottomBarHeightContext>
+            </TabBarLayoutContext>
           ) : (
             <ScrollView
               keyboardShouldPersistTaps="handled"

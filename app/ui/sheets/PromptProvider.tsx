@@ -7,8 +7,10 @@ import {
   useEffect,
   useState,
 } from 'react';
+import {Platform} from 'react-native';
 
 import {BottomSheet} from './BottomSheet';
+import {closeOpenModals} from './openModals';
 
 interface Prompt {
   title: string;
@@ -17,6 +19,7 @@ interface Prompt {
 }
 
 interface PromptRequest extends Prompt {
+  id: number;
   resolve: (actionIndex: number | null) => void;
   /** Undefined while the sheet is open. */
   actionIndex?: number | null;
@@ -32,26 +35,29 @@ export function usePrompt(): ShowPrompt {
   return showPrompt;
 }
 
-/** Shows one prompt at a time. A new prompt cancels the open one. */
+/** Shows one prompt at a time. A new prompt cancels the open one, and closes any other modal. */
 export function PromptProvider({children}: PropsWithChildren) {
   const [request, setRequest] = useState<PromptRequest | null>(null);
 
-  const showPrompt = useCallback<ShowPrompt>(
-    prompt =>
-      new Promise(resolve =>
-        setRequest(previousRequest => {
-          previousRequest?.resolve(previousRequest.actionIndex ?? null);
-          return {...prompt, resolve};
-        }),
-      ),
-    [],
-  );
+  const showPrompt = useCallback<ShowPrompt>(prompt => {
+    closeOpenModals();
+    return new Promise(resolve =>
+      setRequest(previousRequest => {
+        previousRequest?.resolve(previousRequest.actionIndex ?? null);
+        return {...prompt, id: (previousRequest?.id ?? 0) + 1, resolve};
+      }),
+    );
+  }, []);
 
-  // iOS closes a system picker together with the modal that presented it, so the promise resolves after the unmount.
-  useEffect(() => {
+  const resolveClosedRequest = useCallback(() => {
     if (request?.actionIndex !== undefined)
       request.resolve(request.actionIndex);
   }, [request]);
+
+  // iOS waits for `onDismiss`: effects run before the native modal closes, and it would take a system picker with it.
+  useEffect(() => {
+    if (Platform.OS !== 'ios') resolveClosedRequest();
+  }, [resolveClosedRequest]);
 
   function close(actionIndex: number | null) {
     setRequest(request && {...request, actionIndex});
@@ -62,9 +68,11 @@ export function PromptProvider({children}: PropsWithChildren) {
       {children}
       {request && (
         <BottomSheet
+          key={request.id}
           isVisible={request.actionIndex === undefined}
           title={request.title}
-          onClose={() => close(null)}>
+          onClose={() => close(null)}
+          onDismiss={resolveClosedRequest}>
           {request.renderContent(close)}
         </BottomSheet>
       )}

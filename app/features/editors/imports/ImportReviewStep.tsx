@@ -2,6 +2,7 @@ import type {ImportResult} from '@townbell/domain/imports/importResult';
 import {useTranslation} from 'react-i18next';
 
 import {useRootNavigation} from '../../../navigation/useRootNavigation';
+import {useBackHandler} from '../../../services/device/useBackHandler';
 import {Banner} from '../../../ui/Banner';
 import {Button} from '../../../ui/Button';
 import {StackScreen} from '../../../ui/screens/StackScreen';
@@ -28,6 +29,11 @@ export function ImportReviewStep({
   const run = useImportRun();
   const hasChanges =
     preview.createdCount + preview.updatedCount + preview.removedCount > 0;
+
+  useBackHandler(
+    !run.isPending && run.data?.status !== 'succeeded',
+    onChangeOptions,
+  );
 
   if (run.isPending)
     return <ImportProgressStep progress={run.progress} isDryRun={false} />;

@@ -164,3 +164,14 @@ it('does not claim that nothing was imported after a lost connection', async () 
     await screen.findByText(/may have finished all the same/),
   ).toBeOnTheScreen();
 });
+
+it('returns from the preview to the chosen file on Back', async () => {
+  const {platform, runAndSettle} = await startPreview(buildSuccess());
+  await screen.findByRole('button', {name: 'Import now'});
+
+  await runAndSettle(() => platform.lifecycle.pressBack());
+
+  expect(
+    await screen.findByRole('button', {name: /wells\.csv/}),
+  ).toBeOnTheScreen();
+});
