@@ -1,12 +1,8 @@
-import {addDaysToDate, parseTimeOfDay} from '../time/calendarDate';
+import {addDaysToDate} from '../time/calendarDate';
 import {MS_PER_MINUTE} from '../time/durations';
 import {getTownTime} from '../time/townTime';
-import {
-  findHoursException,
-  getEffectiveHours,
-  hasKnownHours,
-} from './dailyHours';
-import type {OpeningSchedule} from './openingHours';
+import {findHoursException, getHoursOnDate, hasKnownHours} from './dailyHours';
+import type {OpeningHours, OpeningSchedule} from './openingHours';
 import {createTownDay, type TownDay} from './townDay';
 
 const CLOSING_SOON_MINUTES = 30;
@@ -27,26 +23,32 @@ interface OpeningDay {
 
 /** Returns the latest end of the intervals that contain `instantMs`, or `instantMs` when none does. */
 function getIntervalEndMs(
-  schedule: OpeningSchedule,
-  openingDays: OpeningDay[],
+  intervals: OpeningHours[],
+  openingDaysByWeekday: (OpeningDay | undefined)[],
   instantMs: number,
 ): number {
   let latestEndMs = instantMs;
-  for (const {day, nextDay} of openingDays) {
-    if (day.getInstantMs(0) > instantMs) break;
-    for (const interval of getEffectiveHours(schedule, day.date)) {
-      if (interval.weekday !== day.weekday) continue;
-      const closingDay = interval.closes > interval.opens ? day : nextDay;
-      const endMs = closingDay.getInstantMs(parseTimeOfDay(interval.closes));
-      if (
-        endMs > latestEndMs &&
-        day.getInstantMs(parseTimeOfDay(interval.opens)) <= instantMs
-      ) {
-        latestEndMs = endMs;
-      }
-    }
+  // Without a JIT, for-of more than doubles the time of this loop, which runs for every place within one frame.
+  for (let index = 0, interval; (interval = intervals[index]); index += 1) {
+    const openingDay = openingDaysByWeekday[interval.weekday];
+    if (!openingDay) continue;
+    const {opens, closes} = interval;
+    const closingDay = closes > opens ? openingDay.day : openingDay.nextDay;
+    const endMs = closingDay.getInstantMs(closes);
+    if (endMs > latestEndMs && openingDay.day.getInstantMs(opens) <= instantMs)
+      latestEndMs = endMs;
   }
   return latestEndMs;
+}
+
+/** Returns the weekly hours, or the intervals of `openingDays` when an exception covers one of them. */
+function getIntervals(
+  schedule: OpeningSchedule,
+  openingDays: OpeningDay[],
+): OpeningHours[] {
+  if (!openingDays.some(({day}) => findHoursException(schedule, day.date)))
+    return schedule.hours;
+  return openingDays.flatMap(({day}) => getHoursOnDate(schedule, day.date));
 }
 
 /** Reads the town's calendar once. Use it in place of `getOpenStatus` for more than one place. */
@@ -57,22 +59,35 @@ export function createOpenStatusEvaluator(
   const nowMs = now.getTime();
   const closingSoonLimitMs = nowMs + CLOSING_SOON_MINUTES * MS_PER_MINUTE;
   const today = getTownTime(now, timeZone).date;
-  const openingDays = [-1, 0, 1].map(dayOffset => ({
-    day: createTownDay(addDaysToDate(today, dayOffset), timeZone),
-    nextDay: createTownDay(addDaysToDate(today, dayOffset + 1), timeZone),
-  }));
+  const openingDays = [-1, 0, 1]
+    .map(dayOffset => ({
+      day: createTownDay(addDaysToDate(today, dayOffset), timeZone),
+      nextDay: createTownDay(addDaysToDate(today, dayOffset + 1), timeZone),
+    }))
+    .filter(({day}) => day.getInstantMs('00:00') <= closingSoonLimitMs);
+  const openingDaysByWeekday = Array.from({length: 8}, (_, weekday) =>
+    openingDays.find(({day}) => day.weekday === weekday),
+  );
 
   return schedule => {
-    if (!hasKnownHours(schedule)) {
+    if (schedule.hours.length === 0 && !hasKnownHours(schedule)) {
       return {
         state: findHoursException(schedule, today) ? 'closed' : 'unknown',
       };
     }
 
+    const intervals =
+      schedule.hoursExceptions.length === 0
+        ? schedule.hours
+        : getIntervals(schedule, openingDays);
     // Adjacent and overlapping intervals merge: follow them until one ends without a successor.
     let closingMs = nowMs;
     while (closingMs <= closingSoonLimitMs) {
-      const intervalEndMs = getIntervalEndMs(schedule, openingDays, closingMs);
+      const intervalEndMs = getIntervalEndMs(
+        intervals,
+        openingDaysByWeekday,
+        closingMs,
+      );
       if (intervalEndMs === nowMs) return {state: 'closed'};
       if (intervalEndMs === closingMs) {
         return {

@@ -1,4 +1,9 @@
-import {addDaysToDate, formatTimeOfDay, getWeekday} from '../time/calendarDate';
+import {
+  addDaysToDate,
+  formatTimeOfDay,
+  getWeekday,
+  parseTimeOfDay,
+} from '../time/calendarDate';
 import {MINUTES_PER_DAY, MS_PER_DAY, MS_PER_MINUTE} from '../time/durations';
 import {getTownInstant, getTownMidnight, getTownTime} from '../time/townTime';
 
@@ -6,8 +11,8 @@ import {getTownInstant, getTownMidnight, getTownTime} from '../time/townTime';
 export interface TownDay {
   date: string;
   weekday: number;
-  /** Returns the first instant at which the clocks show `minuteOfDay` (0 to 1440) or a later time. */
-  getInstantMs(minuteOfDay: number): number;
+  /** Returns the first instant at which the clocks show `time` (00:00 to 24:00) or a later time. */
+  getInstantMs(time: string): number;
 }
 
 /** A time that daylight saving skips is reached at the moment of the transition. */
@@ -25,26 +30,21 @@ function findFirstInstantMs(
 }
 
 export function createTownDay(date: string, timeZone: string): TownDay {
-  const weekday = getWeekday(date);
   const startMs = getTownMidnight(date, timeZone).getTime();
   const endMs = getTownMidnight(addDaysToDate(date, 1), timeZone).getTime();
-  if (endMs - startMs === MS_PER_DAY) {
-    return {
-      date,
-      weekday,
-      getInstantMs: minuteOfDay => startMs + minuteOfDay * MS_PER_MINUTE,
-    };
+  const hasTransition = endMs - startMs !== MS_PER_DAY;
+  const instantsMsByTime: Record<string, number> = {};
+
+  function convertTime(time: string): number {
+    const minuteOfDay = parseTimeOfDay(time);
+    return hasTransition
+      ? findFirstInstantMs(date, minuteOfDay, timeZone)
+      : startMs + minuteOfDay * MS_PER_MINUTE;
   }
 
-  const instantsMsByMinute: Record<number, number> = {};
   return {
     date,
-    weekday,
-    getInstantMs: minuteOfDay =>
-      (instantsMsByMinute[minuteOfDay] ??= findFirstInstantMs(
-        date,
-        minuteOfDay,
-        timeZone,
-      )),
+    weekday: getWeekday(date),
+    getInstantMs: time => (instantsMsByTime[time] ??= convertTime(time)),
   };
 }

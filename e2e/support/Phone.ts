@@ -1,4 +1,5 @@
 import type {FileChooser, Page} from '@playwright/test';
+import type {Clock} from '@townbell/domain/time/clock';
 
 import type {
   RootStackParamList,
@@ -36,7 +37,7 @@ export class Phone {
 
   constructor(
     readonly page: Page,
-    private readonly town: Town,
+    private readonly town: Pick<Town, 'municipality'> & {clock: Clock},
     private readonly urls: {pageUrl: string; apiUrl: string},
   ) {
     this.network = new PhoneNetwork(page, urls.apiUrl);
