@@ -7,6 +7,7 @@ import {LRUCache} from 'lru-cache';
 import type {Database} from '../../database/database';
 import {type PagePosition, readSyncPage} from './readSyncPage';
 import {syncCommits, syncState} from './schema';
+import {createSharedRead} from './sharedRead';
 import {parseSyncCursor, type SyncCursor} from './syncCursor';
 import {getSingleState} from './syncState';
 
@@ -38,7 +39,7 @@ async function loadPage(
 
 /** Serves encoded pages from memory. Each request checks the latest commit first, so no instance serves a stale page. */
 export class SyncPageCache {
-  private readonly headQuery;
+  private readonly readHead;
   private readonly pages = new LRUCache<string, EncodedPage, PagePosition>({
     max: MAX_CACHED_PAGE_COUNT,
     maxSize: MAX_CACHE_BYTES,
@@ -50,14 +51,15 @@ export class SyncPageCache {
   });
 
   constructor(private readonly database: Database) {
-    this.headQuery = database
+    const headQuery = database
       .select({revision: syncState.revision, token: syncState.token})
       .from(syncState)
       .prepare('sync_head');
+    this.readHead = createSharedRead(() => headQuery.execute());
   }
 
   async getPage(since: string): Promise<EncodedPage> {
-    const head = getSingleState(await this.headQuery.execute());
+    const head = getSingleState(await this.readHead());
     const position = await this.resolvePosition(since, head);
     const key = `${head.token} ${position.revision} ${String(position.isReset)}`;
     const page =
