@@ -172,19 +172,17 @@ test('Delete my data removes contact details, photos and the push registration f
     .fill('resident@town.example');
   await sendReport(phone);
   await pressButton(page, 'Turn on notifications');
-  await expect
-    .poll(readServerData)
-    .toEqual({
-      contacts: [{name: 'Resident', email: 'resident@town.example'}],
-      photoCount: 1,
-      deviceCount: 1,
-    });
+  await expect.poll(readServerData).toEqual({
+    contacts: [{name: 'Resident', email: 'resident@town.example'}],
+    photoCount: 1,
+    deviceCount: 1,
+  });
 
   await openFromMore(phone, 'Delete my data');
   await pressButton(page, 'Delete my data');
-  await pressButton(page, 'Delete for good');
+  await pressButton(page, 'Delete permanently');
   await expect(
-    page.getByRole('heading', {name: 'Your data is deleted'}),
+    page.getByRole('heading', {name: 'Your data has been deleted'}),
   ).toBeVisible();
   await phone.restart();
 

@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {buildTour} from '@townbell/domain/testing/builders';
 import sharp from 'sharp';
 
@@ -34,21 +35,34 @@ const test = base.extend<{openTour: (targetTitle: string) => Promise<void>}>({
   },
 });
 
-test('turns the view with a drag', async ({openTour, page}) => {
-  await openTour('Garden');
-  const hotspot = page
+async function getHotspotX(page: Page) {
+  const box = await page
     .frameLocator('iframe')
-    .getByRole('button', {name: 'Garden'});
-  await hotspot.hover();
-  const getHotspotX = async () => (await hotspot.boundingBox())?.x ?? -Infinity;
-  const initialX = await getHotspotX();
+    .getByRole('button')
+    .boundingBox();
+  return box?.x ?? -Infinity;
+}
 
-  await page.mouse.move(300, 200);
-  await page.mouse.down();
-  await page.mouse.move(200, 200, {steps: 4});
+for (const [inputName, turnRight] of Object.entries({
+  async 'a drag'(page: Page) {
+    await page.mouse.move(300, 200);
+    await page.mouse.down();
+    await page.mouse.move(200, 200, {steps: 4});
+  },
+  'a tap': (page: Page) => page.mouse.click(300, 200),
+  'a button': (page: Page) =>
+    page.getByRole('button', {name: 'Turn right'}).click(),
+})) {
+  test(`turns the view with ${inputName}`, async ({openTour, page}) => {
+    await openTour('Garden');
+    await page.frameLocator('iframe').getByRole('button').hover();
+    const initialX = await getHotspotX(page);
 
-  await expect.poll(getHotspotX).toBeLessThan(initialX - 60);
-});
+    await turnRight(page);
+
+    await expect.poll(() => getHotspotX(page)).toBeLessThan(initialX - 60);
+  });
+}
 
 test('jumps to the scene of a hotspot', async ({openTour, page}) => {
   await openTour('Garden');

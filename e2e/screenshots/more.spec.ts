@@ -21,7 +21,7 @@ test('menu and legal pages', async ({phone, page, capture}) => {
 test('delete my data', async ({phone, page, capture}) => {
   async function confirmDeletion() {
     await pressButton(page, 'Delete my data');
-    await pressButton(page, 'Delete for good');
+    await pressButton(page, 'Delete permanently');
   }
   await phone.open();
   await phone.navigate('DeleteMyData');

@@ -163,7 +163,7 @@ it.each([
   ['No places within 500 m', offsetCoordinates(TOWN_CENTER, {northM: -400})],
   ['No location signal', null],
   [
-    'Your position is only approximate, so directions may be wrong.',
+    'Your location is only approximate, so directions may be wrong.',
     {...TOWN_CENTER, accuracyM: 2000},
   ],
 ])('shows "%s" for such a position', async (expected, position) => {

@@ -2,6 +2,7 @@ import type {NewsItem} from '@townbell/domain/content/news';
 import {useTranslation} from 'react-i18next';
 
 import {useRootNavigation} from '../../navigation/useRootNavigation';
+import {NotificationOfferCard} from '../../notifications/NotificationOfferCard';
 import {Button} from '../../ui/Button';
 import {SectionHeader} from '../../ui/SectionHeader';
 import type {EventSummary} from '../events/eventQueries';
@@ -33,25 +34,38 @@ export function HomeFeed({news, events}: HomeFeedProps) {
     <>
       {leadItem && (
         <>
-          <SectionHeader title={t('home.news')} action={{label: t('home.seeAll'), onPress: openNewsList}} />
+          <SectionHeader
+            title={t('home.news')}
+            action={{label: t('home.seeAll'), onPress: openNewsList}}
+          />
           <LeadNewsCard newsItem={leadItem} />
           {otherItems.slice(0, TOP_ROW_COUNT).map(renderNewsRow)}
         </>
       )}
+      <NotificationOfferCard />
       {events.length > 0 && (
         <>
           <SectionHeader
             title={t('home.events')}
-            action={{label: t('home.seeAll'), onPress: () => navigation.popTo('Tabs', {screen: 'Events'})}}
+            action={{
+              label: t('home.seeAll'),
+              onPress: () => navigation.popTo('Tabs', {screen: 'Events'}),
+            }}
           />
-          {events.map(event => <EventRow key={event.id} event={event} />)}
+          {events.map(event => (
+            <EventRow key={event.id} event={event} />
+          ))}
         </>
       )}
       {olderItems.length > 0 && (
         <>
           {events.length > 0 && <SectionHeader title={t('home.moreNews')} />}
           {olderItems.map(renderNewsRow)}
-          <Button variant="tinted" label={t('news.all')} onPress={openNewsList} />
+          <Button
+            variant="tinted"
+            label={t('news.all')}
+            onPress={openNewsList}
+          />
         </>
       )}
       {!leadItem && <NoNewsState />}

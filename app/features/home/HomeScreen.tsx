@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import {useRootNavigation} from '../../navigation/useRootNavigation';
-import {NotificationOfferCard} from '../../notifications/NotificationOfferCard';
 import {useMunicipality} from '../../services/content/useMunicipality';
 import {useNow} from '../../services/device/useNow';
 import {useRefresh} from '../../services/sync/useRefresh';
@@ -33,7 +32,6 @@ function HomeContent() {
         <WarningBanner key={warning.id} warning={warning} />
       ))}
       <OfferStrip />
-      <NotificationOfferCard />
       <HomeFeed news={news} events={events} />
     </>
   );

@@ -16,7 +16,7 @@ it('says that nothing was deleted when the server is unreachable', async () => {
 
   await user.press(screen.getByRole('button', {name: 'Delete my data'}));
   await user.press(
-    await screen.findByRole('button', {name: 'Delete for good'}),
+    await screen.findByRole('button', {name: 'Delete permanently'}),
   );
 
   expect(

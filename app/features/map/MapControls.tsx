@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {createThemedStyles} from '../../styles/createThemedStyles';
+import {EntryTransition} from '../../ui/EntryTransition';
 import {FloatingPill} from '../../ui/FloatingPill';
 import {IconButton} from '../../ui/IconButton';
 import {Row, Stack} from '../../ui/Stack';
@@ -72,7 +73,11 @@ export function MapControls({
           onPress={onLocate}
         />
       </Row>
-      {selectedPlace && <PlaceRow place={selectedPlace} style={styles.card} />}
+      {selectedPlace && (
+        <EntryTransition key={selectedPlace.id} variant="slide">
+          <PlaceRow place={selectedPlace} style={styles.card} />
+        </EntryTransition>
+      )}
     </Stack>
   );
 }

@@ -84,6 +84,7 @@ export const PlaceMap = memo(function PlaceMap({
         POSITION_ICON,
         Z_INDEX.position,
       ),
+    selectedPoint: selectedPlace,
     getClusterLabel: count => t('map.placeCount', {count}),
     moveCamera,
     onMarkerPress: changeSelection,

@@ -1,11 +1,11 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import type {WebViewHandle} from '../../platform/components';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useIsConnected} from '../../services/device/useIsConnected';
 import {createThemedStyles} from '../../styles/createThemedStyles';
-import {Badge} from '../../ui/Badge';
 import {Spinner} from '../../ui/Spinner';
 import {Stack} from '../../ui/Stack';
 import {EmptyState} from '../../ui/states/EmptyState';
@@ -14,7 +14,8 @@ import {
   type PanoramaInteractionProps,
   PanoramaWebView,
 } from './PanoramaWebView';
-import type {ViewerHotspot, ViewerScene} from './viewerMessages';
+import {TurnButtons} from './TurnButtons';
+import type {ViewerHotspot, ViewerScene, ViewerTurn} from './viewerMessages';
 
 interface PanoramaViewerProps extends PanoramaInteractionProps {
   /** The media URL of an equirectangular image. */
@@ -38,7 +39,7 @@ function useLoadStatus(imageUrl: string) {
   return [status, setStatus] as const;
 }
 
-/** A 360° image with drag, pinch and hotspots, and its loading, error and offline states. It fills its parent. */
+/** A 360° image with drag, pinch, turn buttons and hotspots, and its loading, error and offline states. It fills its parent. */
 export function PanoramaViewer({
   imageUrl,
   hotspots,
@@ -51,6 +52,11 @@ export function PanoramaViewer({
   const {apiUrl} = usePlatform();
   const isConnected = useIsConnected();
   const [status, setStatus] = useLoadStatus(imageUrl);
+  const webViewRef = useRef<WebViewHandle>(null);
+
+  function postTurn(message: ViewerTurn): void {
+    webViewRef.current?.postMessage(JSON.stringify(message));
+  }
 
   if (!isConnected && status !== 'loaded') {
     return (
@@ -76,6 +82,7 @@ export function PanoramaViewer({
     <View style={styles.viewer}>
       <PanoramaWebView
         {...interactionProps}
+        webViewRef={webViewRef}
         scene={{imageUrl: apiUrl + imageUrl, hotspots, focus}}
         onLoad={() => setStatus('loaded')}
         onError={() => setStatus('failed')}
@@ -90,10 +97,8 @@ export function PanoramaViewer({
           </Stack>
         </View>
       )}
-      {status === 'loaded' && hint && (
-        <View style={styles.hint}>
-          <Badge tone="overlay" icon="move" label={hint} />
-        </View>
+      {status === 'loaded' && (
+        <TurnButtons hint={hint} onTurn={turn => postTurn({turn})} />
       )}
     </View>
   );
@@ -106,13 +111,5 @@ const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
     padding: spacing.xl,
     borderRadius: radius.panel,
     backgroundColor: colors.overlay,
-  },
-  hint: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: spacing.xxl,
-    alignItems: 'center',
-    pointerEvents: 'none',
   },
 }));

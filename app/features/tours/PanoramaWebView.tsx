@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {type RefObject, useEffect, useMemo, useState} from 'react';
 
 import type {WebViewHandle} from '../../platform/components';
 import {usePlatform} from '../../platform/PlatformContext';
@@ -18,6 +18,7 @@ export interface PanoramaInteractionProps {
 }
 
 interface PanoramaWebViewProps extends PanoramaInteractionProps {
+  webViewRef: RefObject<WebViewHandle | null>;
   scene: ViewerScene;
   onLoad: () => void;
   onError: () => void;
@@ -25,6 +26,7 @@ interface PanoramaWebViewProps extends PanoramaInteractionProps {
 
 /** Exchanges messages with the viewer's page. */
 export function PanoramaWebView({
+  webViewRef,
   scene,
   accessibilityLabel,
   onHotspotPress,
@@ -33,7 +35,6 @@ export function PanoramaWebView({
   onError,
 }: PanoramaWebViewProps) {
   const {apiUrl, components} = usePlatform();
-  const webViewRef = useRef<WebViewHandle>(null);
   const [isReady, setIsReady] = useState(false);
   // WebGL accepts only images of the page's own origin.
   const source = useMemo(
@@ -44,7 +45,7 @@ export function PanoramaWebView({
 
   useEffect(() => {
     if (isReady) webViewRef.current?.postMessage(sceneMessage);
-  }, [isReady, sceneMessage]);
+  }, [isReady, sceneMessage, webViewRef]);
 
   function handleMessage(message: string): void {
     const event = viewerEventSchema.parse(JSON.parse(message));

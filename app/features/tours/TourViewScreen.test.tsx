@@ -72,7 +72,7 @@ it('keeps loading when the previous scene’s image arrives late', async () => {
 
   postViewerEvent({type: 'load', imageUrl: FIRST_IMAGE_URL});
 
-  expect(screen.getByText('Loading the panorama …')).toBeOnTheScreen();
+  expect(screen.getByText('Loading the panorama…')).toBeOnTheScreen();
 });
 
 it('loads again after a failure', async () => {

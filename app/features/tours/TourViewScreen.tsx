@@ -14,6 +14,7 @@ import {Text} from '../../ui/Text';
 import {PanoramaViewer} from './PanoramaViewer';
 import {SceneButton} from './SceneButton';
 import {getSceneLabel, getViewerHotspots} from './sceneLabels';
+import type {PanoramaDirection} from './viewerMessages';
 
 export function TourViewScreen({route}: RootScreenProps<'TourView'>) {
   const tourQuery = useContentItem('tour', route.params.tourId);
@@ -25,10 +26,16 @@ export function TourViewScreen({route}: RootScreenProps<'TourView'>) {
 function TourView({tour: {name, scenes}}: {tour: PanoramaTour}) {
   const {t} = useTranslation();
   const [sceneId, setSceneId] = useState<string>();
+  const [focus, setFocus] = useState<PanoramaDirection>();
   const scene = scenes.find(({id}) => id === sceneId) ?? scenes[0];
   if (!scene) return null;
   const title = getSceneLabel(scenes, scene.id, t);
   const hasSeveralScenes = scenes.length > 1;
+
+  function showScene(id: string | undefined): void {
+    setSceneId(id);
+    setFocus(undefined);
+  }
 
   return (
     <Screen>
@@ -38,8 +45,10 @@ function TourView({tour: {name, scenes}}: {tour: PanoramaTour}) {
         imageUrl={scene.imageUrl}
         hotspots={getViewerHotspots(scenes, scene, t)}
         hint={sceneId === undefined ? t('tours.dragHint') : undefined}
+        focus={focus}
+        onPress={setFocus}
         onHotspotPress={index =>
-          setSceneId(scene.hotspots[index]?.targetSceneId)
+          showScene(scene.hotspots[index]?.targetSceneId)
         }
       />
       <BottomPanel>
@@ -59,7 +68,7 @@ function TourView({tour: {name, scenes}}: {tour: PanoramaTour}) {
                 label={getSceneLabel(scenes, id, t)}
                 imageUrl={imageUrl}
                 isSelected={id === scene.id}
-                onPress={() => setSceneId(id)}
+                onPress={() => showScene(id)}
               />
             ))}
           </ChipRow>

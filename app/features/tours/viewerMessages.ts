@@ -16,6 +16,13 @@ export interface ViewerScene {
   focus?: PanoramaDirection;
 }
 
+export type TurnDirection = 'left' | 'right';
+
+/** What the app posts to turn the view by most of its width. */
+export interface ViewerTurn {
+  turn: TurnDirection;
+}
+
 /** What the page posts to the app. */
 export const viewerEventSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('ready')}),

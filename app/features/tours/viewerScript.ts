@@ -4,6 +4,7 @@ const DOWNLOAD_TIMEOUT_MS = 60000;
 const INITIAL_VERTICAL_FOV_RAD = 1.75;
 const MAX_PRESS_MOVEMENT_PX = 8;
 const TURN_DURATION_MS = 300;
+const TURN_FOV_RATIO = 0.75;
 
 let scene = null;
 let download = null;
@@ -35,6 +36,12 @@ function renderHotspots() {
 function turnView({yaw, pitch}) {
   const durationMs = matchMedia('(prefers-reduced-motion)').matches ? 0 : TURN_DURATION_MS;
   viewer.lookAt(pitch, yaw, undefined, durationMs);
+}
+
+function turnByStep(direction) {
+  if (!viewer || download) return;
+  const stepDeg = viewer.getHfov() * TURN_FOV_RATIO;
+  turnView({yaw: viewer.getYaw() + (direction === 'left' ? -stepDeg : stepDeg), pitch: viewer.getPitch()});
 }
 
 function createViewer(image) {
@@ -80,14 +87,20 @@ async function loadImage(imageUrl) {
   }
 }
 
-addEventListener('message', ({data}) => {
+function showScene(nextScene) {
   const previousImageUrl = scene?.imageUrl;
-  scene = JSON.parse(data);
+  scene = nextScene;
   if (scene.imageUrl !== previousImageUrl) loadImage(scene.imageUrl);
   else if (!download) {
     renderHotspots();
     if (scene.focus) turnView(scene.focus);
   }
+}
+
+addEventListener('message', ({data}) => {
+  const message = JSON.parse(data);
+  if (message.turn) turnByStep(message.turn);
+  else showScene(message);
 });
 
 addEventListener('pointerdown', event => {

@@ -136,5 +136,5 @@ it('says that the device has no position', async () => {
 
   await pressButton('Use my location');
 
-  expect(screen.getByText(/Your position could not be found/)).toBeVisible();
+  expect(screen.getByText(/Your location could not be found/)).toBeVisible();
 });

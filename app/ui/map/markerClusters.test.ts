@@ -8,9 +8,11 @@ import fc from 'fast-check';
 
 import {
   createClusterIndex,
+  findClusterAt,
   getClusterPoints,
   getExpansionZoom,
   getViewportClusters,
+  separateCluster,
 } from './markerClusters';
 
 function buildPoint(northM: number, eastM = 0) {
@@ -73,4 +75,21 @@ it('keeps points on the same coordinates in a cluster without an expansion zoom'
   const [cluster] = getViewportClusters(index, buildViewport(21)).clusters;
 
   expect(getExpansionZoom(index, cluster)).toBeNull();
+});
+
+it.each([0, 5, -5])(
+  'moves a cluster %i m north of the selected point out from under it',
+  northM => {
+    const cluster = {...buildPoint(northM), clusterId: 1, pointCount: 2};
+
+    const movedCluster = separateCluster(cluster, TOWN_CENTER, 17);
+
+    expect(findClusterAt([movedCluster], TOWN_CENTER, 17)).toBeUndefined();
+  },
+);
+
+it('does not move a cluster that is clear of the selected point', () => {
+  const cluster = {...buildPoint(200), clusterId: 1, pointCount: 2};
+
+  expect(separateCluster(cluster, TOWN_CENTER, 17)).toBe(cluster);
 });

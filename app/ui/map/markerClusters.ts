@@ -1,9 +1,12 @@
-import type {Coordinates} from '@townbell/domain/geo/coordinates';
+import {
+  type Coordinates,
+  RADIANS_PER_DEGREE,
+} from '@townbell/domain/geo/coordinates';
 import {projectToTileSpace} from '@townbell/domain/geo/tiles';
 import Supercluster from 'supercluster';
 
 import type {MapViewport} from '../../platform/map';
-import {MARKER_SIZE} from './markerMetrics';
+import {MARKER_SIZE, SELECTED_MARKER_SIZE} from './markerMetrics';
 
 /** Points that overlap at this zoom, about 20 m apart, stay in one cluster at every higher zoom. */
 const MAX_CLUSTER_ZOOM = 18;
@@ -11,6 +14,8 @@ const MIN_CLUSTER_ZOOM = 8;
 const TILE_SIZE = 256;
 /** The share of the viewport that is added on each side, so that a short pan finds its markers drawn. */
 const VIEWPORT_MARGIN_RATIO = 0.25;
+/** In points. The transparent margins of the two images may overlap. */
+const SELECTION_CLEARANCE = (SELECTED_MARKER_SIZE + MARKER_SIZE) / 2 - 8;
 
 export interface Cluster extends Coordinates {
   clusterId: number;
@@ -87,6 +92,27 @@ export function findClusterAt(
     const {x, y} = projectToTileSpace(cluster, zoom);
     return Math.hypot(x - origin.x, y - origin.y) * TILE_SIZE < MARKER_SIZE / 2;
   });
+}
+
+/** Returns `cluster`, moved outwards just far enough that a selected marker at `point` does not cover it. */
+export function separateCluster(
+  cluster: Cluster,
+  point: Coordinates,
+  zoom: number,
+): Cluster {
+  const origin = projectToTileSpace(point, zoom);
+  const {x, y} = projectToTileSpace(cluster, zoom);
+  if (Math.hypot(x - origin.x, y - origin.y) * TILE_SIZE >= SELECTION_CLEARANCE)
+    return cluster;
+
+  const angleRad = Math.atan2(origin.y - y, x - origin.x);
+  const clearanceDeg = (SELECTION_CLEARANCE * 360) / (TILE_SIZE * 2 ** zoom);
+  const latitudeScale = Math.cos(point.lat * RADIANS_PER_DEGREE);
+  return {
+    ...cluster,
+    lat: point.lat + Math.sin(angleRad) * clearanceDeg * latitudeScale,
+    lon: point.lon + Math.cos(angleRad) * clearanceDeg,
+  };
 }
 
 export function getClusterPoints<Point>(

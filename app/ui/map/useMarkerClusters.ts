@@ -1,3 +1,4 @@
+import type {Coordinates} from '@townbell/domain/geo/coordinates';
 import {useMemo, useState} from 'react';
 
 import type {MapCamera, MapMarker, MapViewport} from '../../platform/map';
@@ -8,6 +9,7 @@ import {
   getClusterPoints,
   getExpansionZoom,
   getViewportClusters,
+  separateCluster,
 } from './markerClusters';
 import {getClusterIcon} from './markerIcons';
 
@@ -16,6 +18,8 @@ interface MarkerClusterOptions {
   markers: readonly MapMarker[];
   /** Drawn above the clusters, to which it passes a press. */
   positionMarker?: MapMarker | null;
+  /** The caller draws a selected marker here. Clusters that it would cover are drawn beside it. */
+  selectedPoint?: Coordinates;
   getClusterLabel: (markerCount: number) => string;
   moveCamera: (camera: MapCamera) => void;
   onMarkerPress: (markerId: string) => void;
@@ -31,6 +35,7 @@ function getClusterMarkerId({clusterId}: Cluster): string {
 export function useMarkerClusters({
   markers,
   positionMarker,
+  selectedPoint,
   getClusterLabel,
   moveCamera,
   onMarkerPress,
@@ -45,13 +50,19 @@ export function useMarkerClusters({
         : {points: [], clusters: []},
     [index, viewport],
   );
-  const clusterMarkers = clusters.map(cluster => ({
-    id: getClusterMarkerId(cluster),
-    lat: cluster.lat,
-    lon: cluster.lon,
-    icon: getClusterIcon(cluster.pointCount),
-    accessibilityLabel: getClusterLabel(cluster.pointCount),
-  }));
+  const clusterMarkers = clusters
+    .map(cluster =>
+      viewport && selectedPoint
+        ? separateCluster(cluster, selectedPoint, viewport.zoom)
+        : cluster,
+    )
+    .map(cluster => ({
+      id: getClusterMarkerId(cluster),
+      lat: cluster.lat,
+      lon: cluster.lon,
+      icon: getClusterIcon(cluster.pointCount),
+      accessibilityLabel: getClusterLabel(cluster.pointCount),
+    }));
 
   function expandCluster(cluster: Cluster): void {
     const zoom = getExpansionZoom(index, cluster);
