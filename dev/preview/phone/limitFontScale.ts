@@ -12,7 +12,8 @@ export function limitFontScale(): void {
   const renderText = webText.render;
   webText.render = (props, ref) => {
     const limitStyle: object = {
-      '--max-font-scale': props.maxFontSizeMultiplier,
+      // react-native-web appends "px" to a number.
+      '--max-font-scale': props.maxFontSizeMultiplier?.toString(),
     };
     return renderText({...props, style: [props.style, limitStyle]}, ref);
   };
