@@ -48,9 +48,13 @@ body > div[style*='safe-area-inset'] {
   --font-scale: 1;
 }
 
+/* Zoom would also scale an input's padding and minimum height. */
 input[dir='auto'],
 textarea[dir='auto'] {
   outline: none;
+  zoom: 1 !important;
+  font-size: calc(1rem * var(--font-scale)) !important;
+  line-height: 1.375 !important;
 }
 
 .fill {
