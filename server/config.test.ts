@@ -51,6 +51,12 @@ describe('readServerConfig', () => {
     ).toBe(expectedValue);
   });
 
+  it.each(['1', 'proxy.town.example'])('refuses TRUST_PROXY %s', text => {
+    expect(() =>
+      readServerConfig({...buildEnvironment(), TRUST_PROXY: text}),
+    ).toThrow('TRUST_PROXY: must be');
+  });
+
   it('reads a municipality file with a byte order mark', () => {
     const municipality = buildMunicipalityConfig();
 

@@ -10,6 +10,25 @@ import {
 
 const SESSION_SECRET_MIN_LENGTH = 32;
 
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+const proxyListSchema = z
+  .string()
+  .refine(
+    text =>
+      text
+        .split(',')
+        .every(address => proxyAddressSchema.safeParse(address.trim()).success),
+    {
+      error:
+        'must be true, false, or comma-separated IP addresses and CIDR ranges',
+    },
+  );
+
 const coreEnvironmentSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -26,7 +45,10 @@ const serverEnvironmentSchema = coreEnvironmentSchema.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z
-    .union([z.stringbool({truthy: ['true'], falsy: ['false']}), z.string()])
+    .union([
+      z.stringbool({truthy: ['true'], falsy: ['false']}),
+      proxyListSchema,
+    ])
     .default(false),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])

@@ -80,6 +80,18 @@ describe('errors', () => {
   });
 });
 
+it('accepts a JSON content type on a request without a body', async () => {
+  const staff = await signInAsStaff(server);
+
+  const response = await staff.request({
+    method: 'DELETE',
+    url: '/auth/session',
+    headers: {'content-type': 'application/json'},
+  });
+
+  expect(response.statusCode).toBe(204);
+});
+
 describe('logs', () => {
   it('hold the route but no query string or address', async () => {
     await server.anonymous.get('/sync?since=private');

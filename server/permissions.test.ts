@@ -28,6 +28,7 @@ const STAFF = ['staff'];
 const PERMISSION_TABLE = {
   'POST /auth/business': EVERYONE,
   'GET /auth/session': SESSIONS,
+  'DELETE /auth/session': SESSIONS,
   'POST /auth/staff/request': EVERYONE,
   'POST /auth/staff/verify': EVERYONE,
   'GET /businesses': STAFF,
@@ -63,7 +64,7 @@ const PERMISSION_TABLE = {
   'GET /openapi.json': EVERYONE,
   'GET /places': EDITORS,
   'POST /places': EDITORS,
-  'GET /places/{id}': EDITORS,
+  'GET /places/{id}': SESSIONS,
   'DELETE /places/{id}': EDITORS,
   'PATCH /places/{id}': SESSIONS,
   'GET /push/messages': ['pushToken'],
@@ -113,7 +114,9 @@ async function createClients(server) {
   };
 }
 
-async function findAdmittedCallers(clients, method, path) {
+async function findAdmittedCallers(server, method, path) {
+  // Each route gets new clients, because a request can end a session or a push registration.
+  const clients = await createClients(server);
   const url = path.replace(/\{\w+\}/g, '0');
   const admittedCallers = [];
   for (const [caller, client] of Object.entries(clients)) {
@@ -126,14 +129,14 @@ async function findAdmittedCallers(clients, method, path) {
 describe('the routes of the OpenAPI document', () => {
   it('admit exactly the callers of the permission table', async () => {
     const server = await createTestServer();
-    const clients = await createClients(server);
+
     const {paths} = (await server.anonymous.get('/openapi.json')).json();
 
     const admittedCallersByRoute = {};
     for (const [path, operations] of Object.entries(paths)) {
       for (const method of Object.keys(operations)) {
         admittedCallersByRoute[`${method.toUpperCase()} ${path}`] =
-          await findAdmittedCallers(clients, method, path);
+          await findAdmittedCallers(server, method, path);
       }
     }
 

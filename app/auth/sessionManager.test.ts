@@ -1,3 +1,5 @@
+import {waitFor} from '@testing-library/react-native';
+
 import {getPortalQueryKey} from '../services/query/queryKeys';
 import {buildErrorResponse} from '../testing/stubServer';
 import {createTestServices} from '../testing/testPlatform';
@@ -66,6 +68,19 @@ it('ignores a late 401 for the previous token', async () => {
   await expect(services.sessions.staff.api.delete('/news/a')).rejects.toThrow();
 
   expect(services.sessions.staff.getToken()).toBe('new-token');
+});
+
+it('asks the server to revoke the token on sign-out', async () => {
+  const {services, server} = await createTestServices();
+  await services.sessions.staff.signIn('staff-token');
+
+  await services.sessions.staff.signOut();
+
+  await waitFor(() =>
+    expect(server.getRequests('DELETE /auth/session')).toMatchObject([
+      {token: 'staff-token'},
+    ]),
+  );
 });
 
 it.each([

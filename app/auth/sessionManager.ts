@@ -24,7 +24,7 @@ export interface SessionManager {
   /** Reads the stored token, unless an earlier call did. It never rejects. */
   restore: () => Promise<void>;
   signIn: (token: string) => Promise<void>;
-  /** Rejects, and stays signed in, if the token cannot be removed from the keychain. */
+  /** Also asks the server to revoke the token. Rejects, and stays signed in, if it cannot be removed from the keychain. */
   signOut: () => Promise<void>;
 }
 
@@ -80,6 +80,15 @@ export function createSessionManager(
     await secureStorage.remove(secretName).catch(() => undefined);
   }
 
+  // Signing out must work offline, so a failure is ignored: the token is gone from the phone, and expires on the server.
+  async function revokeToken(removedToken: string): Promise<void> {
+    await createApiClient(platform, {
+      getToken: () => Promise.resolve(removedToken),
+    })
+      .delete('/auth/session')
+      .catch(() => undefined);
+  }
+
   return {
     api: createApiClient(platform, {
       getToken: requireToken,
@@ -104,6 +113,7 @@ export function createSessionManager(
     },
     async signOut() {
       await secureStorage.remove(secretName);
+      if (token) void revokeToken(token);
       token = null;
       accountId = null;
       setStatus('signedOut');

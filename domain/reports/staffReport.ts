@@ -67,9 +67,16 @@ export const reportChangeSchema = z.object({
   staffReply: createOptionalSchema(staffTextSchema),
 });
 
-export const reportNoteInputSchema = z.object({text: staffTextSchema});
+/** A request that repeats an earlier one, including this key, has no effect. Other values under the same key are stored. */
+const idempotencyShape = {idempotencyKey: z.guid().optional()};
+
+export const reportNoteInputSchema = z.object({
+  ...idempotencyShape,
+  text: staffTextSchema,
+});
 
 export const reportForwardInputSchema = z.object({
+  ...idempotencyShape,
   recipientEmail: emailSchema,
   text: createOptionalSchema(staffTextSchema),
   includesContact: z.boolean().default(false),
@@ -88,5 +95,6 @@ export type InboxPage = z.output<typeof inboxPageSchema>;
 export type ReportPin = z.output<typeof reportPinSchema>;
 export type InboxMap = z.output<typeof inboxMapSchema>;
 export type ReportChange = z.output<typeof reportChangeSchema>;
+export type ReportNoteInput = z.output<typeof reportNoteInputSchema>;
 export type ReportForwardInput = z.output<typeof reportForwardInputSchema>;
 export type ErasureScope = z.output<typeof erasureQuerySchema>['scope'];

@@ -45,6 +45,19 @@ function useZodSchemas(api: Api): void {
   );
 }
 
+/** Many HTTP clients send a JSON content type with every request, which Fastify refuses for a request without a body. */
+function acceptEmptyJsonBodies(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, body, done) => {
+      if (body === '') done(null);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
 /** Logs the route pattern only: a URL can hold a position or a search text, and an address identifies a person. */
 function logResponses(api: Api): void {
   api.addHook('onResponse', (request, reply, done) => {
@@ -80,6 +93,7 @@ export async function createApi(
   }).withTypeProvider<ZodTypeProvider>();
 
   useZodSchemas(api);
+  acceptEmptyJsonBodies(api);
   logResponses(api);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(request => {
@@ -91,7 +105,7 @@ export async function createApi(
 
   // Callers authenticate with Bearer tokens and never with cookies, so every origin may call the API.
   await api.register(cors, {
-    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     maxAge: CORS_MAX_AGE_SECONDS,
   });
   await api.register(helmet, {

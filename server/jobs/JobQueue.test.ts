@@ -46,6 +46,18 @@ describe('JobQueue', () => {
     expect(job.run).not.toHaveBeenCalled();
   });
 
+  it("waits for the scheduler's queries when it stops", async () => {
+    const {context} = await createTestServer();
+    const pool = context.database.$client;
+    const queue = new JobQueue(context, []);
+    await queue.install();
+    await queue.start(context);
+
+    await queue.stop();
+
+    expect(pool.idleCount).toBe(pool.totalCount);
+  });
+
   it('drops and logs a job after three retries', async () => {
     const {context, logLines, job, queue, enqueueJob} = await createQueue();
     job.run.mockRejectedValue(new Error('refused'));

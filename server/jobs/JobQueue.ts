@@ -1,10 +1,10 @@
-import type pg from 'pg';
 import PgBoss from 'pg-boss';
 
 import type {CoreContext, ServerContext} from '../context';
 import {runWithAdvisoryLock} from '../database/advisoryLocks';
 import type {Transaction} from '../database/database';
 import type {Job, QueuedJob} from './Job';
+import {QueryTracker} from './QueryTracker';
 import {Worker} from './Worker';
 
 const QUEUE_OPTIONS = {
@@ -21,15 +21,12 @@ const MAINTENANCE_OPTIONS = {
   deleteAfterHours: 1,
 };
 
-function createExecutor(client: pg.Pool | pg.PoolClient): PgBoss.Db {
-  return {executeSql: (text, values) => client.query(text, values)};
-}
-
 /**
  * A durable queue on pg-boss. It fetches jobs with its own workers, because `PgBoss.work` does not await the
  * completion query, whose rejection after a lost connection would end the process.
  */
 export class JobQueue {
+  private readonly queries: QueryTracker;
   private readonly boss: PgBoss;
   private readonly workers = new Map<string, Worker>();
   private scheduler?: PgBoss;
@@ -38,6 +35,7 @@ export class JobQueue {
     private readonly context: CoreContext,
     private readonly jobs: readonly Job[],
   ) {
+    this.queries = new QueryTracker(context.database.$client);
     this.boss = this.createBoss({supervise: false, schedule: false});
   }
 
@@ -60,7 +58,9 @@ export class JobQueue {
     data: Data,
   ): Promise<void> {
     const jobId = await this.boss.send(job.name, data, {
-      db: createExecutor(transaction.$client),
+      db: {
+        executeSql: (text, values) => transaction.$client.query(text, values),
+      },
       retryLimit: job.retryLimit ?? QUEUE_OPTIONS.retryLimit,
     });
     if (jobId === null)
@@ -103,17 +103,18 @@ export class JobQueue {
     } while (foundJobs.includes(true));
   }
 
-  /** Resolves when the running jobs have finished. */
+  /** Resolves when the running jobs and queries have finished, so that the pool can be closed. */
   async stop(): Promise<void> {
     await Promise.all([...this.workers.values()].map(worker => worker.stop()));
     await this.scheduler?.stop({graceful: false});
     await this.boss.stop({graceful: false});
+    await this.queries.waitUntilIdle();
   }
 
   private createBoss(options: PgBoss.ConstructorOptions): PgBoss {
     const boss = new PgBoss({
       ...options,
-      db: createExecutor(this.context.database.$client),
+      db: this.queries,
     });
     boss.on('error', error =>
       this.context.logger.warn({err: error}, 'Job queue maintenance failed'),

@@ -1,3 +1,8 @@
+CREATE TABLE "revoked_sessions" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"revoked_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "staff_users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -110,7 +115,9 @@ CREATE TABLE "report_history" (
 	"text" text,
 	"recipient_email" text,
 	"author_name" text,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"request_hash" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "report_history_requestHash_unique" UNIQUE("request_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "report_photos" (

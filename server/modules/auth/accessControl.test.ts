@@ -14,8 +14,8 @@ import {createTestServer} from '../../testing/testServer';
 import {registerAccessControl} from './accessControl';
 import {staffUsers} from './schema';
 
-describe('sessions', () => {
-  it('returns the own places of a business', async () => {
+describe('a session', () => {
+  it('of a business lists its own places', async () => {
     const server = await createTestServer();
     const place = await seedItem(server, 'place', buildPlace());
     const business = await signInAsBusiness(server, [place.id]);
@@ -33,19 +33,14 @@ describe('sessions', () => {
   it.each([
     [29, 200],
     [31, 401],
-  ])(
-    'answers a session of %i days with %i',
-    async (ageDays, expectedStatus) => {
-      const server = await createTestServer();
-      const staff = await signInAsStaff(server);
+  ])('of %i days is answered with %i', async (ageDays, expectedStatus) => {
+    const server = await createTestServer();
+    const staff = await signInAsStaff(server);
 
-      server.clock.advanceBy(ageDays * MS_PER_DAY);
+    server.clock.advanceBy(ageDays * MS_PER_DAY);
 
-      expect((await staff.get('/auth/session')).statusCode).toBe(
-        expectedStatus,
-      );
-    },
-  );
+    expect((await staff.get('/auth/session')).statusCode).toBe(expectedStatus);
+  });
 
   it('ends when the account is removed', async () => {
     const server = await createTestServer();
@@ -56,7 +51,7 @@ describe('sessions', () => {
     expect((await staff.get('/auth/session')).json().code).toBe('unauthorized');
   });
 
-  it('refuses a token signed with another secret', async () => {
+  it('is refused when another secret signed its token', async () => {
     const server = await createTestServer();
     const otherServer = await createTestServer({
       databaseUrl: server.databaseUrl,
@@ -71,7 +66,7 @@ describe('sessions', () => {
     expect(response.statusCode).toBe(401);
   });
 
-  it('refuses a device secret', async () => {
+  it('is not granted to a device secret', async () => {
     const server = await createTestServer();
 
     expect(

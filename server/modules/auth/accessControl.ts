@@ -6,15 +6,16 @@ import type {Queryable} from '../../database/database';
 import {ApiError} from '../../http/ApiError';
 import type {Api} from '../../http/createApi';
 import {businesses} from '../businesses/schema';
-import type {AccessRule, Caller, SessionCaller} from './callers';
+import type {AccessRule, Account, Caller} from './callers';
 import {staffUsers} from './schema';
 import {hashSecret} from './secrets';
+import {isSessionRevoked} from './sessionRevocation';
 import type {SessionSubject} from './sessionTokens';
 
-async function findSessionCaller(
+async function findAccount(
   database: Queryable,
   subject: SessionSubject,
-): Promise<SessionCaller | undefined> {
+): Promise<Account | undefined> {
   if (subject.accountType === 'staffUser') {
     const {id, role, displayName, email} = staffUsers;
     const [staffUser] = await database
@@ -53,8 +54,11 @@ async function identifyCaller(
   if (access.includes('pushToken'))
     return {role: 'pushToken', pushToken: token};
 
-  const subject = context.sessionTokens.verifyToken(token);
-  return subject ? findSessionCaller(context.database, subject) : undefined;
+  const claims = context.sessionTokens.verifyToken(token);
+  if (!claims || (await isSessionRevoked(context.database, claims.sessionId)))
+    return undefined;
+  const account = await findAccount(context.database, claims);
+  return account && {...account, sessionId: claims.sessionId};
 }
 
 async function authorizeCaller(

@@ -1,13 +1,15 @@
 import {sessionSchema} from '@townbell/domain/auth/session';
 
+import {noContentResponse} from '../../http/routeSchemas';
 import {findItems} from '../content/contentQueries';
 import type {ServerModule} from '../ServerModule';
 import {getCaller, SESSION_ROLES} from './callers';
+import {deleteExpiredRevocationsJob, revokeSession} from './sessionRevocation';
 import {deleteExpiredCountersJob} from './throttle';
 
 export const authModule: ServerModule = {
-  jobs: [deleteExpiredCountersJob],
-  registerRoutes(api, {database}) {
+  jobs: [deleteExpiredCountersJob, deleteExpiredRevocationsJob],
+  registerRoutes(api, context) {
     api.get(
       '/auth/session',
       {
@@ -22,8 +24,26 @@ export const authModule: ServerModule = {
         if (caller.role !== 'business') return caller;
         return {
           ...caller,
-          places: await findItems(database, 'place', caller.placeIds),
+          places: await findItems(context.database, 'place', caller.placeIds),
         };
+      },
+    );
+
+    api.delete(
+      '/auth/session',
+      {
+        config: {access: SESSION_ROLES},
+        schema: {
+          summary: "Sign out: revoke the caller's token",
+          response: noContentResponse,
+        },
+      },
+      async (request, reply) => {
+        await revokeSession(
+          context,
+          getCaller(request, SESSION_ROLES).sessionId,
+        );
+        return reply.code(204).send();
       },
     );
   },

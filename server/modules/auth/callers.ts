@@ -1,9 +1,11 @@
 import type {SessionRole, StaffRole} from '@townbell/domain/auth/session';
 import type {FastifyRequest} from 'fastify';
 
-export type SessionCaller =
+export type Account =
   | {role: StaffRole; id: string; displayName: string; email: string}
   | {role: 'business'; id: string; displayName: string; placeIds: string[]};
+
+export type SessionCaller = Account & {sessionId: string};
 
 export type Caller =
   | SessionCaller

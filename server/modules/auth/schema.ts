@@ -16,3 +16,9 @@ export const throttleCounters = pgTable('throttle_counters', {
   attemptCount: integer().notNull(),
   expiresAt: instant().notNull(),
 });
+
+/** The sessions that were ended by a sign-out, until their tokens have expired. */
+export const revokedSessions = pgTable('revoked_sessions', {
+  sessionId: uuid().primaryKey(),
+  revokedAt: instant().notNull(),
+});

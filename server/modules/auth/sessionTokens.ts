@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import jwt from '@fastify/jwt';
 import {SESSION_DURATION_DAYS} from '@townbell/domain/auth/session';
 import type {Clock} from '@townbell/domain/time/clock';
@@ -15,13 +17,19 @@ const sessionSubjectSchema = z.discriminatedUnion('accountType', [
   }),
 ]);
 
+const sessionClaimsSchema = sessionSubjectSchema.and(
+  z.object({sessionId: z.uuid()}),
+);
+
 /** Names an account. Its role and validity are read from the database on each request. */
 export type SessionSubject = z.output<typeof sessionSubjectSchema>;
+
+type SessionClaims = z.output<typeof sessionClaimsSchema>;
 
 export interface SessionTokens {
   issueToken(subject: SessionSubject): string;
   /** Returns null for a malformed, forged or expired token. */
-  verifyToken(token: string): SessionSubject | null;
+  verifyToken(token: string): SessionClaims | null;
 }
 
 export async function createSessionTokens(
@@ -33,7 +41,11 @@ export async function createSessionTokens(
   return {
     issueToken: subject =>
       api.jwt.sign(
-        {...subject, iat: Math.floor(clock.getNow().getTime() / MS_PER_SECOND)},
+        {
+          ...subject,
+          sessionId: randomUUID(),
+          iat: Math.floor(clock.getNow().getTime() / MS_PER_SECOND),
+        },
         {expiresIn: (SESSION_DURATION_DAYS * MS_PER_DAY) / MS_PER_SECOND},
       ),
     verifyToken(token) {
@@ -42,7 +54,7 @@ export async function createSessionTokens(
           algorithms: ['HS256' as const],
           clockTimestamp: clock.getNow().getTime(),
         };
-        return sessionSubjectSchema.parse(api.jwt.verify(token, options));
+        return sessionClaimsSchema.parse(api.jwt.verify(token, options));
       } catch {
         return null;
       }

@@ -24,6 +24,11 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+/** An SMTP server's refusal often quotes the recipient, whose address must not reach the log. */
+function throwWithoutAddresses(error: Error): never {
+  throw new Error(error.message.replace(/\S+@\S+/g, '[address]'));
+}
+
 export function createSmtpMailer({
   smtpUrl,
   mailFrom,
@@ -43,7 +48,7 @@ export function createSmtpMailer({
   );
   return {
     async send(mail) {
-      await transport.sendMail(mail);
+      await transport.sendMail(mail).catch(throwWithoutAddresses);
     },
   };
 }

@@ -24,7 +24,7 @@ function throwUnreadableImage(): never {
 /** Reads only the header, so that an oversized image is refused before it is decoded. */
 async function validateImageHeader(
   bytes: Buffer,
-  maxPixelCount: number,
+  maxBufferedPixelCount: number,
 ): Promise<void> {
   if (HEIC_SIGNATURE.test(bytes.toString('latin1', 4, 12))) {
     throw new ApiError(
@@ -34,10 +34,16 @@ async function validateImageHeader(
   }
   if (bytes.length === 0) throwUnreadableImage();
 
-  const {format, width, height} = await sharp(bytes, {limitInputPixels: false})
+  const {format, width, height, isProgressive} = await sharp(bytes, {
+    limitInputPixels: false,
+  })
     .metadata()
     .catch(throwUnreadableImage);
   if (!ACCEPTED_FORMATS.includes(format)) throwUnreadableImage();
+  const isStreamed = format === 'jpeg' && !isProgressive;
+  const maxPixelCount = isStreamed
+    ? MAX_IMAGE_PIXEL_COUNT
+    : maxBufferedPixelCount;
   if (width * height > maxPixelCount) {
     throw new ApiError(
       'payload_too_large',
@@ -46,13 +52,16 @@ async function validateImageHeader(
   }
 }
 
-/** Returns an upright JPEG without metadata whose longest side is at most `maxSidePx`. */
+/**
+ * Returns an upright JPEG without metadata whose longest side is at most `maxSidePx`. `maxBufferedPixelCount` limits
+ * every input but a baseline JPEG, which is scaled down while it is decoded.
+ */
 export async function encodeImage(
   bytes: Buffer,
   maxSidePx: number,
-  maxPixelCount = MAX_IMAGE_PIXEL_COUNT,
+  maxBufferedPixelCount = MAX_IMAGE_PIXEL_COUNT,
 ): Promise<EncodedImage> {
-  await validateImageHeader(bytes, maxPixelCount);
+  await validateImageHeader(bytes, maxBufferedPixelCount);
   const {data, info} = await sharp(bytes, {autoOrient: true, failOn: 'error'})
     .resize(maxSidePx, maxSidePx, {fit: 'inside', withoutEnlargement: true})
     .flatten({background: 'white'})

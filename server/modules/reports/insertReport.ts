@@ -20,7 +20,7 @@ import {
 
 const THUMBNAIL_MAX_SIDE_PX = 400;
 /** Anyone can send a report, and an interlaced file of a few kilobytes decodes to as much as 8 bytes a pixel. */
-const MAX_PHOTO_PIXEL_COUNT = 2 * REPORT_PHOTO_MAX_SIDE_PX ** 2;
+const MAX_BUFFERED_PIXEL_COUNT = 2 * REPORT_PHOTO_MAX_SIDE_PX ** 2;
 
 export interface EncodedPhoto {
   full: Buffer;
@@ -38,7 +38,7 @@ export async function encodeReportPhoto(bytes: Buffer): Promise<EncodedPhoto> {
   const full = await encodeImage(
     bytes,
     REPORT_PHOTO_MAX_SIDE_PX,
-    MAX_PHOTO_PIXEL_COUNT,
+    MAX_BUFFERED_PIXEL_COUNT,
   );
   const thumbnail = await encodeImage(full.bytes, THUMBNAIL_MAX_SIDE_PX);
   return {full: full.bytes, thumbnail: thumbnail.bytes};

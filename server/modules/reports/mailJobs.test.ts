@@ -1,3 +1,4 @@
+import {buildUuid} from '@townbell/domain/testing/reportBuilders';
 import {beforeEach, expect, it, vi} from 'vitest';
 
 import {buildJpeg} from '../../testing/fakes';
@@ -121,3 +122,13 @@ it.each([undefined, true])(
     );
   },
 );
+
+it('sends one mail for a retried forward', async () => {
+  const report = await createReport(device);
+  const forwarding = {recipientEmail, idempotencyKey: buildUuid()};
+
+  await staff.post(`/reports/${report.id}/forward`, forwarding);
+  await staff.post(`/reports/${report.id}/forward`, forwarding);
+
+  expect(await getMailsTo(recipientEmail)).toHaveLength(1);
+});

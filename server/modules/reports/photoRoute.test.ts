@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {buildJpeg} from '../../testing/fakes';
-import {createReport} from '../../testing/reportRequests';
+import {createReport, postReport} from '../../testing/reportRequests';
 import {createDeviceClient, signInAsStaff} from '../../testing/signIn';
 import {createTestServer} from '../../testing/testServer';
 
@@ -45,6 +45,20 @@ it.each([
   );
 
   expect(width).toBe(expectedWidth);
+});
+
+it('reduces a baseline JPEG of 12 megapixels', async () => {
+  const photo = await buildJpeg({width: 4000, height: 3000});
+
+  expect((await readStoredMetadata(photo)).width).toBe(1600);
+});
+
+it('refuses a progressive JPEG of 12 megapixels', async () => {
+  const photo = await sharp(await buildJpeg({width: 4000, height: 3000}))
+    .jpeg({progressive: true})
+    .toBuffer();
+
+  expect((await postReport(device, {}, [photo])).statusCode).toBe(413);
 });
 
 describe('privacy', () => {

@@ -76,6 +76,8 @@ export const reportHistory = pgTable(
     text: text(),
     recipientEmail: text(),
     authorName: text(),
+    /** Identifies the request of a note or forward that had an `idempotencyKey`. */
+    requestHash: text().unique(),
     createdAt: instant().notNull(),
   },
   table => [index().on(table.reportId)],

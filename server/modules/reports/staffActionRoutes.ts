@@ -56,7 +56,7 @@ export function registerStaffActionRoutes(
       await addReportNote(
         context,
         request.params.id,
-        request.body.text,
+        request.body,
         displayName,
       );
       return getStaffReport(context.database, request.params.id);

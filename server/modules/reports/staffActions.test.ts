@@ -1,3 +1,4 @@
+import {buildUuid} from '@townbell/domain/testing/reportBuilders';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {
@@ -68,6 +69,27 @@ it('shows an internal note to staff and leaves no trace of it for the reporter',
     text: 'Third time this month.',
   });
   expect(await getOwnReport()).toEqual(report);
+});
+
+describe('notes with one idempotencyKey', () => {
+  async function postNotes(texts) {
+    const idempotencyKey = buildUuid();
+    for (const text of texts)
+      await staff.post(`/reports/${report.id}/notes`, {idempotencyKey, text});
+    const {history} = (await staff.get(`/staff/reports/${report.id}`)).json();
+    return history.filter(({type}) => type === 'note').map(({text}) => text);
+  }
+
+  it('are stored once if they are equal', async () => {
+    expect(await postNotes(['Ordered.', 'Ordered.'])).toEqual(['Ordered.']);
+  });
+
+  it('are both stored if the text was edited', async () => {
+    expect(await postNotes(['Ordered.', 'Ordered two.'])).toEqual([
+      'Ordered.',
+      'Ordered two.',
+    ]);
+  });
 });
 
 describe('push messages', () => {

@@ -1,9 +1,13 @@
-import type {ReportChange} from '@townbell/domain/reports/staffReport';
+import type {
+  ReportChange,
+  ReportNoteInput,
+} from '@townbell/domain/reports/staffReport';
 import {eq} from 'drizzle-orm';
 
 import type {ServerContext} from '../../context';
 import {runTransaction, type Transaction} from '../../database/database';
 import type {JobQueue} from '../../jobs/JobQueue';
+import {hashSecret} from '../auth/secrets';
 import {enqueueDevicePushes} from '../push/enqueuePush';
 import {type AppliedChange, applyReportChange} from './applyReportChange';
 import {sendForwardMailJob, sendReplyMailJob} from './mailJobs';
@@ -65,21 +69,35 @@ export function changeReport(
   });
 }
 
+/** Returns null, which conflicts with no stored hash, for a request without an `idempotencyKey`. */
+function getRequestHash(
+  reportId: string,
+  request: ReportNoteInput | Forwarding,
+): string | null {
+  return request.idempotencyKey === undefined
+    ? null
+    : hashSecret(JSON.stringify([reportId, request]));
+}
+
 /** Leaves `updatedAt` unchanged, which would reveal the note to the reporter. */
 export async function addReportNote(
   {database, clock}: ServerContext,
   reportId: string,
-  text: string,
+  note: ReportNoteInput,
   authorName: string,
 ): Promise<void> {
   const report = await getReport(database, reportId);
-  await database.insert(reportHistory).values({
-    reportId: report.id,
-    type: 'note',
-    text,
-    authorName,
-    createdAt: clock.getNow(),
-  });
+  await database
+    .insert(reportHistory)
+    .values({
+      reportId: report.id,
+      type: 'note',
+      text: note.text,
+      authorName,
+      requestHash: getRequestHash(report.id, note),
+      createdAt: clock.getNow(),
+    })
+    .onConflictDoNothing({target: reportHistory.requestHash});
 }
 
 export function forwardReport(
@@ -89,14 +107,19 @@ export function forwardReport(
 ): Promise<void> {
   return runTransaction(database, async transaction => {
     const report = await getReport(transaction, reportId);
-    await transaction.insert(reportHistory).values({
-      reportId: report.id,
-      type: 'forward',
-      recipientEmail: forwarding.recipientEmail,
-      text: forwarding.text,
-      authorName: forwarding.senderName,
-      createdAt: clock.getNow(),
-    });
+    const {rowCount} = await transaction
+      .insert(reportHistory)
+      .values({
+        reportId: report.id,
+        type: 'forward',
+        recipientEmail: forwarding.recipientEmail,
+        text: forwarding.text,
+        authorName: forwarding.senderName,
+        requestHash: getRequestHash(report.id, forwarding),
+        createdAt: clock.getNow(),
+      })
+      .onConflictDoNothing({target: reportHistory.requestHash});
+    if (rowCount === 0) return;
     await jobQueue.enqueue(transaction, sendForwardMailJob, {
       reportId,
       forwarding,

@@ -15,6 +15,7 @@ import {FallbackScreen} from '../../../ui/screens/FallbackScreen';
 import {FormScreen} from '../../../ui/screens/FormScreen';
 import {useStaffFormSubmit} from '../useStaffFormSubmit';
 import {ReportContextCard} from './ReportContextCard';
+import {useIdempotencyKey} from './useIdempotencyKey';
 import {useStaffReport} from './useStaffReport';
 
 function ForwardForm({report}: {report: StaffReport}) {
@@ -24,9 +25,14 @@ function ForwardForm({report}: {report: StaffReport}) {
     text: '',
     includesContact: false,
   });
+  const idempotencyKey = useIdempotencyKey();
   const submission = useStaffFormSubmit(form, {
     write: (api, forwarding) =>
-      api.post(`/reports/${report.id}/forward`, forwarding, staffReportSchema),
+      api.post(
+        `/reports/${report.id}/forward`,
+        {...forwarding, idempotencyKey},
+        staffReportSchema,
+      ),
     successMessage: t('staff.forward.done'),
   });
   const contact = joinDetails(report.contactName, report.contactEmail);

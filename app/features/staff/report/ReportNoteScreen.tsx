@@ -13,14 +13,20 @@ import {FallbackScreen} from '../../../ui/screens/FallbackScreen';
 import {FormScreen} from '../../../ui/screens/FormScreen';
 import {useStaffFormSubmit} from '../useStaffFormSubmit';
 import {ReportContextCard} from './ReportContextCard';
+import {useIdempotencyKey} from './useIdempotencyKey';
 import {useStaffReport} from './useStaffReport';
 
 function NoteForm({report}: {report: StaffReport}) {
   const {t} = useTranslation();
   const form = useSchemaForm(reportNoteInputSchema, {text: ''});
+  const idempotencyKey = useIdempotencyKey();
   const submission = useStaffFormSubmit(form, {
     write: (api, note) =>
-      api.post(`/reports/${report.id}/notes`, note, staffReportSchema),
+      api.post(
+        `/reports/${report.id}/notes`,
+        {...note, idempotencyKey},
+        staffReportSchema,
+      ),
     successMessage: t('staff.note.done'),
   });
 

@@ -82,7 +82,27 @@ it('forwards without contact details by default', async () => {
     recipientEmail: 'yard@town.example',
     text: null,
     includesContact: false,
+    idempotencyKey: expect.any(String),
   });
+});
+
+it('repeats the idempotencyKey when a forward is sent again', async () => {
+  const {pressButton, fillField, server} = await renderReport(
+    {},
+    {'POST /reports/:id/forward': 'unreachable'},
+  );
+  await pressButton('Forward by e-mail');
+  await fillField('Recipient’s e-mail address', 'yard@town.example');
+  await pressButton('Forward');
+  await screen.findByText(/No connection/);
+
+  await pressButton('Forward');
+
+  await screen.findByText(/No connection/);
+  const [first, second] = server.getRequests(
+    `POST /reports/${reportId}/forward`,
+  );
+  expect(second.body.idempotencyKey).toBe(first.body.idempotencyKey);
 });
 
 it('erases with the chosen scope after a confirmation', async () => {
