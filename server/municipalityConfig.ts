@@ -13,6 +13,10 @@ import * as z from 'zod';
 
 import {ConfigError, parseSettings} from './ConfigError';
 
+function encodeInternationalUrl(url: string): string {
+  return /\P{ASCII}/u.test(url) && URL.canParse(url) ? new URL(url).href : url;
+}
+
 const tileSourceSchema = publicTileSourceSchema.extend({
   urlTemplate: webUrlSchema.refine(
     template =>
@@ -29,6 +33,8 @@ const eventFeedSchema = z.object({
 
 /** The whole municipality file. Phones receive only the fields of `municipalitySchema`. */
 export const municipalityConfigSchema = municipalitySchema.extend({
+  // A web view reports a host with umlauts in Punycode, and the phone's URL class cannot convert it.
+  websiteUrl: webUrlSchema.overwrite(encodeInternationalUrl),
   /** ISO 3166-1 alpha-2. With `regionName`, it selects the public holidays of imported opening hours. */
   countryCode: z
     .string()

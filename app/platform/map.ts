@@ -9,6 +9,8 @@ export interface MapTileLayer {
   /** A file store directory. The map reads and writes `<cacheDirectory>/<z>/<x>/<y>`. */
   cacheDirectory: string;
   maxZoom: number;
+  /** The side of a tile's image, from which the map cuts the parts that it enlarges. Defaults to 256. */
+  tileSizePx?: number;
   /** Shows only cached tiles, and grey elsewhere. */
   isOffline: boolean;
 }

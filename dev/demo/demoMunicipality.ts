@@ -50,11 +50,13 @@ export function createDemoMunicipality(demoServerUrl: string) {
         urlTemplate: `${demoServerUrl}/standard/{z}/{x}/{y}.png`,
         attribution: '© Lindenbrück survey office',
         maxZoom: 19,
+        tileSizePx: 512 as const,
       },
       satellite: {
         urlTemplate: `${demoServerUrl}/satellite/{z}/{x}/{y}.png`,
         attribution: '© Lindenbrück survey office, aerial view',
         maxZoom: 19,
+        tileSizePx: 512 as const,
       },
     },
     legal: {

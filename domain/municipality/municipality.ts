@@ -8,9 +8,13 @@ import {LOCALES} from './locale';
 
 const LEGAL_TEXT_MAX_LENGTH = 100_000;
 
+export const DEFAULT_TILE_SIZE_PX = 256;
+
 export const publicTileSourceSchema = z.object({
   attribution: createTextSchema(1, 300),
   maxZoom: z.int().min(10).max(22),
+  /** The side of a tile's image. Absent means DEFAULT_TILE_SIZE_PX. */
+  tileSizePx: z.literal([256, 512]).optional(),
 });
 
 /** The part of the municipality file that phones receive through sync. */

@@ -1,4 +1,5 @@
 import type {Coordinates} from '@townbell/domain/geo/coordinates';
+import {DEFAULT_TILE_SIZE_PX} from '@townbell/domain/municipality/municipality';
 import {memo, useMemo} from 'react';
 import {type LatLng, Marker, Polyline, UrlTile} from 'react-native-maps';
 
@@ -22,6 +23,7 @@ export function TileOverlay({layer}: {layer: MapTileLayer}) {
       tileCachePath={tileCachePath}
       tileCacheMaxAge={TILE_MAX_AGE_SECONDS}
       maximumNativeZ={layer.maxZoom}
+      tileSize={layer.tileSizePx ?? DEFAULT_TILE_SIZE_PX}
       offlineMode={layer.isOffline}
       shouldReplaceMapContent
       zIndex={-1}

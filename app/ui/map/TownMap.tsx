@@ -40,14 +40,16 @@ export function TownMap({
   const tileSource = useMunicipality()?.tileSources[layer];
   const isConnected = useIsConnected();
   const maxZoom = tileSource?.maxZoom ?? STREET_ZOOM;
+  const tileSizePx = tileSource?.tileSizePx;
   const tileLayer = useMemo(
     () => ({
       urlTemplate: getTileUrlTemplate(apiUrl, layer),
       cacheDirectory: getTileCacheDirectory(layer),
       maxZoom,
+      tileSizePx,
       isOffline: !isConnected,
     }),
-    [apiUrl, layer, maxZoom, isConnected],
+    [apiUrl, layer, maxZoom, tileSizePx, isConnected],
   );
 
   return (

@@ -22,11 +22,16 @@ interface CacheEntry {
 /** Looks for a tile in memory, then in the database, and then asks its source, once for concurrent requests. */
 export class TileCache {
   private fetchCount = 0;
-  private readonly entries = new LRUCache<string, CacheEntry>({
+  private readonly entries = new LRUCache<
+    string,
+    CacheEntry,
+    {maxSizePx: number}
+  >({
     maxSize: MAX_MEMORY_BYTES,
     sizeCalculation: ({tile}) =>
       ENTRY_OVERHEAD_BYTES + (tile?.bytes.length ?? 0),
-    fetchMethod: url => this.loadEntry(url),
+    fetchMethod: (url, _staleEntry, {context}) =>
+      this.loadEntry(url, context.maxSizePx),
     ignoreFetchAbort: true,
   });
 
@@ -36,14 +41,18 @@ export class TileCache {
   ) {}
 
   /** Returns null where the source has no tile. Rejects if the source fails and no earlier copy exists. */
-  async getTile(url: string): Promise<Tile | null> {
+  async getTile(url: string, maxSizePx: number): Promise<Tile | null> {
     const entry = this.entries.get(url);
     if (entry && entry.expiresAtMs > this.context.clock.getNow().getTime())
       return entry.tile;
-    return (await this.entries.forceFetch(url, {forceRefresh: true})).tile;
+    const {tile} = await this.entries.forceFetch(url, {
+      forceRefresh: true,
+      context: {maxSizePx},
+    });
+    return tile;
   }
 
-  private async loadEntry(url: string): Promise<CacheEntry> {
+  private async loadEntry(url: string, maxSizePx: number): Promise<CacheEntry> {
     const {database, clock} = this.context;
     const now = clock.getNow();
     const urlHash = hashSecret(url);
@@ -63,7 +72,7 @@ export class TileCache {
 
     const retryAtMs = now.getTime() + RETRY_INTERVAL_MS;
     try {
-      const tile = await this.fetchWithinLimit(url);
+      const tile = await this.fetchWithinLimit(url, maxSizePx);
       if (!tile) return {tile: storedTile ?? null, expiresAtMs: retryAtMs};
 
       const values = {...tile, fetchedAt: now};
@@ -79,7 +88,10 @@ export class TileCache {
     }
   }
 
-  private async fetchWithinLimit(url: string): Promise<Tile | null> {
+  private async fetchWithinLimit(
+    url: string,
+    maxSizePx: number,
+  ): Promise<Tile | null> {
     if (this.fetchCount >= MAX_CONCURRENT_FETCH_COUNT) {
       throw new Error(
         `concurrent tile requests must be at most ${MAX_CONCURRENT_FETCH_COUNT}`,
@@ -87,7 +99,11 @@ export class TileCache {
     }
     this.fetchCount += 1;
     try {
-      return await fetchTile(url, this.context.municipality.websiteUrl);
+      return await fetchTile(
+        url,
+        this.context.municipality.websiteUrl,
+        maxSizePx,
+      );
     } finally {
       this.fetchCount -= 1;
     }

@@ -18,6 +18,7 @@ export interface Tile {
 export async function fetchTile(
   url: string,
   websiteUrl: string,
+  maxSizePx: number,
 ): Promise<Tile | null> {
   const response = await fetch(url, {
     // Tile usage policies require a user agent that identifies the operator.
@@ -33,10 +34,17 @@ export async function fetchTile(
     throw new Error(`tile size must be at most ${MAX_TILE_BYTES} bytes`);
 
   // A WMS reports errors as XML with status 200.
-  const {format} = await sharp(bytes).metadata();
+  const {format, width} = await sharp(bytes).metadata();
   if (!TILE_FORMATS.includes(format))
     throw new Error(
       `tile format (${format}) must be one of: ${TILE_FORMATS.join(', ')}`,
     );
-  return {contentType: `image/${format}`, bytes};
+  // The phone's map cuts enlarged tiles at offsets that it computes from the configured size.
+  return {
+    contentType: `image/${format}`,
+    bytes:
+      width > maxSizePx
+        ? await sharp(bytes).resize(maxSizePx).toBuffer()
+        : bytes,
+  };
 }

@@ -1,5 +1,6 @@
 import {MS_PER_DAY} from '@townbell/domain/time/durations';
 import {fastify} from 'fastify';
+import sharp from 'sharp';
 import {beforeEach, describe, expect, it, onTestFinished} from 'vitest';
 
 import {buildJpeg, buildMunicipalityConfig} from '../../testing/fakes';
@@ -46,6 +47,17 @@ describe('GET /tiles', () => {
     );
 
     expect(source.requestedUrls).toEqual(['/14/8610/5667?key=secret']);
+  });
+
+  it('reduces a tile that is larger than the configured size', async () => {
+    source.body = await buildJpeg({width: 512, height: 512});
+
+    const {rawPayload} = await server.anonymous.get(TOWN_TILE_PATH);
+
+    expect(await sharp(rawPayload).metadata()).toMatchObject({
+      width: 256,
+      height: 256,
+    });
   });
 
   it('shares its cache with other instances', async () => {

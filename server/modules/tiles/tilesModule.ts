@@ -8,6 +8,7 @@ import {
   TILE_LAYERS,
   type TileAddress,
 } from '@townbell/domain/geo/tiles';
+import {DEFAULT_TILE_SIZE_PX} from '@townbell/domain/municipality/municipality';
 import sharp from 'sharp';
 import * as z from 'zod';
 
@@ -20,7 +21,6 @@ import {createTileFailureLogger} from './tileFailureLogger';
 import {createTileUrl} from './tileUrl';
 import {trimTileCacheJob} from './trimTileCacheJob';
 
-const TILE_SIZE_PX = 256;
 const GREY_TILE_COLOR = '#e4e5e7';
 
 const tileIndexSchema = z.coerce.number().int();
@@ -34,8 +34,8 @@ const tileParamsSchema = z.object({
 async function createGreyTile(): Promise<Tile> {
   const image = sharp({
     create: {
-      width: TILE_SIZE_PX,
-      height: TILE_SIZE_PX,
+      width: DEFAULT_TILE_SIZE_PX,
+      height: DEFAULT_TILE_SIZE_PX,
       channels: 3,
       background: GREY_TILE_COLOR,
     },
@@ -77,12 +77,19 @@ export const tilesModule: ServerModule = {
       },
       async (request, reply) => {
         const {layer, ...address} = request.params;
-        const {maxZoom, urlTemplate} = tileSources[layer];
+        const {
+          maxZoom,
+          urlTemplate,
+          tileSizePx = DEFAULT_TILE_SIZE_PX,
+        } = tileSources[layer];
         const isServed =
           address.z <= maxZoom && isTileInBox(address, servedBox);
         try {
           const tile = isServed
-            ? await tileCache.getTile(createTileUrl(urlTemplate, address))
+            ? await tileCache.getTile(
+                createTileUrl(urlTemplate, address),
+                tileSizePx,
+              )
             : null;
           sendBytes(reply, {
             ...(tile ?? greyTile),

@@ -3,6 +3,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import {useBackHandler} from '../../../services/device/useBackHandler';
 import {spacing} from '../../../styles/tokens';
 import {Banner} from '../../../ui/Banner';
 import {Card} from '../../../ui/Card';
@@ -55,6 +56,7 @@ export function ReportPinMap({
     onOverlapPress: setSelectedIds,
   });
   const selectedPins = pins.filter(({id}) => selectedIds.includes(id));
+  useBackHandler(selectedPins.length > 0, () => setSelectedIds([]));
 
   return (
     <View style={styles.frame}>
