@@ -9,6 +9,7 @@ import {BottomPanel} from '../../ui/screens/BottomPanel';
 import {FallbackScreen} from '../../ui/screens/FallbackScreen';
 import {FloatingHeader} from '../../ui/screens/FloatingHeader';
 import {Screen} from '../../ui/screens/Screen';
+import {StatusBarScrim} from '../../ui/screens/StatusBarScrim';
 import {Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
 import {PanoramaViewer} from './PanoramaViewer';
@@ -39,6 +40,7 @@ function TourView({tour: {name, scenes}}: {tour: PanoramaTour}) {
 
   return (
     <Screen>
+      <StatusBarScrim />
       <FloatingHeader />
       <PanoramaViewer
         accessibilityLabel={t('tours.viewer')}
@@ -53,7 +55,10 @@ function TourView({tour: {name, scenes}}: {tour: PanoramaTour}) {
       />
       <BottomPanel>
         <Stack gap="xxs" gutter>
-          <Text variant="title" headingLevel={1} aria-live="polite">
+          <Text
+            variant="title"
+            headingLevel={1}
+            accessibilityLiveRegion="polite">
             {title}
           </Text>
           <Text variant="small" color="textSecondary">
