@@ -51,6 +51,11 @@ test('place editor', async ({town, phone, page, capture}) => {
   await capture('place-editor-conflict');
 });
 
+test('place photos', async ({phone, capture}) => {
+  await phone.navigate('PlaceEditor', {placeId: 'castle'});
+  await capture('place-editor-photos', {height: 1200});
+});
+
 test('event editor', async ({phone, page, capture}) => {
   await phone.navigate('EventEditor', {eventId: 'farmers-market-2'});
   await pressButton(page, 'Delete');

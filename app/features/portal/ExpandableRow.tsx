@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
 
-import {spacing} from '../../styles/tokens';
+import {spacing, TRANSITION_DURATION_MS} from '../../styles/tokens';
 import {Icon} from '../../ui/Icon';
 import {MenuRow, type MenuRowProps} from '../../ui/MenuRow';
-import {Stack} from '../../ui/Stack';
 
 interface ExpandableRowProps extends Pick<
   MenuRowProps,
@@ -37,9 +37,17 @@ export function ExpandableRow({
         }
         onPress={onToggle}
       />
-      {isExpanded && <Stack style={styles.content}>{children}</Stack>}
+      {isExpanded && (
+        <Animated.View
+          entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+          style={styles.content}>
+          {children}
+        </Animated.View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({content: {paddingBottom: spacing.md}});
+const styles = StyleSheet.create({
+  content: {gap: spacing.md, paddingBottom: spacing.md},
+});

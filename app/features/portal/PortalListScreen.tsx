@@ -57,12 +57,18 @@ export function PortalListScreen<Item>({
   const {items, listQuery} = usePortalList(kind, path, pageSchema, {
     query: {...query, search: search || undefined},
   });
+  // The error state has the screen's one filled button.
+  const addVariant = listQuery.error && !items?.length ? 'tinted' : 'filled';
 
   return (
     <StackScreen
       title={title}
       action={action}
-      bottomBar={addAction && <Button fill icon="add" {...addAction} />}>
+      bottomBar={
+        addAction && (
+          <Button fill variant={addVariant} icon="add" {...addAction} />
+        )
+      }>
       <Stack gutter style={styles.controls}>
         {searchPlaceholder ? (
           <SearchField

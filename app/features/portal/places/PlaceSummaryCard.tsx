@@ -2,9 +2,9 @@ import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {PlaceSummary} from '../../../services/content/contentQueries';
-import {joinDetails} from '../../../ui/format/joinDetails';
 import {ContentImage} from '../../../ui/images/ContentImage';
 import {RowCard} from '../../../ui/RowCard';
+import {Text} from '../../../ui/Text';
 
 interface PlaceSummaryCardProps extends Pick<
   ComponentProps<typeof RowCard>,
@@ -22,10 +22,15 @@ export function PlaceSummaryCard({
     <RowCard
       {...cardProps}
       title={name}
-      subtitle={joinDetails(t(`common.placeCategories.${category}`), address)}
+      subtitle={t(`common.placeCategories.${category}`)}
       leading={
-        <ContentImage image={imageUrl} fallback={{category}} size={56} />
-      }
-    />
+        <ContentImage image={imageUrl} fallback={{category}} size={64} />
+      }>
+      {address ? (
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {address}
+        </Text>
+      ) : null}
+    </RowCard>
   );
 }

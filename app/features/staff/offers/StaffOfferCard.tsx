@@ -1,18 +1,16 @@
-import {OfferPhaseBadge} from '../../business/OfferPhaseBadge';
-
 import {
   type ManagedOffer,
   managedOfferSchema,
 } from '@townbell/domain/content/managedOffer';
 import {getOfferPhase} from '@townbell/domain/offers/offerPhase';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {useNow} from '../../../services/device/useNow';
-import {spacing} from '../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {showToast} from '../../../ui/showToast';
 import {Text} from '../../../ui/Text';
+import {OfferActionRow} from '../../business/OfferActionRow';
+import {OfferPhaseBadge} from '../../business/OfferPhaseBadge';
 import {OfferCard} from '../../offers/OfferCard';
 import {useStaffAction} from '../useStaffAction';
 
@@ -38,18 +36,20 @@ export function StaffOfferCard({offer}: {offer: ManagedOffer}) {
     <>
       {offer.text ? <Text variant="small">{offer.text}</Text> : null}
       {offer.status === 'active' && (
-        <Button
-          variant="text"
-          color="danger"
-          icon="ban-outline"
-          label={t('staff.offers.takedown.action')}
-          accessibilityLabel={t('staff.offers.takedown.label', {
-            title: offer.title,
-          })}
-          isPending={takedown.isPending}
-          onPress={requestTakedown}
-          style={styles.takedown}
-        />
+        <OfferActionRow>
+          <Button
+            fill
+            variant="text"
+            color="danger"
+            icon="ban-outline"
+            label={t('staff.offers.takedown.action')}
+            accessibilityLabel={t('staff.offers.takedown.label', {
+              title: offer.title,
+            })}
+            isPending={takedown.isPending}
+            onPress={requestTakedown}
+          />
+        </OfferActionRow>
       )}
     </>
   );
@@ -65,7 +65,3 @@ export function StaffOfferCard({offer}: {offer: ManagedOffer}) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  takedown: {alignSelf: 'flex-end', marginVertical: -spacing.sm},
-});
