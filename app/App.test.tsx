@@ -56,3 +56,16 @@ it('explains a failed start, and starts on a retry', async () => {
   screen.unmount();
   getAppServices(platformCopy).queryClient.clear();
 });
+
+it('explains the error of a screen, and returns to Home on a retry', async () => {
+  const {user, runAndSettle} = await renderApp();
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation();
+
+  // The screen throws without its parameters.
+  await runAndSettle(() => navigationRef.navigate('NewsDetail'));
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  await user.press(screen.getByRole('button', {name: 'Try again'}));
+
+  expect(navigationRef.getCurrentRoute().name).toBe('Home');
+});

@@ -5,7 +5,10 @@ import {runBackgroundTask} from '../services/runBackgroundTask';
 import {createComponentDoubles} from '../testing/componentDoubles';
 import {buildErrorResponse} from '../testing/stubServer';
 import {getPushDelivery} from './pushDelivery';
-import {createTransportTestContext} from './testing/transportTestContext';
+import {
+  buildPushMessage,
+  createTransportTestContext,
+} from './testing/transportTestContext';
 import {MAX_POLL_DELAY_MS} from './transport/pollLoop';
 
 function spyOnDisplay(platform) {
@@ -33,6 +36,20 @@ describe('in the background task, with no screen mounted', () => {
         },
       ],
     });
+  });
+
+  it('skips a message of an unknown channel', async () => {
+    const {platform, server} = await createTransportTestContext();
+    const {getDisplayedIds} = spyOnDisplay(platform);
+    const items = [
+      {...buildPushMessage(1), channel: 'polls'},
+      buildPushMessage(2),
+    ];
+    server.stubRoute('GET /push/messages', {body: {items}});
+
+    await runBackgroundTask(platform);
+
+    expect(getDisplayedIds()).toEqual(['push-2']);
   });
 
   it('does not repeat a message after a restart', async () => {

@@ -62,3 +62,25 @@ it('hands no blocked scheme to the system', async () => {
 
   expect(platform.linking.openedUrls).toEqual([]);
 });
+
+it('says where the website opened when its first page redirects to another site', async () => {
+  const {platform, runAndSettle} = await renderScreen('Website');
+
+  await runAndSettle(() =>
+    getWebView().props.shouldLoadUrl('https://county.example/'),
+  );
+
+  expect(platform.linking.openedUrls).toEqual(['https://county.example/']);
+  expect(screen.getByText('Opened in your browser')).toBeOnTheScreen();
+});
+
+it('keeps a loaded page when a link opens another site', async () => {
+  const {runAndSettle} = await renderScreen('Website');
+  fireEvent(getWebView(), 'progress', 1);
+
+  await runAndSettle(() =>
+    getWebView().props.shouldLoadUrl('https://county.example/'),
+  );
+
+  expect(getWebView()).toBeOnTheScreen();
+});

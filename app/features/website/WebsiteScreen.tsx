@@ -14,6 +14,7 @@ import {StackScreen} from '../../ui/screens/StackScreen';
 import {useBottomInset} from '../../ui/screens/useBottomInset';
 import {EmptyState} from '../../ui/states/EmptyState';
 import {useAnnouncement} from '../../ui/useAnnouncement';
+import {useOpenUrl} from '../../ui/useOpenUrl';
 import {FirstDownloadScreen} from '../more/FirstDownloadScreen';
 import {useWebsite} from './useWebsite';
 
@@ -40,15 +41,43 @@ function UnavailableWebsite({onRetry}: {onRetry: () => void}) {
   );
 }
 
+function RedirectedWebsite({websiteUrl}: {websiteUrl: string}) {
+  const {t} = useTranslation();
+  const openUrl = useOpenUrl();
+
+  return (
+    <StackScreen title={t('website.title')}>
+      <EmptyState
+        icon="open-outline"
+        title={t('website.redirect.title')}
+        message={t('website.redirect.message')}
+        action={{
+          label: t('website.redirect.action'),
+          onPress: () => openUrl(websiteUrl),
+        }}
+      />
+    </StackScreen>
+  );
+}
+
 function WebsiteBrowser({municipality}: {municipality: Municipality}) {
   const {t} = useTranslation();
   const {components} = usePlatform();
   const navigation = useRootNavigation();
   const isConnected = useIsConnected();
   const bottomInset = useBottomInset();
-  const {isOpen, progress, canGoBack, webViewProps, reloadPage, retryPage} =
-    useWebsite(municipality.websiteUrl);
+  const {
+    isOpen,
+    isRedirected,
+    progress,
+    canGoBack,
+    webViewProps,
+    reloadPage,
+    retryPage,
+  } = useWebsite(municipality.websiteUrl);
 
+  if (isRedirected)
+    return <RedirectedWebsite websiteUrl={municipality.websiteUrl} />;
   if (!isOpen) return <UnavailableWebsite onRetry={retryPage} />;
   return (
     <StackScreen

@@ -3,6 +3,7 @@ import {getLinkPolicy} from './linkPolicy';
 it.each([
   ['https://town.example/waste?week=2#bins', 'internal'],
   ['HTTPS://TOWN.example:443/', 'internal'],
+  ['https://www.town.example/', 'internal'],
   ['https://town.example.other.example/', 'external'],
   ['https://town.example@other.example/', 'external'],
   ['https://shop.town.example/', 'external'],
@@ -18,4 +19,10 @@ it.each([
   ['not a URL', 'blocked'],
 ])('classifies %s as %s', (url, expectedPolicy) => {
   expect(getLinkPolicy(url, 'https://town.example/en/')).toBe(expectedPolicy);
+});
+
+it('accepts a redirect to HTTPS without www', () => {
+  expect(
+    getLinkPolicy('https://town.example/', 'http://www.town.example'),
+  ).toBe('internal');
 });

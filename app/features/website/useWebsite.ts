@@ -20,6 +20,8 @@ export function useWebsite(websiteUrl: string) {
   const [source, setSource] = useState({url: websiteUrl});
   const [page, setPage] = useState({url: websiteUrl, canGoBack: false});
   const [progress, setProgress] = useState(0);
+  const [isRedirected, setIsRedirected] = useState(false);
+  const hasLoadedRef = useRef(false);
 
   useEffect(
     () =>
@@ -41,10 +43,15 @@ export function useWebsite(websiteUrl: string) {
     shouldLoadUrl(url) {
       const policy = getLinkPolicy(url, websiteUrl);
       if (policy === 'external') openUrl(url);
+      // The web view stays blank when its first page redirects to another site.
+      if (policy === 'external' && !hasLoadedRef.current) setIsRedirected(true);
       if (policy === 'blocked') showToast(t('website.blockedLink'), 'error');
       return policy === 'internal';
     },
-    onProgress: setProgress,
+    onProgress(nextProgress) {
+      if (nextProgress === 1) hasLoadedRef.current = true;
+      setProgress(nextProgress);
+    },
     onNavigation: setPage,
     onError() {
       const url =
@@ -60,6 +67,7 @@ export function useWebsite(websiteUrl: string) {
 
   return {
     isOpen,
+    isRedirected,
     progress,
     canGoBack: page.canGoBack,
     webViewProps,

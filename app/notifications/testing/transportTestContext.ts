@@ -8,7 +8,7 @@ import {
 } from '../../testing/testPlatform';
 import {createLongPollTransport} from '../transport/longPollTransport';
 
-function buildPushMessage(id: number): PushMessage {
+export function buildPushMessage(id: number): PushMessage {
   return {
     id,
     channel: 'news',

@@ -1,11 +1,11 @@
 import type {DeviceRegistration} from '@townbell/domain/push/deviceRegistration';
 import type {PushMessageHandler} from '@townbell/domain/push/pushGateway';
 import {
-  type PushMessage,
-  pushMessagesSchema,
+  pushMessageSchema,
   type PushTopic,
 } from '@townbell/domain/push/pushMessage';
 import {MS_PER_SECOND} from '@townbell/domain/time/durations';
+import * as z from 'zod';
 
 import {createSecret} from '../../auth/deviceIdentity';
 import {resolveLocale} from '../../locales/resolveLocale';
@@ -20,6 +20,13 @@ import {startPollLoop} from './pollLoop';
 /** Below the 60-second read timeout that reverse proxies commonly have. */
 const LONG_POLL_WAIT_SECONDS = 50;
 const RESPONSE_TIMEOUT_SECONDS = 15;
+
+/** Of a message with a channel or target that only a newer app knows, the id remains, so that the cursor can pass it. */
+const messagePageSchema = z.object({
+  items: z.array(
+    z.union([pushMessageSchema, pushMessageSchema.pick({id: true})]),
+  ),
+});
 
 /**
  * Receives messages from the town's own server. `getServices` is first called after the app has started, because
@@ -59,7 +66,7 @@ export function createLongPollTransport(
     token: string,
     query: {afterMessageId: number; waitSeconds: number},
     signal?: AbortSignal,
-  ): Promise<PushMessage[]> {
+  ) {
     const api = createApiClient(getServices().platform, {
       getToken: () => Promise.resolve(token),
       onUnauthorized() {
@@ -69,7 +76,7 @@ export function createLongPollTransport(
     });
     const timeoutMs =
       (query.waitSeconds + RESPONSE_TIMEOUT_SECONDS) * MS_PER_SECOND;
-    const page = await api.get('/push/messages', pushMessagesSchema, {
+    const page = await api.get('/push/messages', messagePageSchema, {
       query,
       signal,
       timeoutMs,
@@ -92,7 +99,9 @@ export function createLongPollTransport(
       // The long poll and the background task can receive the same messages.
       if (getCursor() !== afterMessageId) return;
       for (const message of messages) {
-        for (const handler of messageHandlers) await handler(message);
+        if ('payload' in message) {
+          for (const handler of messageHandlers) await handler(message);
+        }
         // The cursor moves after the handlers, so a crash cannot lose a message.
         setCursor(message.id);
       }

@@ -1,6 +1,8 @@
 import {TOWN_CENTER} from '@townbell/domain/testing/builders';
 import {MS_PER_HOUR} from '@townbell/domain/time/durations';
 
+import {navigationRef} from '../../navigation/navigationRef';
+import {renderScreen} from '../../testing/renderScreen';
 import {renderHookWithProviders} from '../../testing/renderWithProviders';
 import {createTestServices} from '../../testing/testPlatform';
 import {useIsConnected} from './useIsConnected';
@@ -41,7 +43,8 @@ describe('useNow', () => {
 
 describe('useIsConnected', () => {
   it('follows the network', async () => {
-    const {getResult, platform, runAndSettle} = await renderHookWithProviders(useIsConnected);
+    const {getResult, platform, runAndSettle} =
+      await renderHookWithProviders(useIsConnected);
 
     await runAndSettle(() => platform.connectivity.setConnected(false));
 
@@ -53,7 +56,9 @@ describe('usePermission', () => {
   const useCameraPermission = () => usePermission('camera');
 
   it('notices a change in the system settings on a return to the foreground', async () => {
-    const context = await renderHookWithProviders(useCameraPermission, {permissions: {camera: 'blocked'}});
+    const context = await renderHookWithProviders(useCameraPermission, {
+      permissions: {camera: 'blocked'},
+    });
     context.platform.permissions.setStatus('camera', 'granted');
 
     await reopenApp(context);
@@ -62,7 +67,9 @@ describe('usePermission', () => {
   });
 
   it('stays blocked when the check on Android reports requestable', async () => {
-    const context = await renderHookWithProviders(useCameraPermission, {os: 'android'});
+    const context = await renderHookWithProviders(useCameraPermission, {
+      os: 'android',
+    });
     context.platform.permissions.setPromptAnswer('blocked');
     await context.runAndSettle(context.getResult().request);
     context.platform.permissions.setStatus('camera', 'requestable');
@@ -82,22 +89,47 @@ describe('usePosition', () => {
   });
 
   it('shares one watch', async () => {
-    const {getResult, platform} = await renderHookWithProviders(() => [usePosition(), usePosition()], {position: TOWN_CENTER});
+    const {getResult, platform} = await renderHookWithProviders(
+      () => [usePosition(), usePosition()],
+      {position: TOWN_CENTER},
+    );
 
-    expect(getResult()).toMatchObject([{position: TOWN_CENTER}, {position: TOWN_CENTER}]);
+    expect(getResult()).toMatchObject([
+      {position: TOWN_CENTER},
+      {position: TOWN_CENTER},
+    ]);
     expect(platform.location.getWatchCount()).toBe(1);
   });
 
   it('stops the watch in the background', async () => {
-    const {platform, runAndSettle} = await renderHookWithProviders(usePosition, {position: TOWN_CENTER});
+    const {platform, runAndSettle} = await renderHookWithProviders(
+      usePosition,
+      {position: TOWN_CENTER},
+    );
 
     await runAndSettle(() => platform.lifecycle.setForeground(false));
 
     expect(platform.location.getWatchCount()).toBe(0);
   });
 
+  it('stops the watch when another screen takes the focus', async () => {
+    const {platform, runAndSettle} = await renderScreen(
+      'OffersNearby',
+      undefined,
+      {position: TOWN_CENTER},
+    );
+    expect(platform.location.getWatchCount()).toBe(1);
+
+    await runAndSettle(() => navigationRef.navigate('NewsList'));
+
+    expect(platform.location.getWatchCount()).toBe(0);
+  });
+
   it('discards the position after a long pause', async () => {
-    const {getResult, platform, runAndSettle} = await renderHookWithProviders(usePosition, {position: TOWN_CENTER});
+    const {getResult, platform, runAndSettle} = await renderHookWithProviders(
+      usePosition,
+      {position: TOWN_CENTER},
+    );
     await runAndSettle(() => platform.lifecycle.setForeground(false));
     platform.clock.advance(MS_PER_HOUR);
     platform.location.setPosition(null);
@@ -110,9 +142,13 @@ describe('usePosition', () => {
 
 describe('waitForPosition', () => {
   it('stops the watch after the first position', async () => {
-    const {services, platform} = await createTestServices({position: TOWN_CENTER});
+    const {services, platform} = await createTestServices({
+      position: TOWN_CENTER,
+    });
 
-    expect(await services.position.waitForPosition(1000)).toMatchObject(TOWN_CENTER);
+    expect(await services.position.waitForPosition(1000)).toMatchObject(
+      TOWN_CENTER,
+    );
     expect(platform.location.getWatchCount()).toBe(0);
   });
 });

@@ -1,7 +1,8 @@
 import type {ApiClient} from '../api/apiClient';
 import {ApiError} from '../api/ApiError';
-import {fetchSyncPage} from './fetchSyncPage';
+import {fetchSyncPage, type PreparedSyncPage} from './fetchSyncPage';
 import {
+  getMunicipality,
   getSyncCheckpoint,
   storeSyncPage,
   type SyncPlatform,
@@ -21,6 +22,27 @@ function getSyncFailure(error: unknown): SyncFailure {
   return error.isUnreachable ? 'unreachable' : 'server';
 }
 
+/** An update of the app starts a reset, which downloads the items and fields that the previous version could not read. */
+async function fetchNextPage(
+  {database, device, lifecycle}: SyncPlatform,
+  api: ApiClient,
+): Promise<PreparedSyncPage> {
+  const {cursor, appVersion} = getSyncCheckpoint(database);
+  const isAppUpdated = cursor !== undefined && appVersion !== device.appVersion;
+  const page = await fetchSyncPage(
+    api,
+    lifecycle,
+    isAppUpdated ? undefined : cursor,
+  );
+  if (page.hasInvalidMunicipality && !getMunicipality(database)) {
+    throw new ApiError(
+      'internal_error',
+      'GET /sync returned an invalid municipality, and none is stored',
+    );
+  }
+  return {...page, isReset: page.isReset || isAppUpdated};
+}
+
 /** Fetches and stores every page after the stored cursor. It never rejects, and must not run concurrently. */
 export async function downloadChanges(
   platform: SyncPlatform,
@@ -31,8 +53,7 @@ export async function downloadChanges(
   try {
     let hasMore = true;
     while (hasMore) {
-      const {cursor} = getSyncCheckpoint(platform.database);
-      const page = await fetchSyncPage(api, platform.lifecycle, cursor);
+      const page = await fetchNextPage(platform, api);
       const pageResult = await storeSyncPage(platform, page);
       hasChanges ||= pageResult.hasChanges;
       hasMore = page.hasMore;

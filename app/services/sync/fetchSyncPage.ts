@@ -10,23 +10,24 @@ import * as z from 'zod';
 import type {AppLifecycle} from '../../platform/device';
 import type {ApiClient} from '../api/apiClient';
 import {ApiError} from '../api/ApiError';
-import {parseResponseBody} from '../api/responseBody';
 import {serializeContentRow} from '../content/contentRows';
 import {getContentSchema} from '../content/contentSchema';
 import {mapContentTypes} from '../content/mapContentTypes';
 import {mapInTimeSlices} from '../timeSlicing';
 
 const PAGE_TIMEOUT_MS = MS_PER_MINUTE;
-const REQUEST_LINE = 'GET /sync';
+
+const unvalidatedItemsSchema = z.array(z.looseObject({id: z.string()}));
 
 /** Leaves the items to be validated in time slices, and accepts deletions of types that a newer server added. */
 const envelopeSchema = syncPageSchema.extend({
-  places: z.array(z.unknown()),
-  news: z.array(z.unknown()),
-  events: z.array(z.unknown()),
-  routes: z.array(z.unknown()),
-  tours: z.array(z.unknown()),
-  offers: z.array(z.unknown()),
+  municipality: z.unknown(),
+  places: unvalidatedItemsSchema,
+  news: unvalidatedItemsSchema,
+  events: unvalidatedItemsSchema,
+  routes: unvalidatedItemsSchema,
+  tours: unvalidatedItemsSchema,
+  offers: unvalidatedItemsSchema,
   deletedItems: z.array(z.object({type: z.string(), id: z.string()})),
 });
 
@@ -43,6 +44,18 @@ export interface PreparedSyncPage extends Pick<
 > {
   changesByType: Record<ContentType, ContentChanges>;
   entryCount: number;
+  hasInvalidMunicipality: boolean;
+}
+
+/** A newer server can send values that this version rejects. Such an item counts as deleted, so that no outdated copy stays. */
+function addItem(
+  changes: ContentChanges,
+  type: ContentType,
+  body: {id: string},
+): void {
+  const item = getContentSchema(type).safeParse(body).data;
+  if (item) changes.serializedRows.push(serializeContentRow(type, item));
+  else changes.deletedIds.push(body.id);
 }
 
 export async function fetchSyncPage(
@@ -54,11 +67,11 @@ export async function fetchSyncPage(
     query: {since},
     timeoutMs: PAGE_TIMEOUT_MS,
   });
-  const {cursor, hasMore, isReset, municipality, deletedItems} = envelope;
+  const {cursor, hasMore, isReset, deletedItems} = envelope;
   if (hasMore && !isReset && cursor === since) {
     throw new ApiError(
       'internal_error',
-      `${REQUEST_LINE} returned hasMore without advancing cursor (${cursor})`,
+      `GET /sync returned hasMore without advancing cursor (${cursor})`,
     );
   }
 
@@ -71,18 +84,22 @@ export async function fetchSyncPage(
   const entries = CONTENT_TYPES.flatMap(type =>
     envelope[COLLECTION_NAMES[type]].map(body => ({type, body})),
   );
-  const rows = await mapInTimeSlices(
+  await mapInTimeSlices(
     entries,
-    ({type, body}) => {
-      const item = parseResponseBody(getContentSchema(type), body, REQUEST_LINE);
-      return {type, serializedRow: serializeContentRow(type, item)};
-    },
+    ({type, body}) => addItem(changesByType[type], type, body),
     lifecycle,
   );
-  for (const {type, serializedRow} of rows) {
-    changesByType[type].serializedRows.push(serializedRow);
-  }
+  const municipality = syncPageSchema.shape.municipality.safeParse(
+    envelope.municipality,
+  );
 
-  const entryCount = rows.length + deletedItems.length;
-  return {cursor, hasMore, isReset, municipality, changesByType, entryCount};
+  return {
+    cursor,
+    hasMore,
+    isReset,
+    municipality: municipality.data ?? null,
+    hasInvalidMunicipality: !municipality.success,
+    changesByType,
+    entryCount: entries.length + deletedItems.length,
+  };
 }

@@ -61,6 +61,7 @@ export const getSyncStatements = defineStatements(database => ({
     .values({
       id: SINGLE_ROW_ID,
       cursor: sql.placeholder('cursor'),
+      appVersion: sql.placeholder('appVersion'),
       generation: sql.placeholder('generation'),
       isResetPending: sql.placeholder('isResetPending'),
       lastSyncAt: sql.placeholder('lastSyncAt'),

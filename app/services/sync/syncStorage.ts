@@ -13,11 +13,12 @@ const STAGING_BATCH_SIZE = 50;
 
 export type SyncPlatform = Pick<
   PlatformServices,
-  'database' | 'lifecycle' | 'clock'
+  'database' | 'lifecycle' | 'clock' | 'device'
 >;
 
-export interface SyncCheckpoint {
+interface SyncCheckpoint {
   cursor: string | undefined;
+  appVersion: string | undefined;
   generation: number;
   isResetPending: boolean;
   lastSyncAt: string | null;
@@ -25,6 +26,7 @@ export interface SyncCheckpoint {
 
 const INITIAL_CHECKPOINT: SyncCheckpoint = {
   cursor: undefined,
+  appVersion: undefined,
   generation: 0,
   isResetPending: false,
   lastSyncAt: null,
@@ -75,7 +77,7 @@ export async function storeSyncPage(
   platform: SyncPlatform,
   page: PreparedSyncPage,
 ): Promise<{hasChanges: boolean}> {
-  const {database, clock} = platform;
+  const {database, clock, device} = platform;
   const statements = getSyncStatements(database);
   const checkpoint = getSyncCheckpoint(database);
   const generation = checkpoint.generation + (page.isReset ? 1 : 0);
@@ -98,6 +100,7 @@ export async function storeSyncPage(
     }
     statements.upsertCheckpoint.run({
       cursor: page.cursor,
+      appVersion: device.appVersion,
       generation,
       isResetPending: isResetting && page.hasMore,
       lastSyncAt: page.hasMore

@@ -5,6 +5,8 @@ import {integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 export const syncCheckpoints = sqliteTable('sync_checkpoints', {
   id: integer('id').primaryKey(),
   cursor: text('cursor').notNull(),
+  /** The version of the app that stored the content up to `cursor`. */
+  appVersion: text('app_version').notNull(),
   /** Incremented by each reset. */
   generation: integer('generation').notNull(),
   /** Rows of earlier generations remain until the reset's last page. */

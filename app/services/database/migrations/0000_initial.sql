@@ -167,6 +167,7 @@ CREATE TABLE `municipalities` (
 CREATE TABLE `sync_checkpoints` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`cursor` text NOT NULL,
+	`app_version` text NOT NULL,
 	`generation` integer NOT NULL,
 	`is_reset_pending` integer NOT NULL,
 	`last_sync_at` text
