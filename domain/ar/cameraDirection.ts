@@ -8,7 +8,7 @@ export interface DeviceRotation {
 }
 
 /** The direction of the rear camera, relative to magnetic north. */
-export interface CameraVector {
+interface CameraVector {
   east: number;
   north: number;
   up: number;

@@ -9,7 +9,7 @@ export const COMPASS_POINTS = [
   'northWest',
 ] as const;
 
-export type CompassPoint = (typeof COMPASS_POINTS)[number];
+type CompassPoint = (typeof COMPASS_POINTS)[number];
 
 /** `bearingDeg` is in [0, 360). */
 export function getCompassPoint(bearingDeg: number): CompassPoint {

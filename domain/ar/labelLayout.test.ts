@@ -62,7 +62,7 @@ it('keeps the rows when two places swap their order of distance', () => {
   ).toEqual([1, 0]);
 });
 
-it('leaves a row that no longer exists', () => {
+it('moves a label whose previous row no longer exists', () => {
   const places = buildPlaces([90]);
 
   expect(

@@ -2,7 +2,7 @@ import {RADIANS_PER_DEGREE} from '../geo/coordinates';
 import type {PlaceInRange} from './placesInRange';
 import {getBearingDifferenceDeg} from './projection';
 
-export interface LabelGrid {
+interface LabelGrid {
   labelWidth: number;
   focalLength: number;
   rowCount: number;

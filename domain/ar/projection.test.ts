@@ -27,7 +27,7 @@ describe('projectBearing', () => {
 });
 
 describe('projectHorizon', () => {
-  it('lowers the horizon when the camera rises', () => {
+  it('lowers the horizon when the pitch increases', () => {
     expect(projectHorizon(45, FOCAL_LENGTH)).toBeCloseTo(600);
   });
 

@@ -7,7 +7,7 @@ import type {CameraDirection} from './cameraDirection';
 /** The camera reports no field of view. This is the ratio of a 26 mm lens that fills a portrait view. */
 const FOCAL_LENGTH_PER_VIEW_HEIGHT = 0.75;
 /** Beyond this angle from the camera's axis, a label is outside any portrait view. */
-export const MAX_VIEW_ANGLE_DEG = 50;
+const MAX_VIEW_ANGLE_DEG = 50;
 export const OFFSCREEN_OFFSET = 10_000;
 
 export function getFocalLength(viewHeight: number): number {
@@ -39,7 +39,7 @@ export function projectBearing(
   );
 }
 
-/** Returns the vertical offset of the horizon, which sinks as the camera rises. */
+/** Returns the vertical offset of the horizon, which increases with `pitchDeg`. */
 export function projectHorizon(pitchDeg: number, focalLength: number): number {
   'worklet';
   if (Math.abs(pitchDeg) > MAX_VIEW_ANGLE_DEG) return OFFSCREEN_OFFSET;

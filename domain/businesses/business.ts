@@ -5,7 +5,7 @@ import {placeSchema} from '../content/place';
 import {createTextSchema, idSchema} from '../validation/fields';
 import {createPatchSchema} from '../validation/patchSchema';
 
-export const MAX_BUSINESS_PLACE_COUNT = 50;
+const MAX_BUSINESS_PLACE_COUNT = 50;
 
 export const businessInputSchema = z.object({
   name: createTextSchema(1, 200),

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import {creationShape} from '../api/creation';
 import {listQuerySchema} from '../api/listPage';
 import {addDaysToDate, getDayDifference} from '../time/calendarDate';
-import {getTownInstant, getTownTime} from '../time/townTime';
+import {getTownInstant, getTownMidnight, getTownTime} from '../time/townTime';
 import {addFieldIssue} from '../validation/fieldErrors';
 import {dateSchema} from '../validation/fields';
 import type {Period} from '../validation/period';
@@ -19,12 +19,12 @@ export const REPETITION_FREQUENCIES = [
   'monthly',
   'monthlyByWeekday',
 ] as const;
-export const MAX_REPETITION_DAYS = 731;
+const MAX_REPETITION_DAYS = 731;
 /** Which occurrences a PATCH or DELETE affects: one, or also the later ones of its series. */
 export const SERIES_SCOPES = ['this', 'following'] as const;
 export const EVENT_LIST_PERIODS = ['upcoming', 'past'] as const;
 
-export const repetitionSchema = z.object({
+const repetitionSchema = z.object({
   frequency: z.enum(REPETITION_FREQUENCIES),
   /** The last town date on which an occurrence may start. */
   untilDate: dateSchema,
@@ -54,10 +54,7 @@ function validateAllDayPeriod(
 ): void {
   for (const field of ['startsAt', 'endsAt'] as const) {
     const {date} = getTownTime(event[field], timeZone);
-    if (
-      getTownInstant({date, time: '00:00'}, timeZone).toISOString() ===
-      event[field]
-    )
+    if (getTownMidnight(date, timeZone).toISOString() === event[field])
       continue;
     addFieldIssue(
       context,

@@ -22,7 +22,7 @@ export const MAX_NEWS_LINK_COUNT = 10;
 /** Home shows this many items, so sync never keeps fewer. */
 export const LATEST_NEWS_COUNT = 10;
 
-export const contentLinkSchema = z.object({
+const contentLinkSchema = z.object({
   targetType: z.enum(LINK_TARGET_TYPES),
   targetId: idSchema,
 });
@@ -42,5 +42,4 @@ export const newsItemSchema = newsInputSchema.extend({
 });
 
 export type ContentLink = z.output<typeof contentLinkSchema>;
-export type NewsInput = z.output<typeof newsInputSchema>;
 export type NewsItem = z.output<typeof newsItemSchema>;

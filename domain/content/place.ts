@@ -1,13 +1,12 @@
 import * as z from 'zod';
 
-import {type BoundingBox, isWithinMunicipality} from '../geo/boundingBox';
+import type {BoundingBox} from '../geo/boundingBox';
 import {latitudeSchema, longitudeSchema} from '../geo/coordinates';
 import {
   hoursExceptionSchema,
   MAX_HOURS_EXCEPTION_COUNT,
   weeklyHoursSchema,
 } from '../hours/openingHours';
-import {addFieldIssue} from '../validation/fieldErrors';
 import {
   createOptionalSchema,
   createTextSchema,
@@ -15,6 +14,7 @@ import {
   mediaUrlSchema,
   webUrlSchema,
 } from '../validation/fields';
+import {createLocationRule} from '../validation/locationRule';
 import {contentRecordShape} from './contentRecord';
 
 export const PLACE_CATEGORIES = [
@@ -56,15 +56,7 @@ export const placeInputSchema = z.object({
 
 /** Returns `placeInputSchema` with the rule that the place lies in or near `boundingBox`. */
 export function createPlaceInputSchema(boundingBox: BoundingBox) {
-  return placeInputSchema.superRefine(({lat, lon}, context) => {
-    if (isWithinMunicipality({lat, lon}, boundingBox)) return;
-    addFieldIssue(
-      context,
-      ['lat'],
-      {code: 'outside_municipality'},
-      `lat (${lat}) and lon (${lon}) must be within the municipality`,
-    );
-  });
+  return placeInputSchema.superRefine(createLocationRule(boundingBox));
 }
 
 /** The fields that a business may change on its own places. */

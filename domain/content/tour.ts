@@ -14,7 +14,7 @@ export const hotspotSchema = z.object({
   targetSceneId: idSchema,
 });
 
-export const sceneSchema = z.object({
+const sceneSchema = z.object({
   id: idSchema,
   title: createTextSchema(0, 100).default(''),
   imageUrl: mediaUrlSchema,

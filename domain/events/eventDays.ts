@@ -9,12 +9,12 @@ const OVERNIGHT_GRACE_MS = 6 * MS_PER_HOUR;
 type EventPeriod = Pick<TownEvent, 'startsAt' | 'endsAt' | 'isAllDay'>;
 
 /** Inclusive town dates. */
-export interface EventDates {
+interface EventDates {
   firstDate: string;
   lastDate: string;
 }
 
-export interface EventDay<Event> {
+interface EventDay<Event> {
   date: string;
   events: Event[];
 }

@@ -12,7 +12,7 @@ export interface TileAddress {
 }
 
 /** Inclusive tile indices at one zoom level. */
-export interface TileRange {
+interface TileRange {
   minX: number;
   maxX: number;
   minY: number;

@@ -19,7 +19,7 @@ export function findHoursException(
 }
 
 /** Returns the weekly hours that apply on `date`. */
-export function getEffectiveHours(
+function getEffectiveHours(
   schedule: OpeningSchedule,
   date: string,
 ): OpeningHours[] {

@@ -7,13 +7,13 @@ import {createTownDay, type TownDay} from './townDay';
 
 const CLOSING_SOON_MINUTES = 30;
 
-export type OpenStatus =
+type OpenStatus =
   | {state: 'open'}
   | {state: 'closingSoon'; remainingMinutes: number}
   | {state: 'closed'}
   | {state: 'unknown'};
 
-export type OpenStatusEvaluator = (schedule: OpeningSchedule) => OpenStatus;
+type OpenStatusEvaluator = (schedule: OpeningSchedule) => OpenStatus;
 
 /** A date on which intervals begin, and the date on which those past midnight end. */
 interface OpeningDay {

@@ -7,7 +7,7 @@ export const MAX_WEEKLY_INTERVAL_COUNT = 56;
 export const MAX_HOURS_EXCEPTION_COUNT = 400;
 
 /** Monday is weekday 1. When `closes` is not after `opens`, the interval ends on the following day. */
-export const openingHoursSchema = z.object({
+const openingHoursSchema = z.object({
   weekday: z.int().min(1).max(7),
   opens: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   closes: z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/),

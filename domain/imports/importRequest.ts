@@ -30,7 +30,7 @@ export const PLACE_COLUMN_FIELDS = [
 
 const isDryRunSchema = z.boolean().default(false);
 
-export const placeImportOptionsSchema = z.object({
+const placeImportOptionsSchema = z.object({
   kind: z.literal('places'),
   isDryRun: isDryRunSchema,
   /** Applies to the entries that name no known category themselves. */
@@ -41,14 +41,14 @@ export const placeImportOptionsSchema = z.object({
     .default({}),
 });
 
-export const eventImportOptionsSchema = z.object({
+const eventImportOptionsSchema = z.object({
   kind: z.literal('events'),
   isDryRun: isDryRunSchema,
   /** Replaces the categories in the calendar. */
   category: eventInputSchema.shape.category.optional(),
 });
 
-export const routeImportOptionsSchema = z.object({
+const routeImportOptionsSchema = z.object({
   kind: z.literal('routes'),
   isDryRun: isDryRunSchema,
   type: z.enum(ROUTE_TYPES),

@@ -4,7 +4,7 @@ import {routeInputSchema} from '../content/route';
 import {importIssueSchema, rowIssueSchema} from './importIssue';
 import {importTableSchema} from './importTable';
 
-export const importResultSchema = z.object({
+const importResultSchema = z.object({
   createdCount: z.int(),
   updatedCount: z.int(),
   unchangedCount: z.int(),
@@ -18,7 +18,7 @@ export const importResultSchema = z.object({
   table: importTableSchema.optional(),
 });
 
-export const importProgressSchema = z.object({
+const importProgressSchema = z.object({
   phase: z.enum(['waiting', 'reading', 'saving']),
   completedCount: z.int(),
   /** 0 while the number of entries is not known. */
@@ -30,7 +30,7 @@ const failureSchema = z.object({
   error: importIssueSchema,
 });
 
-export const importRunStateSchema = z.discriminatedUnion('status', [
+const importRunStateSchema = z.discriminatedUnion('status', [
   z.object({status: z.literal('running'), progress: importProgressSchema}),
   z.object({status: z.literal('succeeded'), result: importResultSchema}),
   failureSchema,

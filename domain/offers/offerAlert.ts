@@ -1,11 +1,11 @@
 import {OFFER_MAX_DURATION_DAYS} from '../content/offer';
 import {MS_PER_DAY, MS_PER_HOUR} from '../time/durations';
 
-export const OFFER_ALERT_INTERVAL_MS = 6 * MS_PER_HOUR;
+const OFFER_ALERT_INTERVAL_MS = 6 * MS_PER_HOUR;
 const SEEN_OFFER_RETENTION_MS = OFFER_MAX_DURATION_DAYS * MS_PER_DAY;
 
 /** The time at which each offer was last announced or opened, in epoch milliseconds, by offer id. */
-export type SeenOffers = Record<string, number>;
+type SeenOffers = Record<string, number>;
 
 /** Uses the absolute difference, so that an alert under a clock that was far ahead does not suppress all later ones. */
 export function isOfferAlertDue(

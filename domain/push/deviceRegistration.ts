@@ -5,7 +5,7 @@ import {LOCALES} from '../municipality/locale';
 import {PUSH_TOPICS, pushTopicSchema} from './pushMessage';
 
 /** Opaque, and a secret: it is the Bearer token of `GET /push/messages`. */
-export const pushTokenSchema = z.string().regex(/^[\w.:+/=~-]{16,512}$/);
+const pushTokenSchema = z.string().regex(/^[\w.:+/=~-]{16,512}$/);
 
 /** The body of `POST /devices`. It replaces the device's previous registration. */
 export const deviceRegistrationSchema = z.object({

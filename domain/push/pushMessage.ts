@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const PUSH_TOPICS = ['news', 'events', 'warnings'] as const;
-export const MAX_POLL_WAIT_SECONDS = 60;
+const MAX_POLL_WAIT_SECONDS = 60;
 
 export const pushTopicSchema = z.enum(PUSH_TOPICS);
 

@@ -12,7 +12,7 @@ import {reportCategorySchema} from './reportInput';
 import {reportStatusSchema} from './reportStatus';
 
 export const NEARBY_REPORT_RADIUS_M = 75;
-/** A grid of about 22 m: enough to recognise a street lamp, too coarse for a front door. */
+/** A grid of about 22 m: fine enough to recognise a duplicate, too coarse to identify an address. */
 const GRID_CELLS_PER_DEGREE = 5000;
 
 /** All that a device other than the reporter's learns: the position is approximate, and `createdAt` is a town midnight. */

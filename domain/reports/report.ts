@@ -31,11 +31,11 @@ export const ownReportSchema = privateReportSchema.extend({
   history: z.array(historyEntrySchema),
 });
 
-export const subscribedReportSchema = publicReportSchema.extend({
+const subscribedReportSchema = publicReportSchema.extend({
   relation: z.literal('subscriber'),
 });
 
-export const deviceReportSchema = z.discriminatedUnion('relation', [
+const deviceReportSchema = z.discriminatedUnion('relation', [
   ownReportSchema,
   subscribedReportSchema,
 ]);

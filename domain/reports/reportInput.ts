@@ -1,19 +1,15 @@
 import * as z from 'zod';
 
 import {deviceIdSchema} from '../auth/deviceIdentity';
-import {
-  type BoundingBox,
-  isWithinMunicipality,
-  MUNICIPALITY_MARGIN_M,
-} from '../geo/boundingBox';
-import {type Coordinates, coordinatesSchema} from '../geo/coordinates';
+import type {BoundingBox} from '../geo/boundingBox';
+import {coordinatesSchema} from '../geo/coordinates';
 import {LOCALES} from '../municipality/locale';
-import {addFieldIssue} from '../validation/fieldErrors';
 import {
   createOptionalSchema,
   createTextSchema,
   emailSchema,
 } from '../validation/fields';
+import {createLocationRule} from '../validation/locationRule';
 
 export const REPORT_CATEGORIES = [
   'damage',
@@ -23,9 +19,9 @@ export const REPORT_CATEGORIES = [
   'suggestion',
   'other',
 ] as const;
-export const DESCRIPTION_MIN_LENGTH = 10;
+const DESCRIPTION_MIN_LENGTH = 10;
 export const DESCRIPTION_MAX_LENGTH = 1000;
-export const CONTACT_NAME_MAX_LENGTH = 100;
+const CONTACT_NAME_MAX_LENGTH = 100;
 export const MAX_REPORT_PHOTO_COUNT = 3;
 export const REPORT_PHOTO_MAX_SIDE_PX = 1600;
 export const REPORT_PHOTO_MAX_BYTES = 2 * 1024 * 1024;
@@ -54,22 +50,9 @@ const reportInputSchema = reportFormSchema.extend({
 });
 
 export type ReportCategory = (typeof REPORT_CATEGORIES)[number];
-export type ReportForm = z.output<typeof reportFormSchema>;
 export type ReportInput = z.output<typeof reportInputSchema>;
 
-function createLocationRule(boundingBox: BoundingBox) {
-  return ({lat, lon}: Coordinates, context: z.RefinementCtx): void => {
-    if (isWithinMunicipality({lat, lon}, boundingBox)) return;
-    addFieldIssue(
-      context,
-      ['lat'],
-      {code: 'outside_municipality'},
-      `Outside the municipality: lat (${lat}) and lon (${lon}) must be within ${MUNICIPALITY_MARGIN_M} m of its bounding box`,
-    );
-  };
-}
-
-/** Returns the schema of the report form. A location outside the municipality is an error of the field `lat`. */
+/** Returns the schema of the report form. */
 export function createReportFormSchema(boundingBox: BoundingBox) {
   return reportFormSchema.superRefine(createLocationRule(boundingBox));
 }

@@ -9,7 +9,7 @@ export const STAFF_SET_STATUSES = [
 /** The statuses of a report on the server. */
 export const REPORT_STATUSES = ['submitted', ...STAFF_SET_STATUSES] as const;
 /** The statuses of a report that exists only on the phone. */
-export const UNSENT_STATUSES = ['draft', 'queued'] as const;
+const UNSENT_STATUSES = ['draft', 'queued'] as const;
 
 export const reportStatusSchema = z.enum(REPORT_STATUSES);
 

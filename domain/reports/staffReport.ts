@@ -19,7 +19,7 @@ export const MAX_REPORT_PIN_COUNT = 5000;
 
 const staffTextSchema = createTextSchema(1, STAFF_TEXT_MAX_LENGTH);
 
-export const inboxReportSchema = privateReportSchema.extend({
+const inboxReportSchema = privateReportSchema.extend({
   /** The reporter plus each subscribed device. */
   affectedCount: z.int(),
 });
@@ -45,7 +45,7 @@ export const inboxPageSchema = createListPageSchema(inboxReportSchema).extend({
   counts: z.record(reportStatusSchema, z.int()),
 });
 
-export const reportPinSchema = privateReportSchema.pick({
+const reportPinSchema = privateReportSchema.pick({
   id: true,
   referenceNumber: true,
   category: true,

@@ -5,12 +5,12 @@ import type {RouteLine, RoutePoint} from './routeLine';
 /** Drawings are SVG paths in a square of this side, so that a coordinate is also a percentage. */
 export const DRAWING_SIZE = 100;
 const MAX_DRAWN_POINT_COUNT = 250;
-/** Keeps a nearly flat route from looking mountainous. */
+/** Limits the vertical exaggeration of a nearly flat route. */
 const MIN_ELEVATION_SPAN_M = 50;
 /** The area stays visible below the lowest point. */
 const PROFILE_HEIGHT = 0.8 * DRAWING_SIZE;
 
-export interface DrawingPoint {
+interface DrawingPoint {
   x: number;
   y: number;
 }

@@ -9,7 +9,7 @@ import {
   type RoutePoint,
 } from './routeLine';
 
-export const OFF_ROUTE_DISTANCE_M = 50;
+const OFF_ROUTE_DISTANCE_M = 50;
 /** Legs whose distances from the user differ by less than this are indistinguishable by GPS. */
 const LEG_AMBIGUITY_M = 25;
 // The cost of each metre of movement along the route, relative to a metre of distance from it. Moving backward costs

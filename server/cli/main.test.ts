@@ -5,7 +5,9 @@ import {buildPlace} from '@townbell/domain/testing/builders';
 import {beforeEach, describe, expect, it} from 'vitest';
 
 import {writeMunicipalityFile} from '../testing/municipalityFile';
+import {createReport} from '../testing/reportRequests';
 import {seedItems} from '../testing/seedItems';
+import {createDeviceClient, signInAsStaff} from '../testing/signIn';
 import {createTestServer, type TestServer} from '../testing/testServer';
 
 let server: TestServer;
@@ -49,6 +51,33 @@ describe('admin', () => {
     expect(
       (await server.anonymous.post('/auth/business', {accessCode})).statusCode,
     ).toBe(200);
+  });
+
+  it('adds an account that staff list then prints', async () => {
+    await runAdmin(
+      'staff add --email Clerk@town.example --name Clerk --role editor',
+    );
+
+    expect(JSON.parse(await runAdmin('staff list --json'))).toMatchObject([
+      {email: 'clerk@town.example', role: 'editor'},
+    ]);
+  });
+
+  it('ends the session of a removed account', async () => {
+    const editor = await signInAsStaff(server, 'editor');
+    const {email} = (await editor.get('/auth/session')).json();
+
+    await runAdmin(`staff remove --email ${email}`);
+
+    expect((await editor.get('/auth/session')).statusCode).toBe(401);
+  });
+
+  it('prints the reports as CSV and nothing else', async () => {
+    await createReport(createDeviceClient(server));
+
+    expect(await runAdmin('export reports')).toMatch(
+      /^\uFEFF"referenceNumber",.*\r\n"#2027-0001",.*\r\n$/,
+    );
   });
 
   it('names an unknown place and exits with 1', async () => {

@@ -1,6 +1,6 @@
 import type {Command} from 'commander';
 
-import {createSearchCondition} from '../database/keyset';
+import {createSearchCondition} from '../database/searchCondition';
 import {selectItems} from '../modules/content/contentQueries';
 import {contentItems} from '../modules/content/schema';
 import {formatTable} from './formatTable';

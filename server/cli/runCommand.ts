@@ -8,7 +8,7 @@ import {closeDatabase, openDatabase} from '../database/database';
 import {migrateDatabase} from '../database/migrateDatabase';
 import {createLogger} from '../logger';
 
-export interface CommandOutput {
+interface CommandOutput {
   /** Printed with `--json`. */
   json: unknown;
   text: string;

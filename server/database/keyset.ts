@@ -1,7 +1,6 @@
 import type {ListPage, ListQuery} from '@townbell/domain/api/listPage';
-import {getSearchTerms} from '@townbell/domain/search/searchText';
 import {idSchema, instantSchema} from '@townbell/domain/validation/fields';
-import {and, asc, type Column, desc, like, type SQL, sql} from 'drizzle-orm';
+import {asc, type Column, desc, type SQL, sql} from 'drizzle-orm';
 import * as z from 'zod';
 
 import {createFieldError} from '../http/ApiError';
@@ -15,7 +14,7 @@ export interface KeysetOrder {
 
 type SortKey = [sortValue: string | Date, id: string];
 
-export interface Keyset {
+interface Keyset {
   /** Selects the rows after the cursor. */
   condition: SQL | undefined;
   orderBy: SQL[];
@@ -79,14 +78,4 @@ export function createKeyset(
       };
     },
   };
-}
-
-/** Selects the rows whose `searchKeyColumn`, written with `createSearchKey`, contains every term of `search`. */
-export function createSearchCondition(
-  searchKeyColumn: Column,
-  search = '',
-): SQL | undefined {
-  return and(
-    ...getSearchTerms(search).map(term => like(searchKeyColumn, `%${term}%`)),
-  );
 }

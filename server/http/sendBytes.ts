@@ -1,6 +1,6 @@
 import type {FastifyReply} from 'fastify';
 
-export interface BytesResponse {
+interface BytesResponse {
   bytes: Buffer;
   contentType: string;
   cacheControl: string;

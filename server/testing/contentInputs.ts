@@ -8,7 +8,7 @@ import {
   buildTour,
 } from '@townbell/domain/testing/builders';
 
-export interface ContentReferences {
+interface ContentReferences {
   placeId: string;
   imageUrl: string;
   /** A 2:1 image. */

@@ -9,7 +9,7 @@ import {createTestDatabase} from './testDatabase';
 
 const TEST_SESSION_SECRET = 'test-session-secret-of-sufficient-length';
 
-export interface TestServerOptions extends Partial<
+interface TestServerOptions extends Partial<
   Omit<ServerOptions, 'database' | 'clock' | 'logger'>
 > {
   /** Another test server's `databaseUrl`, for a second instance on its database. */

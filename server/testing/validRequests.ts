@@ -22,14 +22,14 @@ import {createDeviceClient, signInAsBusiness, signInAsStaff} from './signIn';
 import {createTestClient, type TestClient} from './testClient';
 import type {TestServer} from './testServer';
 
-export interface RequestParts {
+interface RequestParts {
   path?: Record<string, unknown>;
   query?: Record<string, unknown>;
   /** In a multipart body, a Blob is a file and any other value is JSON. */
   body?: unknown;
 }
 
-export interface ValidRequest extends RequestParts {
+interface ValidRequest extends RequestParts {
   client: TestClient;
 }
 

@@ -3,7 +3,8 @@ import type {Business} from '@townbell/domain/businesses/business';
 import {and, eq} from 'drizzle-orm';
 
 import type {Queryable} from '../../database/database';
-import {createKeyset, createSearchCondition} from '../../database/keyset';
+import {createKeyset} from '../../database/keyset';
+import {createSearchCondition} from '../../database/searchCondition';
 import {createNotFoundError} from '../../http/ApiError';
 import {findItems} from '../content/contentQueries';
 import {businesses} from './schema';

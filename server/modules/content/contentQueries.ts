@@ -7,11 +7,8 @@ import {and, eq, type SQL, sql} from 'drizzle-orm';
 
 import {equalsAny} from '../../database/columns';
 import type {Queryable} from '../../database/database';
-import {
-  createKeyset,
-  createSearchCondition,
-  type KeysetOrder,
-} from '../../database/keyset';
+import {createKeyset, type KeysetOrder} from '../../database/keyset';
+import {createSearchCondition} from '../../database/searchCondition';
 import {createNotFoundError} from '../../http/ApiError';
 import {contentItems} from './schema';
 
@@ -58,7 +55,7 @@ export async function getItem<Type extends ContentType>(
   return item;
 }
 
-export interface ItemListOptions extends ListQuery {
+interface ItemListOptions extends ListQuery {
   condition?: SQL;
   direction?: KeysetOrder['direction'];
 }

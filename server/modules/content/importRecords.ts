@@ -9,7 +9,7 @@ import type {ContentTransaction} from './writeContent';
 /** The two fields form one schedule, so an edit of either protects both. */
 const SCHEDULE_FIELDS = ['hours', 'hoursExceptions'];
 
-export type ImportRecord = typeof importRecords.$inferSelect;
+type ImportRecord = typeof importRecords.$inferSelect;
 export type Provenance = Pick<
   typeof importRecords.$inferInsert,
   'id' | 'source' | 'sourceKey' | 'openingHoursExpression'

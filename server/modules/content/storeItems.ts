@@ -19,7 +19,7 @@ export type ItemDraft<Type extends ContentType> = Omit<
   'updatedAt'
 > & {id: string};
 
-export interface StoredItem<Type extends ContentType> {
+interface StoredItem<Type extends ContentType> {
   item: ContentByType[Type];
   previousItem: ContentByType[Type] | undefined;
   /** False when the draft equals the stored item, which then keeps its `updatedAt` and its revision. */

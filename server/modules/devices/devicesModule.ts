@@ -8,8 +8,8 @@ import type {ServerModule} from '../ServerModule';
 import {deleteDeviceData} from './deleteDeviceData';
 import {registerDevice} from './registerDevice';
 
-/** Loose, because a carrier can put a whole town behind one address. */
-const ADDRESS_THROTTLE: ThrottleRule = {
+/** The limit is high, because a mobile carrier can put a whole town behind one IP address. */
+const IP_ADDRESS_THROTTLE: ThrottleRule = {
   name: 'device-registration',
   maxAttemptCount: 20_000,
   windowMs: MS_PER_HOUR,
@@ -28,7 +28,7 @@ export const devicesModule: ServerModule = {
         },
       },
       async (request, reply) => {
-        await countAttempt(context, ADDRESS_THROTTLE, request.ip);
+        await countAttempt(context, IP_ADDRESS_THROTTLE, request.ip);
         await registerDevice(
           context,
           getCaller(request, ['device']).deviceSecretHash,

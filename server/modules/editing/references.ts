@@ -10,7 +10,7 @@ import {contentItems} from '../content/schema';
 import {images} from '../media/schema';
 import {MEDIA_PATH_PREFIX} from '../media/storeImage';
 
-export interface Reference {
+interface Reference {
   fieldPath: string;
   targetType: ContentType | 'image';
   targetId: string;

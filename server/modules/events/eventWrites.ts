@@ -28,7 +28,7 @@ import {
   saveEditedItem,
 } from '../editing/editItems';
 
-export interface EventSelection {
+interface EventSelection {
   id: string;
   scope: SeriesScope;
 }

@@ -14,7 +14,7 @@ import {
   buildOsmNode,
   buildTrack,
 } from './testing/importFiles';
-import {listStored} from './testing/runImport';
+import {listStoredItems} from './testing/runImport';
 
 const PLACES = buildGeoJson(buildOsmNode(1));
 
@@ -57,7 +57,9 @@ describe('POST /imports', () => {
       status: 'succeeded',
       result: {createdCount: 1},
     });
-    expect(await listStored(server, 'place')).toMatchObject([{id: 'osm-n1'}]);
+    expect(await listStoredItems(server, 'place')).toMatchObject([
+      {id: 'osm-n1'},
+    ]);
   });
 
   it('reports an unreadable file with a code and its parameters', async () => {
@@ -126,7 +128,7 @@ describe('POST /imports/gpx', () => {
       route: {name: 'Ridge walk', lengthKm: 1.2},
       warnings: [{code: 'elevation_missing'}],
     });
-    expect(await listStored(server, 'route')).toEqual([]);
+    expect(await listStoredItems(server, 'route')).toEqual([]);
   });
 
   it('reports a file without a track', async () => {

@@ -4,7 +4,7 @@ import {createTransport} from 'nodemailer';
 /** nodemailer's defaults of up to 10 minutes would hold up the queued mail behind a stalled connection. */
 const SMTP_TIMEOUT_MS = 30 * MS_PER_SECOND;
 
-export interface MailAttachment {
+interface MailAttachment {
   filename: string;
   contentType: string;
   content: Buffer;

@@ -8,7 +8,7 @@ const JPEG_QUALITY = 80;
 /** The file type box of HEIC and HEIF files, at byte 4. */
 const HEIC_SIGNATURE = /^ftyp(hei[cxms]|hev[cx]|m[is]f1)/;
 
-export interface EncodedImage {
+interface EncodedImage {
   bytes: Buffer;
   width: number;
   height: number;

@@ -43,7 +43,7 @@ describe('POST /media', () => {
     });
   });
 
-  it('turns a photo upright and removes its metadata', async () => {
+  it('applies the EXIF orientation of a photo and removes its metadata', async () => {
     const photo = await sharp(await buildJpeg({width: 64, height: 32}))
       .withMetadata({orientation: 6})
       .toBuffer();
@@ -107,7 +107,7 @@ describe('POST /media', () => {
   });
 });
 
-describe('the cleanup job', () => {
+describe('deleteUnusedImagesJob', () => {
   it.each([
     {ageDays: 8, isUsed: false, expectedStatus: 404},
     {ageDays: 8, isUsed: true, expectedStatus: 200},

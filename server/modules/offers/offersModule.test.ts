@@ -95,7 +95,7 @@ describe('a draft', () => {
     ).toBe(404);
   });
 
-  it('leaves the phones if it was active', async () => {
+  it('is removed from sync if it was active', async () => {
     await postOffer();
     const replica = await new SyncReplica().pullAllPages(server);
 
@@ -185,7 +185,7 @@ describe('staff', () => {
   });
 });
 
-describe('the ending job', () => {
+describe('endExpiredOffersJob', () => {
   it('ends only expired offers, also when two instances run it at once', async () => {
     await postOffer({id: 'expired', endsAt: '2027-05-13T00:00:00Z'});
     await postOffer({id: 'current', endsAt: '2027-05-14T00:00:00Z'});

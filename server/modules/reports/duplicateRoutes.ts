@@ -17,7 +17,7 @@ import {
 } from './duplicateReports';
 import {reportParamsSchema} from './reportQueries';
 
-const ADDRESS_THROTTLE: ThrottleRule = {
+const IP_ADDRESS_THROTTLE: ThrottleRule = {
   name: 'report-subscription',
   maxAttemptCount: 600,
   windowMs: MS_PER_HOUR,
@@ -54,7 +54,7 @@ export function registerDuplicateRoutes(
       },
     },
     async request => {
-      await countAttempt(context, ADDRESS_THROTTLE, request.ip);
+      await countAttempt(context, IP_ADDRESS_THROTTLE, request.ip);
       return subscribeToReport(
         context,
         request.params.id,

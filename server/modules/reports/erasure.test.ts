@@ -58,7 +58,7 @@ it('keeps the report and records the erasure in its history', async () => {
   });
 });
 
-it("leaves another device's reports when a device deletes its data", async () => {
+it("keeps another device's reports when a device deletes its data", async () => {
   await createReport(createDeviceClient(server), contact);
 
   await device.delete('/devices/me');

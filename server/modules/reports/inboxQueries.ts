@@ -11,7 +11,8 @@ import {and, count, desc, eq, inArray, or, type SQL} from 'drizzle-orm';
 
 import {equalsAny} from '../../database/columns';
 import type {Queryable} from '../../database/database';
-import {createKeyset, createSearchCondition} from '../../database/keyset';
+import {createKeyset} from '../../database/keyset';
+import {createSearchCondition} from '../../database/searchCondition';
 import {getHistory, getReport} from './reportQueries';
 import {toInboxReport, toStaffReport} from './reportViews';
 import {reports, reportSubscriptions} from './schema';

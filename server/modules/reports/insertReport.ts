@@ -22,7 +22,7 @@ const THUMBNAIL_MAX_SIDE_PX = 400;
 /** Anyone can send a report, and an interlaced file of a few kilobytes decodes to as much as 8 bytes a pixel. */
 const MAX_BUFFERED_PIXEL_COUNT = 2 * REPORT_PHOTO_MAX_SIDE_PX ** 2;
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   full: Buffer;
   thumbnail: Buffer;
 }

@@ -16,7 +16,7 @@ const MULTIPART_LIMITS = {
   parts: MAX_REPORT_PHOTO_COUNT + 2,
 };
 
-export interface ReportUpload {
+interface ReportUpload {
   /** Parsed JSON that is not validated yet. */
   report: unknown;
   photos: Buffer[];

@@ -22,7 +22,7 @@ import {getHistory} from './reportQueries';
 import {toOwnReport} from './reportViews';
 import {submitReport} from './submitReport';
 
-/** Loose, because a carrier can put a whole town behind one address, also on the morning after a storm. */
+/** The limit is high, because a mobile carrier can put a whole town behind one IP address. */
 export const SUBMISSION_THROTTLE: ThrottleRule = {
   name: 'report-submission',
   maxAttemptCount: 600,

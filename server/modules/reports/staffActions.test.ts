@@ -57,7 +57,7 @@ it('rejects a status that staff cannot set', async () => {
   expect((await patchReport({status: 'submitted'})).statusCode).toBe(400);
 });
 
-it('shows an internal note to staff and leaves no trace of it for the reporter', async () => {
+it("shows an internal note to staff and does not change the reporter's response", async () => {
   server.clock.advanceBy(1000);
 
   const response = await staff.post(`/reports/${report.id}/notes`, {

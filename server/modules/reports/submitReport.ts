@@ -13,7 +13,7 @@ import {encodeReportPhoto, insertReport, type NewReport} from './insertReport';
 import {sendNewReportMailJob} from './mailJobs';
 import {type ReportRow, reports} from './schema';
 
-export interface Submission {
+interface Submission {
   report: ReportRow;
   /** False if the device had already sent this `localId`. */
   isNew: boolean;

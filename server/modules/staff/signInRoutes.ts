@@ -20,7 +20,7 @@ const EMAIL_THROTTLE: ThrottleRule = {
   windowMs: THROTTLE_WINDOW_MS,
 };
 /** Covers requests and verifications. A whole town hall shares one address. */
-const ADDRESS_THROTTLE: ThrottleRule = {
+const IP_ADDRESS_THROTTLE: ThrottleRule = {
   name: 'staff-sign-in',
   maxAttemptCount: 200,
   windowMs: THROTTLE_WINDOW_MS,
@@ -38,7 +38,7 @@ export function registerSignInRoutes(api: Api, context: ServerContext): void {
       },
     },
     async ({body: {email}, ip}, reply) => {
-      await countAttempt(context, ADDRESS_THROTTLE, ip);
+      await countAttempt(context, IP_ADDRESS_THROTTLE, ip);
       await countAttempt(context, EMAIL_THROTTLE, email);
       await runTransaction(context.database, transaction =>
         context.jobQueue.enqueue(transaction, sendSignInCodeJob, {email}),
@@ -58,7 +58,7 @@ export function registerSignInRoutes(api: Api, context: ServerContext): void {
       },
     },
     async ({body: {email, code}, ip}) => {
-      await countAttempt(context, ADDRESS_THROTTLE, ip);
+      await countAttempt(context, IP_ADDRESS_THROTTLE, ip);
       const id = await redeemSignInCode(context, email, code);
       if (id === undefined)
         throw new ApiError(

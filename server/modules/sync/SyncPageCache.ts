@@ -17,7 +17,7 @@ const MIN_COMPRESSED_BYTES = 1024;
 
 const compress = promisify(gzip);
 
-export interface EncodedPage {
+interface EncodedPage {
   json: Buffer;
   /** Null for a page that is too small to gain from compression. */
   gzip: Buffer | null;

@@ -30,7 +30,7 @@ function createWindowCondition(type: ContentType, now: Date): SQL {
   }
 }
 
-export interface PublishOptions {
+interface PublishOptions {
   type: ContentType;
   ids: readonly string[];
   /** The highest revision in use. */

@@ -106,7 +106,7 @@ describe('sync loses nothing', () => {
     await expectReplicaToConverge();
   });
 
-  it('when 60 rows of one transaction straddle a page boundary', async () => {
+  it('when 60 rows of one transaction span a page boundary', async () => {
     await seedPlaces(SYNC_PAGE_SIZE - 30);
     await seedPlaces(60);
 

@@ -131,7 +131,7 @@ describe('sync windows', () => {
     expect(await downloadItems(server, 'news')).toHaveLength(12);
   });
 
-  it('take an older news item back in when one of the latest ten is deleted', async () => {
+  it('include an older news item again when one of the latest ten is deleted', async () => {
     const [latestItem, ...remainingItems] = await seedNews(11, 100);
 
     await (await signInAsStaff(server)).delete(`/news/${latestItem!.id}`);

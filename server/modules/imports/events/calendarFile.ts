@@ -8,7 +8,7 @@ const FOLD_INSIDE_CHARACTER = /(\r?\n[ \t])([\x80-\xbf]+)/g;
 /** Exchange can close the quotes of a TZID after the property's value. */
 const MISPLACED_QUOTE = /(;TZID="[^"\n]*):(\d{8}T\d{6})"$/gm;
 
-/** The text of one component. Each is parsed alone, so that a malformed event costs only itself. */
+/** The text of one component. Each is parsed alone, so that a malformed event does not fail the others. */
 export interface CalendarBlock {
   lineNumber: number;
   text: string;

@@ -7,7 +7,7 @@ import {ImportError} from '../importIssues';
 import {type CalendarBlock, findRawValue, parseBlock} from './calendarFile';
 
 /** Converts a wall-clock time in some time zone to epoch milliseconds. */
-export type ResolveInstant = (wallClock: ICAL.Time) => number;
+type ResolveInstant = (wallClock: ICAL.Time) => number;
 
 /** A DATE or DATE-TIME value. Recurrences are expanded on `wallClock`, so that they follow daylight saving. */
 export interface CalendarTime {
@@ -32,7 +32,7 @@ export function getCalendarDate({wallClock}: CalendarTime): string {
   return wallClock.toString().slice(0, 10);
 }
 
-export function createIanaResolver(timeZone: string): ResolveInstant {
+function createIanaResolver(timeZone: string): ResolveInstant {
   return wallClock => {
     const text = wallClock.toString();
     const townTime = {

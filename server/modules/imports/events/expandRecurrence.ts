@@ -18,7 +18,7 @@ export function createStepBudget(): StepBudget {
   return {remainingStepCount: MAX_FILE_STEP_COUNT};
 }
 
-export interface ExpansionWindow {
+interface ExpansionWindow {
   /** Earlier starts are not returned. */
   fromMs: number;
   untilMs: number;

@@ -5,7 +5,7 @@ import {startCalendarServer} from '../testing/calendarServer';
 import {downloadCalendar} from './downloadCalendar';
 
 describe('downloadCalendar', () => {
-  it('gives up on a body that never ends', async () => {
+  it('times out on a body that never ends', async () => {
     const url = await startCalendarServer((_request, response) =>
       response.write('BEGIN:VCALENDAR'),
     );

@@ -4,7 +4,7 @@ import {buildMunicipalityConfig} from '../../../testing/fakes';
 import {createTestServer} from '../../../testing/testServer';
 import {startCalendarServer} from '../testing/calendarServer';
 import {buildCalendar, buildVEvent} from '../testing/importFiles';
-import {editStored, listStored} from '../testing/runImport';
+import {editStoredItems, listStoredItems} from '../testing/runImport';
 import {readEventFeedsJob} from './importFeed';
 
 /** Returns a server that has read a feed with one concert. */
@@ -21,7 +21,7 @@ async function setUpFeed() {
   async function readFeed(body: string, statusCode = 200) {
     answer = {statusCode, body};
     await readEventFeedsJob.run(server.context);
-    return listStored(server, 'event');
+    return listStoredItems(server, 'event');
   }
   return {
     server,
@@ -45,7 +45,7 @@ describe('readEventFeedsJob', () => {
 
   it('cancels an edited event that left the feed', async () => {
     const {server, readFeed} = await setUpFeed();
-    await editStored(server, 'event', {description: 'Bring a blanket.'});
+    await editStoredItems(server, 'event', {description: 'Bring a blanket.'});
 
     expect(await readFeed(buildCalendar())).toMatchObject([
       {description: 'Bring a blanket.', isCancelled: true},

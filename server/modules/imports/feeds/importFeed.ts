@@ -43,7 +43,7 @@ export async function importFeed(
   return storeFeed(context, feed, await readFeed(context, feed), settings);
 }
 
-/** Leaves an event that several feeds list to the first of them, so that its category does not alternate. */
+/** Assigns an event that several feeds list to the first of them, so that its category does not alternate. */
 function excludeGroups(
   calendar: ParsedCalendar,
   groupIds: Set<string>,

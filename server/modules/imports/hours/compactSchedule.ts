@@ -19,7 +19,7 @@ function getDayKey({intervals}: DayHours): string {
 }
 
 /** Returns the weekly hours of days that repeat every seven days. */
-export function getWeeklyHours(days: DayHours[]): OpeningHours[] {
+function getWeeklyHours(days: DayHours[]): OpeningHours[] {
   return days
     .slice(0, DAYS_PER_WEEK)
     .sort((left, right) => left.weekday - right.weekday)

@@ -11,9 +11,9 @@ import type {DayHours} from './compactSchedule';
 /** Days evaluated on either side, so that no interval of the period is cut at its edge. */
 const MARGIN_DAY_COUNT = 2;
 
-export type EmptyDay = Omit<DayHours, 'intervals'>;
+export type CalendarDay = Omit<DayHours, 'intervals'>;
 
-export function listDays(startDate: string, dayCount: number): EmptyDay[] {
+export function listDays(startDate: string, dayCount: number): CalendarDay[] {
   return Array.from({length: dayCount}, (_, index) => {
     const date = addDaysToDate(startDate, index);
     return {date, weekday: getWeekday(date)};
@@ -49,7 +49,7 @@ function mergeRanges(ranges: {start: number; end: number}[]) {
 export function evaluateDays(
   rules: OpeningHoursRules,
   startDate: string,
-  period: EmptyDay[],
+  period: CalendarDay[],
 ): DayHours[] | null {
   const openIntervals = rules.getOpenIntervals(
     getLocalMidnight(addDaysToDate(startDate, -MARGIN_DAY_COUNT)),

@@ -2,7 +2,11 @@ import {afterEach, describe, expect, it, vi} from 'vitest';
 
 import {createTestServer} from '../../../testing/testServer';
 import {buildGeoJson, buildOsmNode} from '../testing/importFiles';
-import {editStored, listStored, runImport} from '../testing/runImport';
+import {
+  editStoredItems,
+  listStoredItems,
+  runImport,
+} from '../testing/runImport';
 import {extendHoursJob} from './extendHoursJob';
 
 async function importHours(expression: string) {
@@ -23,7 +27,7 @@ describe('imported hours', () => {
 
     const server = await importHours('Su 02:30-05:00; Dec 24 off');
 
-    expect(await listStored(server, 'place')).toMatchObject([
+    expect(await listStoredItems(server, 'place')).toMatchObject([
       {
         hours: [{weekday: 7, opens: '02:30', closes: '05:00'}],
         hoursExceptions: [],
@@ -37,21 +41,21 @@ describe('imported hours', () => {
 
     await extendHoursJob.run(server.context);
 
-    expect(await listStored(server, 'place')).toMatchObject([
+    expect(await listStoredItems(server, 'place')).toMatchObject([
       {hoursExceptions: [{startDate: '2028-12-24'}]},
     ]);
   });
 
-  it('are left alone by the job after an edit', async () => {
+  it('are not changed by the job after an edit', async () => {
     const server = await importHours('Mo-Su 09:00-18:00; Dec 24 off');
-    await editStored(server, 'place', {
+    await editStoredItems(server, 'place', {
       hours: [{weekday: 1, opens: '10:00', closes: '12:00'}],
     });
-    const editedPlaces = await listStored(server, 'place');
+    const editedPlaces = await listStoredItems(server, 'place');
     server.clock.setNow('2028-02-01T03:20Z');
 
     await extendHoursJob.run(server.context);
 
-    expect(await listStored(server, 'place')).toEqual(editedPlaces);
+    expect(await listStoredItems(server, 'place')).toEqual(editedPlaces);
   });
 });

@@ -34,7 +34,7 @@ async function storeSchedules(
   );
 }
 
-/** Regenerates imported hours from their expressions. They change once a month; a daily run makes up for a missed one. */
+/** Regenerates imported hours from their expressions. They change once a month; running daily covers a missed run. */
 export const extendHoursJob: ScheduledJob = {
   name: 'extend-imported-hours',
   cron: '20 4 * * *',

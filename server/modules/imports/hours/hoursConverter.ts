@@ -13,9 +13,9 @@ import OpeningHoursRules from 'opening_hours';
 import {createImportIssue, getErrorMessage} from '../importIssues';
 import type {ParseContext} from '../parsing/parsedFile';
 import {compactSchedule} from './compactSchedule';
-import {type EmptyDay, evaluateDays, listDays} from './evaluateDays';
+import {type CalendarDay, evaluateDays, listDays} from './evaluateDays';
 
-/** Counted from the eve of the current month, this covers the next 12 months on each day of that month. */
+/** Counted from the last day of the previous month, this covers the next 12 months on each day of the current one. */
 const PERIOD_DAY_COUNT = 399;
 const WEEK_DAY_COUNT = 7;
 const MAX_EXPRESSION_LENGTH = 1000;
@@ -38,7 +38,7 @@ export type ConvertHours = (expression: string) => HoursConversion;
 function evaluateRules(
   rules: OpeningHoursRules,
   startDate: string,
-  period: EmptyDay[],
+  period: CalendarDay[],
 ): OpeningSchedule | ImportIssueCode {
   const warningTypes = rules.getStructuredWarnings().map(({type}) => type);
   if (warningTypes.some(type => GUESS_WARNING_TYPES.has(type)))

@@ -24,7 +24,7 @@ export interface ParseContext {
 export type SourceLocation = Pick<RowIssue, 'sourcePosition' | 'label'>;
 export type AddWarning = (issue: ImportIssue) => void;
 
-export interface ImportItem<Input> {
+interface ImportItem<Input> {
   /** Derived from the source, so that a repeated import yields the same id. */
   id: string;
   input: Input;

@@ -19,7 +19,7 @@ const TIMEOUT_MS = 5 * MS_PER_MINUTE;
 const MAX_HEAP_MB = 1024;
 const MAX_ERROR_OUTPUT_LENGTH = 4000;
 
-/** The parser lies beside this module, both in the source and in the build. */
+/** The parser's entry point is in this module's directory, both in the source and in the build. */
 function startParserProcess(): ChildProcess {
   const extension = extname(import.meta.url);
   const loaderArguments =

@@ -1,7 +1,7 @@
 import type {Coordinates} from '@townbell/domain/geo/coordinates';
 
 import {ImportError} from '../importIssues';
-import {geometryLinesSchema} from './geoJsonFeatures';
+import {geometryLinesSchema} from './geometrySchema';
 
 interface Anchor {
   position: Coordinates;

@@ -2,8 +2,8 @@ import type {PlaceCategory} from '@townbell/domain/content/place';
 
 import {ImportError} from '../importIssues';
 
-export type OsmTags = Partial<Record<string, string>>;
-type Classification = PlaceCategory | 'clutter';
+type OsmTags = Partial<Record<string, string>>;
+type Classification = PlaceCategory | 'excluded';
 
 /** Space-separated values by classification; `*` stands for every other value. Earlier keys take precedence. */
 const TAG_RULES: Record<string, Partial<Record<Classification, string>>> = {
@@ -24,14 +24,14 @@ const TAG_RULES: Record<string, Partial<Record<Classification, string>>> = {
     business:
       'animal_boarding bank boat_rental bureau_de_change car_rental car_wash casino cinema coworking_space ' +
       'dancing_school dentist doctors driving_school internet_cafe language_school studio vehicle_inspection veterinary',
-    clutter:
+    excluded:
       'bench bicycle_parking clock grit_bin hunting_stand letter_box motorcycle_parking parking_entrance ' +
       'parking_space post_box shelter telephone vending_machine waste_basket waste_disposal',
   },
   shop: {
     business:
       'beauty car_repair copyshop dry_cleaning funeral_directors hairdresser laundry massage tailor tattoo travel_agency',
-    clutter: 'no vacant',
+    excluded: 'no vacant',
     retail: '*',
   },
   information: {public_facility: 'office visitor_centre'},
@@ -42,23 +42,23 @@ const TAG_RULES: Record<string, Partial<Record<Classification, string>>> = {
     public_facility: 'picnic_site wilderness_hut',
     business:
       'apartment camp_site caravan_site chalet guest_house hostel hotel motel',
-    clutter: 'camp_pitch information',
+    excluded: 'camp_pitch information',
   },
-  historic: {clutter: 'boundary_stone milestone no', sight: '*'},
+  historic: {excluded: 'boundary_stone milestone no', sight: '*'},
   leisure: {
     public_facility:
       'garden ice_rink park playground sports_centre sports_hall stadium swimming_area water_park',
     sight: 'nature_reserve',
     business:
       'bowling_alley escape_game fitness_centre golf_course horse_riding miniature_golf sauna',
-    clutter: 'firepit outdoor_seating picnic_table',
+    excluded: 'firepit outdoor_seating picnic_table',
   },
   office: {public_facility: 'diplomatic government', business: '*'},
   craft: {business: '*'},
   healthcare: {business: '*'},
   railway: {infrastructure: 'halt station tram_stop'},
-  public_transport: {infrastructure: 'station', clutter: 'stop_position'},
-  highway: {infrastructure: 'bus_stop', clutter: '*'},
+  public_transport: {infrastructure: 'station', excluded: 'stop_position'},
+  highway: {infrastructure: 'bus_stop', excluded: '*'},
 };
 
 const CLASSIFICATIONS_BY_TAG = new Map<string, Classification>(
@@ -74,23 +74,21 @@ const CLASSIFICATIONS_BY_TAG = new Map<string, Classification>(
   ),
 );
 const CLASSIFIED_KEYS = Object.keys(TAG_RULES);
-const EXCLUDING_TAGS = [
+const DISUSE_TAGS = [
   ['disused', 'yes'],
   ['abandoned', 'yes'],
 ] as const;
 
-/** Returns the category of an object's tags. Throws for clutter, and for unknown tags without a `fallback`. */
+/** Returns the category of an object's tags. Throws for excluded tags, such as a bench's, and for unknown tags without a `fallback`. */
 export function getOsmCategory(
   tags: OsmTags,
   fallback?: PlaceCategory,
 ): PlaceCategory {
-  const excludingTag = EXCLUDING_TAGS.find(
-    ([key, value]) => tags[key] === value,
-  );
-  if (excludingTag)
-    throw new ImportError('not_a_place', {tag: excludingTag.join('=')});
+  const disuseTag = DISUSE_TAGS.find(([key, value]) => tags[key] === value);
+  if (disuseTag)
+    throw new ImportError('not_a_place', {tag: disuseTag.join('=')});
 
-  let clutterTag: string | undefined;
+  let excludedTag: string | undefined;
   let unknownTag: string | undefined;
   for (const key of CLASSIFIED_KEYS) {
     for (const value of tags[key]?.split(';') ?? []) {
@@ -98,14 +96,14 @@ export function getOsmCategory(
       const classification =
         CLASSIFICATIONS_BY_TAG.get(tag) ??
         CLASSIFICATIONS_BY_TAG.get(`${key}=*`);
-      if (classification === 'clutter') clutterTag ??= tag;
+      if (classification === 'excluded') excludedTag ??= tag;
       else if (classification) return classification;
       else unknownTag ??= tag;
     }
   }
-  if (clutterTag) {
+  if (excludedTag) {
     throw new ImportError('not_a_place', {
-      tag: tags.information ? `information=${tags.information}` : clutterTag,
+      tag: tags.information ? `information=${tags.information}` : excludedTag,
     });
   }
   if (fallback) return fallback;

@@ -135,7 +135,7 @@ describe('OpenStreetMap GeoJSON', () => {
     });
   });
 
-  it('leaves out a website that is not a web address', () => {
+  it('omits a website that is not a web address', () => {
     expect(
       parseFeatures(buildOsmNode(1, {website: 'javascript:alert(1)'})),
     ).toMatchObject({

@@ -38,7 +38,7 @@ const NUMBER_FIRST_COUNTRY_CODES = new Set([
 /** Projected coordinates are metres from a distant origin. */
 const MIN_PROJECTED_COORDINATE = 1000;
 
-export type PlaceTextField =
+type PlaceTextField =
   | 'name'
   | 'address'
   | 'street'
@@ -60,7 +60,7 @@ export interface PlaceRecord {
   texts: Partial<Record<PlaceTextField, string>>;
 }
 
-export interface PlaceContext {
+interface PlaceContext {
   town: ImportTown;
   convertHours: ConvertHours;
 }

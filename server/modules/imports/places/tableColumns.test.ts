@@ -17,7 +17,7 @@ describe('describeTable', () => {
     ).toEqual({name: 'NOM', lat: 'Breite'});
   });
 
-  it('accompanies the refusal of a file without a name column', () => {
+  it('is included in the error for a file without a name column', () => {
     const parseFile = () =>
       parsePlaces(
         Buffer.from('Objekt;lat;lon\nWell;48.4;9.2'),

@@ -33,7 +33,7 @@ const CATEGORY_NAMES: Record<PlaceCategory, RegExp> = {
 const EMPTY_VALUE = /^(|-|–|null|<null>|\\N|#?n\/a|#nv|nan|k\. ?a\.)$/i;
 
 /** A row of a CSV file, or the properties of a GeoJSON feature. */
-export interface TableRow {
+interface TableRow {
   sourcePosition: number;
   cells: (string | undefined)[];
   geometry?: unknown;
@@ -44,7 +44,7 @@ export interface Table {
   rows: TableRow[];
 }
 
-export type RowValues = Partial<Record<PlaceColumnField, string>>;
+type RowValues = Partial<Record<PlaceColumnField, string>>;
 
 const DIGIT_FIELDS: PlaceColumnField[] = ['id', 'postcode', 'houseNumber'];
 const FORMATTED_INTEGER = /^(\d{1,3}[,.'\s]\d{3}|\d+)(?:[,.]0{1,2})?$/;

@@ -20,7 +20,7 @@ export interface TrackPoint extends Coordinates {
   elevationM: number | null;
 }
 
-export interface GpxDocument {
+interface GpxDocument {
   name: string;
   description: string;
   /** Each has at least two points. */

@@ -1,4 +1,4 @@
-import {isDeepStrictEqual} from 'node:util';
+import {getChangedFields} from '../../content/getChangedFields';
 
 /** Fields that are only valid together, so that an edit of one protects all. */
 const LINKED_FIELDS = [
@@ -9,7 +9,7 @@ const LINKED_FIELDS = [
 /** Fields that no import format supplies. */
 const PORTAL_FIELDS = new Set(['photoUrls', 'panoramaTourId', 'placeId']);
 
-export interface MergedItem<Draft> {
+interface MergedItem<Draft> {
   draft: Draft;
   isChanged: boolean;
   /** The edited fields whose imported value was not applied. */
@@ -28,11 +28,7 @@ export function mergeEdits<Draft extends object>(
     ),
   );
   const storedValues = new Map<string, unknown>(Object.entries(storedItem));
-  const differingFields = Object.entries(importedDraft)
-    .filter(
-      ([field, value]) => !isDeepStrictEqual(value, storedValues.get(field)),
-    )
-    .map(([field]) => field);
+  const differingFields = getChangedFields(storedItem, importedDraft);
   const retainedFields = differingFields.filter(
     field => protectedFields.has(field) || PORTAL_FIELDS.has(field),
   );

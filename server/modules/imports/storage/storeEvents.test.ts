@@ -3,9 +3,9 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import {createTestServer, type TestServer} from '../../../testing/testServer';
 import {buildCalendar, buildVEvent} from '../testing/importFiles';
 import {
-  deleteStored,
-  editStored,
-  listStored,
+  deleteStoredItems,
+  editStoredItems,
+  listStoredItems,
   runImport,
 } from '../testing/runImport';
 
@@ -28,7 +28,7 @@ describe('importing a calendar file', () => {
     expect(
       await importEvent('RRULE:FREQ=WEEKLY;COUNT=3', 'EXDATE:20270527T170000Z'),
     ).toMatchObject({unchangedCount: 2, removedCount: 1});
-    expect(await listStored(server, 'event')).toHaveLength(2);
+    expect(await listStoredItems(server, 'event')).toHaveLength(2);
   });
 
   it('keeps the events of another file', async () => {
@@ -36,16 +36,18 @@ describe('importing a calendar file', () => {
 
     await importEvent('UID:market@town.example');
 
-    expect(await listStored(server, 'event')).toHaveLength(2);
+    expect(await listStoredItems(server, 'event')).toHaveLength(2);
   });
 
   it('keeps the whole period when its end was edited', async () => {
     await importEvent();
-    await editStored(server, 'event', {endsAt: '2027-05-20T21:00:00.000Z'});
+    await editStoredItems(server, 'event', {
+      endsAt: '2027-05-20T21:00:00.000Z',
+    });
 
     await importEvent('DTSTART:20270601T170000Z');
 
-    expect(await listStored(server, 'event')).toMatchObject([
+    expect(await listStoredItems(server, 'event')).toMatchObject([
       {
         startsAt: '2027-05-20T17:00:00.000Z',
         endsAt: '2027-05-20T21:00:00.000Z',
@@ -55,7 +57,11 @@ describe('importing a calendar file', () => {
 
   it('does not continue a series that staff deleted', async () => {
     await importEvent('RRULE:FREQ=MONTHLY');
-    await deleteStored(server, 'event', await listStored(server, 'event'));
+    await deleteStoredItems(
+      server,
+      'event',
+      await listStoredItems(server, 'event'),
+    );
     server.clock.setNow('2027-08-01T10:00Z');
 
     expect(await importEvent('RRULE:FREQ=MONTHLY')).toMatchObject({

@@ -93,7 +93,7 @@ async function removeObsoleteEvents(
   );
 }
 
-/** `feedSource` names a feed, whose content is complete. A file speaks only for the events that it contains. */
+/** `feedSource` names a feed, whose content is complete. It is null for a file, which affects only the events that it contains. */
 export async function storeEvents(
   session: ImportSession,
   calendar: ParsedCalendar,

@@ -9,9 +9,9 @@ import {
   buildTrack,
 } from '../testing/importFiles';
 import {
-  deleteStored,
-  editStored,
-  listStored,
+  deleteStoredItems,
+  editStoredItems,
+  listStoredItems,
   runImport,
 } from '../testing/runImport';
 
@@ -38,23 +38,23 @@ function importRows(...rows: string[]) {
 describe('importing places', () => {
   it('counts but writes nothing in a dry run', async () => {
     expect(await importNode({}, true)).toMatchObject({createdCount: 1});
-    expect(await listStored(server, 'place')).toEqual([]);
+    expect(await listStoredItems(server, 'place')).toEqual([]);
   });
 
   it('changes nothing when it is repeated a day later', async () => {
     await importNode({opening_hours: 'Mo-Fr 09:00-18:00; PH off'});
-    const places = await listStored(server, 'place');
+    const places = await listStoredItems(server, 'place');
     server.clock.setNow('2027-05-13T10:00Z');
 
     expect(
       await importNode({opening_hours: 'Mo-Fr 09:00-18:00; PH off'}),
     ).toMatchObject({createdCount: 0, updatedCount: 0, unchangedCount: 1});
-    expect(await listStored(server, 'place')).toEqual(places);
+    expect(await listStoredItems(server, 'place')).toEqual(places);
   });
 
   it('keeps an edited field and updates the others', async () => {
     await importNode();
-    await editStored(server, 'place', {name: 'Café am Markt'});
+    await editStoredItems(server, 'place', {name: 'Café am Markt'});
 
     const result = await importNode({phone: '07121 100'});
 
@@ -62,14 +62,18 @@ describe('importing places', () => {
       updatedCount: 1,
       warnings: [{code: 'edits_kept', params: {fields: 'name'}}],
     });
-    expect(await listStored(server, 'place')).toMatchObject([
+    expect(await listStoredItems(server, 'place')).toMatchObject([
       {id: 'osm-n1', name: 'Café am Markt', phone: '07121 100'},
     ]);
   });
 
   it('does not restore a deleted place, even after its row was corrected', async () => {
     await importRows(',Well,48.4,9.2');
-    await deleteStored(server, 'place', await listStored(server, 'place'));
+    await deleteStoredItems(
+      server,
+      'place',
+      await listStoredItems(server, 'place'),
+    );
 
     expect(await importRows(',Well,48.4001,9.2')).toMatchObject({
       createdCount: 0,
@@ -82,7 +86,7 @@ describe('importing places', () => {
 
     await importRows('7,Old well,48.4,9.2');
 
-    expect(await listStored(server, 'place')).toMatchObject([
+    expect(await listStoredItems(server, 'place')).toMatchObject([
       {name: 'Old well'},
     ]);
   });
@@ -97,7 +101,7 @@ describe('importing places', () => {
     );
 
     await expect(importRows(...rows)).rejects.toThrow();
-    expect(await listStored(server, 'place')).toEqual([]);
+    expect(await listStoredItems(server, 'place')).toEqual([]);
   });
 });
 
@@ -115,7 +119,7 @@ describe('importing a route', () => {
       {kind: 'routes', type: 'hiking'},
     );
 
-    expect(await listStored(server, 'route')).toMatchObject([
+    expect(await listStoredItems(server, 'route')).toMatchObject([
       {name: 'Ridge walk', type: 'hiking', lengthKm: 1.1},
     ]);
   });

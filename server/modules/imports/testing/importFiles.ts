@@ -68,7 +68,7 @@ export function buildCalendar(...components: string[]): string {
 }
 
 /** A position in metres from the town centre. */
-export interface TrackStep {
+interface TrackStep {
   northM: number;
   eastM?: number;
   elevationM?: number;

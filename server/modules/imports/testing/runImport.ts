@@ -24,7 +24,7 @@ export function runImport(
   );
 }
 
-export function listStored<Type extends ImportedType>(
+export function listStoredItems<Type extends ImportedType>(
   {context}: TestServer,
   type: Type,
 ) {
@@ -32,12 +32,12 @@ export function listStored<Type extends ImportedType>(
 }
 
 /** Edits every stored item of `type` as staff would. */
-export async function editStored<Type extends ImportedType>(
+export async function editStoredItems<Type extends ImportedType>(
   server: TestServer,
   type: Type,
   changes: Partial<ItemDraft<Type>>,
 ): Promise<void> {
-  const items = await listStored(server, type);
+  const items = await listStoredItems(server, type);
   await writeContent(server.context, transaction =>
     saveItems(
       transaction,
@@ -47,7 +47,7 @@ export async function editStored<Type extends ImportedType>(
   );
 }
 
-export function deleteStored(
+export function deleteStoredItems(
   {context}: TestServer,
   type: ImportedType,
   items: {id: string}[],
