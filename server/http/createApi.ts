@@ -1,6 +1,4 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
-import multipart from '@fastify/multipart';
 import {MS_PER_MINUTE} from '@townbell/domain/time/durations';
 import {
   fastify,
@@ -16,6 +14,7 @@ import type * as z from 'zod';
 
 import {ApiError, createValidationError} from './ApiError';
 import {handleError} from './handleError';
+import {SECURITY_HEADERS} from './securityHeaders';
 
 const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * MS_PER_MINUTE;
@@ -58,6 +57,13 @@ function acceptEmptyJsonBodies(api: Api): void {
   );
 }
 
+function addSecurityHeaders(api: Api): void {
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
+}
+
 /** Logs the route pattern only: a URL can hold a position or a search text, and an address identifies a person. */
 function logResponses(api: Api): void {
   api.addHook('onResponse', (request, reply, done) => {
@@ -94,6 +100,7 @@ export async function createApi(
 
   useZodSchemas(api);
   acceptEmptyJsonBodies(api);
+  addSecurityHeaders(api);
   logResponses(api);
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(request => {
@@ -108,13 +115,5 @@ export async function createApi(
     methods: ['GET', 'POST', 'PATCH', 'DELETE'],
     maxAge: CORS_MAX_AGE_SECONDS,
   });
-  await api.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {defaultSrc: ["'none'"]},
-    },
-    crossOriginResourcePolicy: {policy: 'cross-origin'},
-  });
-  await api.register(multipart);
   return api;
 }

@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {request as sendRequest} from 'node:http';
 
+import multipart from '@fastify/multipart';
 import {beforeEach, expect, it, onTestFinished} from 'vitest';
 
 import {createLogger} from '../logger';
@@ -14,6 +15,7 @@ let url;
 
 beforeEach(async () => {
   const api = await createApi(createLogger('silent'), false);
+  await api.register(multipart);
   api.post('/', request =>
     readMultipartBody(request, MAX_FILE_BYTES, async () => {
       await request.file({limits: {fileSize: MAX_FILE_BYTES}});

@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart';
 import {
   importOptionsSchema,
   MAX_IMPORT_FILE_BYTES,
@@ -47,7 +48,8 @@ export const importsModule: ServerModule = {
     readEventFeedsJob,
     extendHoursJob,
   ],
-  registerRoutes(api, context) {
+  async registerRoutes(api, context) {
+    await api.register(multipart);
     const config = {access: CONTENT_ROLES};
     const fileBodySchema = z.object({
       file: z.file().max(MAX_IMPORT_FILE_BYTES),

@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart';
 import {
   IMAGE_KINDS,
   MAX_IMAGE_BYTES,
@@ -43,7 +44,8 @@ async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
 
 export const mediaModule: ServerModule = {
   jobs: [deleteUnusedImagesJob],
-  registerRoutes(api, context) {
+  async registerRoutes(api, context) {
+    await api.register(multipart);
     const readImage = createImageReader(context.database);
 
     api.get(

@@ -1,3 +1,5 @@
+import multipart from '@fastify/multipart';
+
 import type {ServerModule} from '../ServerModule';
 import {registerDuplicateRoutes} from './duplicateRoutes';
 import {eraseClosedReportsJob} from './erasure';
@@ -18,7 +20,8 @@ export const reportsModule: ServerModule = {
     sendForwardMailJob,
     eraseClosedReportsJob,
   ],
-  registerRoutes(api, context) {
+  async registerRoutes(api, context) {
+    await api.register(multipart);
     registerReporterRoutes(api, context);
     registerDuplicateRoutes(api, context);
     registerPhotoRoute(api, context);
