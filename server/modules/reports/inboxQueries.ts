@@ -81,24 +81,24 @@ export async function listInbox(
     },
     query,
   );
-  const rows = await database
-    .select()
-    .from(reports)
-    .where(and(createFilterCondition(query), keyset.condition))
-    .orderBy(...keyset.orderBy)
-    .limit(keyset.rowLimit);
+  const [rows, counts] = await Promise.all([
+    database
+      .select()
+      .from(reports)
+      .where(and(createFilterCondition(query), keyset.condition))
+      .orderBy(...keyset.orderBy)
+      .limit(keyset.rowLimit),
+    countByStatus(database, query.search),
+  ]);
   const {items, nextCursor} = keyset.createPage(rows, row => [
     row.createdAt,
     row.referenceNumber,
   ]);
 
-  const [subscriberCounts, counts] = await Promise.all([
-    countSubscribers(
-      database,
-      items.map(({id}) => id),
-    ),
-    countByStatus(database, query.search),
-  ]);
+  const subscriberCounts = await countSubscribers(
+    database,
+    items.map(({id}) => id),
+  );
   return {
     items: items.map(report =>
       toInboxReport(report, subscriberCounts.get(report.id) ?? 0),
