@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {Tone} from '../styles/colors';
 import {spacing} from '../styles/tokens';
@@ -72,7 +72,11 @@ export function Banner({
             />
           )}
         </Stack>
-        {onPress && <Icon name="chevron-forward" color={tone} />}
+        {onPress && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-forward" size={18} color={tone} />
+          </View>
+        )}
         {onDismiss && (
           <IconButton
             icon="close"
@@ -89,5 +93,6 @@ export function Banner({
 
 const styles = StyleSheet.create({
   action: {marginTop: -spacing.sm, marginBottom: -spacing.md},
+  chevron: {alignSelf: 'center'},
   dismiss: {margin: -spacing.md, marginLeft: -spacing.sm},
 });

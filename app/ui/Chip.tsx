@@ -44,6 +44,7 @@ export function Chip({
       <View
         style={[
           styles.chip,
+          variant === 'input' && styles.outlined,
           isFloating && styles.floating,
           isSelected && styles[variant],
         ]}>
@@ -84,6 +85,7 @@ const useStyles = createThemedStyles(({colors, radius, shadows}) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
+  outlined: {borderColor: colors.neutralContainer},
   floating: {boxShadow: shadows.floating},
   filter: {backgroundColor: colors.inverseSurface},
   input: {

@@ -41,6 +41,7 @@ export function OverlappingPlacesSheet({
   return (
     <BottomSheet
       isVisible
+      hasCards
       isFullHeight={isLongList}
       title={t('map.placesHere', {count: places.length})}
       onClose={onClose}>

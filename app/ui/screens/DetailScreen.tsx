@@ -8,6 +8,7 @@ import {Stack} from '../Stack';
 import {Text} from '../Text';
 import {FloatingHeader} from './FloatingHeader';
 import {Screen, type ScreenProps} from './Screen';
+import {StatusBarScrim} from './StatusBarScrim';
 import {useBottomInset} from './useBottomInset';
 
 export const HERO_HEIGHT = 230;
@@ -48,16 +49,10 @@ export function DetailScreen({
       <FloatingHeader>{action}</FloatingHeader>
       {isContentUnderHeader ? (
         <View
-          style={[
-            styles.statusBar,
-            styles.headerBar,
-            {height: insets.top + HEADER_HEIGHT},
-          ]}
+          style={[styles.headerBar, {height: insets.top + HEADER_HEIGHT}]}
         />
       ) : (
-        <View
-          style={[styles.statusBar, styles.translucent, {height: insets.top}]}
-        />
+        <StatusBarScrim />
       )}
       <ScrollView
         onScroll={event => updateHeader(event.nativeEvent)}
@@ -79,16 +74,14 @@ export function DetailScreen({
 }
 
 const useStyles = createThemedStyles(({colors, shadows}) => ({
-  statusBar: {
+  headerBar: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
     zIndex: 1,
     backgroundColor: colors.background,
+    boxShadow: shadows.card,
   },
-  // Keeps the status bar legible on any photo.
-  translucent: {opacity: 0.55},
-  headerBar: {boxShadow: shadows.card},
   content: {paddingTop: spacing.lg},
 }));

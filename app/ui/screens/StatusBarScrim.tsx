@@ -1,23 +1,40 @@
-import {View} from 'react-native';
+import {useId} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
-import {createThemedStyles} from '../../styles/createThemedStyles';
+import {useTheme} from '../../styles/theme';
+import {spacing} from '../../styles/tokens';
 
-/** Keeps the status bar legible over a map, whose tiles do not follow the theme. */
+/** Keeps the status bar legible over a map or a photo, which do not follow the theme. */
 export function StatusBarScrim() {
-  const styles = useStyles();
-  return <View style={[styles.scrim, {height: useSafeAreaInsets().top}]} />;
+  const {background} = useTheme().colors;
+  const gradientId = useId();
+  const height = useSafeAreaInsets().top + spacing.sm;
+
+  return (
+    <View aria-hidden style={[styles.scrim, {height}]}>
+      <Svg width="100%" height={height}>
+        <Defs>
+          <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={background} stopOpacity={0.8} />
+            <Stop offset={0.55} stopColor={background} stopOpacity={0.6} />
+            <Stop offset={1} stopColor={background} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const styles = StyleSheet.create({
   scrim: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
     zIndex: 1,
-    opacity: 0.7,
-    backgroundColor: colors.background,
     pointerEvents: 'none',
   },
-}));
+});

@@ -24,6 +24,8 @@ export interface BottomSheetProps {
   children: ReactNode;
   /** Gives the children the full height and no padding, for a list or a map that scrolls by itself. */
   isFullHeight?: boolean;
+  /** Gives the sheet the screen's background, from which cards stand out. */
+  hasCards?: boolean;
 }
 
 /** Reanimated skips the entering animations when the system asks for reduced motion. */
@@ -34,6 +36,7 @@ export function BottomSheet({
   onDismiss,
   children,
   isFullHeight = false,
+  hasCards = isFullHeight,
 }: BottomSheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -69,9 +72,13 @@ export function BottomSheet({
         <Animated.View
           entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, isFullHeight && styles.fullHeight]}>
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fill,
+            hasCards && styles.cardBackground,
+          ]}>
           <Row style={styles.header}>
-            <Text variant="heading" fill>
+            <Text variant="heading" fill style={styles.title}>
               {title}
             </Text>
             <IconButton
@@ -113,11 +120,12 @@ const useStyles = createThemedStyles(({colors, radius}) => ({
     borderTopRightRadius: radius.panel,
     backgroundColor: colors.surface,
   },
-  fullHeight: {flex: 1, backgroundColor: colors.background},
+  cardBackground: {backgroundColor: colors.background},
   header: {
     paddingTop: spacing.sm,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.xs,
   },
+  title: {paddingVertical: spacing.sm},
   content: {gap: spacing.md, paddingHorizontal: spacing.gutter},
 }));

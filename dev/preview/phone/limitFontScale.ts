@@ -11,7 +11,6 @@ export function limitFontScale(): void {
   const webText = Text as unknown as ForwardRefText;
   const renderText = webText.render;
   webText.render = (props, ref) => {
-    // A number would get the unit px.
     const limitStyle: object = {
       // react-native-web appends "px" to a number.
       '--max-font-scale': props.maxFontSizeMultiplier?.toString(),

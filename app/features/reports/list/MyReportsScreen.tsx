@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {RootScreenProps} from '../../../navigation/routes';
 import {NotificationOfferCard} from '../../../notifications/NotificationOfferCard';
 import {useServices} from '../../../services/ServicesContext';
+import {EntryTransition} from '../../../ui/EntryTransition';
 import {ItemList} from '../../../ui/lists/ItemList';
 import {StackScreen} from '../../../ui/screens/StackScreen';
 import {EmptyState} from '../../../ui/states/EmptyState';
@@ -30,7 +31,11 @@ export function MyReportsScreen({navigation}: RootScreenProps<'MyReports'>) {
         query={reportsQuery}
         items={reportsQuery.data}
         getKey={report => report.localId}
-        renderItem={report => <MyReportCard report={report} />}
+        renderItem={report => (
+          <EntryTransition>
+            <MyReportCard report={report} />
+          </EntryTransition>
+        )}
         onRefresh={sendAndRefresh}
         header={
           hasSentReports &&
