@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import type {Transaction} from '../../database/database';
 import {syncCommits, syncState} from './schema';
 
-export type SyncState = typeof syncState.$inferSelect;
+type SyncState = typeof syncState.$inferSelect;
 
 export function getSingleState<Row>([row]: Row[]): Row {
   if (!row) throw new Error('sync_state must have one row; run the migrations');

@@ -14,7 +14,7 @@ import {expandRecurrence, type StepBudget} from './expandRecurrence';
 
 const EXPANSION_DAY_COUNT = 366;
 
-export interface Occurrence {
+interface Occurrence {
   /** The original start, which still identifies an occurrence after it is moved. Null for a single event. */
   key: string | null;
   timing: EventTiming;
