@@ -1,6 +1,6 @@
 import type {CameraDirection} from '@townbell/domain/ar/cameraDirection';
-import type {PlaceLabel} from '@townbell/domain/ar/labelLayout';
-import {projectBearing} from '@townbell/domain/ar/projection';
+import {OFFSCREEN_OFFSET, projectBearing} from '@townbell/domain/ar/projection';
+import {memo} from 'react';
 import {View} from 'react-native';
 import Animated, {
   type DerivedValue,
@@ -12,7 +12,6 @@ import type {PlaceSummary} from '../../services/content/contentQueries';
 import {lightCategoryTints} from '../../styles/colors';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {MIN_TOUCH_TARGET} from '../../styles/tokens';
-import {useFormatter} from '../../ui/format/useFormatter';
 import {Icon} from '../../ui/Icon';
 import {PLACE_CATEGORY_ICONS} from '../../ui/placeCategoryIcons';
 import {Text} from '../../ui/Text';
@@ -25,37 +24,46 @@ const MAX_LABEL_FONT_SCALE = 1.3;
 const GLYPH_SIZE = 36;
 
 interface ArLabelProps {
-  label: PlaceLabel<PlaceSummary>;
+  place: PlaceSummary;
+  distanceLabel: string;
+  bearingsDegById: DerivedValue<Record<string, number>>;
   top: number;
   focalLength: number;
   direction: DerivedValue<CameraDirection>;
   onPress: (placeId: string) => void;
 }
 
-export function ArLabel({
-  label: {place, bearingDeg, distanceM},
+/** Memoized: a step changes every bearing, but only a few of the rounded distances. */
+export const ArLabel = memo(function ArLabel({
+  place,
+  distanceLabel,
+  bearingsDegById,
   top,
   focalLength,
   direction,
   onPress,
 }: ArLabelProps) {
   const styles = useStyles();
-  const {formatDistance} = useFormatter();
+  const placeId = place.id;
   // The offset is constant while the label is out of view, so its style is then not updated.
-  const offsetX = useDerivedValue(() =>
-    projectBearing(bearingDeg, direction.get(), focalLength),
-  );
+  const offsetX = useDerivedValue(() => {
+    // A new label mounts one frame before its bearing arrives.
+    const bearingDeg = bearingsDegById.get()[placeId];
+    return bearingDeg === undefined
+      ? OFFSCREEN_OFFSET
+      : projectBearing(bearingDeg, direction.get(), focalLength);
+  });
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{translateX: offsetX.get()}],
   }));
 
   return (
     <Animated.View
-      testID={`ArLabel-${place.id}`}
+      testID={`ArLabel-${placeId}`}
       style={[styles.cell, {top}, positionStyle]}>
       <Touchable
         tabIndex={-1}
-        onPress={() => onPress(place.id)}
+        onPress={() => onPress(placeId)}
         style={styles.pill}>
         <View
           style={[
@@ -79,14 +87,14 @@ export function ArLabel({
             variant="caption"
             color="textSecondary"
             maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-            {formatDistance(distanceM)}
+            {distanceLabel}
           </Text>
         </View>
       </Touchable>
       <View style={styles.stem} />
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({colors, radius, shadows, spacing}) => ({
   cell: {

@@ -1,16 +1,18 @@
 import type {CameraDirection} from '@townbell/domain/ar/cameraDirection';
 import {layoutLabels, type PlaceLabel} from '@townbell/domain/ar/labelLayout';
 import {getFocalLength, projectHorizon} from '@townbell/domain/ar/projection';
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import Animated, {
   type DerivedValue,
   useAnimatedStyle,
+  useDerivedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import type {PlaceSummary} from '../../services/content/contentQueries';
 import {MIN_TOUCH_TARGET, spacing} from '../../styles/tokens';
+import {useFormatter} from '../../ui/format/useFormatter';
 import {useAccumulatedValue} from '../../ui/useAccumulatedValue';
 import {ArLabel, LABEL_HEIGHT, LABEL_WIDTH} from './ArLabel';
 import type {NearbyPlace} from './useSurroundings';
@@ -32,6 +34,7 @@ export function ArLabelLayer({
   onPlacePress,
 }: ArLabelLayerProps) {
   const {height} = useWindowDimensions();
+  const {formatDistance} = useFormatter();
   const insets = useSafeAreaInsets();
   const focalLength = getFocalLength(height);
   const rowsBottom = Math.round(height * ROWS_BOTTOM_FRACTION);
@@ -50,6 +53,14 @@ export function ArLabelLayer({
       [places, focalLength, rowCount],
     ),
   );
+  const latestBearingsDeg = useMemo(
+    () =>
+      Object.fromEntries(
+        labels.map(({place, bearingDeg}) => [place.id, bearingDeg]),
+      ),
+    [labels],
+  );
+  const bearingsDegById = useDerivedValue(() => latestBearingsDeg);
   const horizonStyle = useAnimatedStyle(() => ({
     transform: [
       {translateY: projectHorizon(direction.get().pitchDeg, focalLength)},
@@ -61,7 +72,9 @@ export function ArLabelLayer({
       {labels.map(label => (
         <ArLabel
           key={label.place.id}
-          label={label}
+          place={label.place}
+          distanceLabel={formatDistance(label.distanceM)}
+          bearingsDegById={bearingsDegById}
           top={rowsBottom - (label.rowIndex + 1) * LABEL_HEIGHT}
           focalLength={focalLength}
           direction={direction}

@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useRootNavigation} from '../../navigation/useRootNavigation';
@@ -64,8 +64,10 @@ function SurroundingsScreen({hasCompass}: {hasCompass: boolean}) {
   const navigation = useRootNavigation();
   const surroundings = useSurroundings();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
-  const openPlace = (placeId: string) =>
-    navigation.navigate('PlaceDetail', {placeId});
+  const openPlace = useCallback(
+    (placeId: string) => navigation.navigate('PlaceDetail', {placeId}),
+    [navigation],
+  );
 
   if (surroundings.placesQuery.error)
     return (

@@ -1,7 +1,7 @@
 import type {Coordinates} from '@townbell/domain/geo/coordinates';
 import type {TileLayer} from '@townbell/domain/geo/tiles';
 import type {Municipality} from '@townbell/domain/municipality/municipality';
-import {memo, type Ref, useMemo, useState} from 'react';
+import {memo, type Ref, useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
@@ -69,6 +69,10 @@ export const PlaceMap = memo(function PlaceMap({
       ),
     [places],
   );
+  const getClusterLabel = useCallback(
+    (count: number) => t('map.placeCount', {count}),
+    [t],
+  );
 
   function changeSelection(placeId: string | null): void {
     Keyboard.dismiss();
@@ -85,7 +89,7 @@ export const PlaceMap = memo(function PlaceMap({
         Z_INDEX.position,
       ),
     selectedPoint: selectedPlace,
-    getClusterLabel: count => t('map.placeCount', {count}),
+    getClusterLabel,
     moveCamera,
     onMarkerPress: changeSelection,
     onOverlapPress: placeIds => setOverlappingIds(new Set(placeIds)),

@@ -22,7 +22,8 @@ export function useMapScreen(
   const {viewMode, selectedPlaceId} = useAppSelector(state => state.map);
   const {mapRef, moveCamera} = useMapCamera();
   const locateUser = useLocateUser(municipality, moveCamera);
-  const allPlaces = placesQuery.data;
+  // Stale places can lack the requested one.
+  const allPlaces = placesQuery.isFetching ? undefined : placesQuery.data;
   const requestedPlaceId = route.params?.placeId;
 
   const selectedPlace = matchingPlaces.find(({id}) => id === selectedPlaceId);

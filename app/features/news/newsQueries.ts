@@ -10,7 +10,8 @@ const getStatements = defineStatements(database => ({
     .select({item: news.item})
     .from(news)
     .where(gt(news.warningExpiresAt, sql.placeholder('now')))
-    .orderBy(desc(news.publishedAt))
+    // The unary plus keeps SQLite from scanning all news through the index of this order.
+    .orderBy(desc(sql`+${news.publishedAt}`))
     .prepare(),
   selectSummaries: database
     .select({
@@ -27,8 +28,13 @@ const getStatements = defineStatements(database => ({
 }));
 
 /** Returns the warnings that expire after `now`, newest first. */
-export function getCurrentWarnings(database: LocalDatabase, now: Date): NewsItem[] {
-  const rows = getStatements(database).selectWarnings.all({now: now.toISOString()});
+export function getCurrentWarnings(
+  database: LocalDatabase,
+  now: Date,
+): NewsItem[] {
+  const rows = getStatements(database).selectWarnings.all({
+    now: now.toISOString(),
+  });
   return rows.map(row => row.item);
 }
 

@@ -8,9 +8,8 @@ import {useFormatter} from '../../ui/format/useFormatter';
 import {SectionHeader} from '../../ui/SectionHeader';
 import {Stack} from '../../ui/Stack';
 import {OfferTile} from './OfferTile';
-import {useNearbyOffers} from './useNearbyOffers';
+import {useOfferStrip} from './useOfferStrip';
 
-const MAX_TILE_COUNT = 5;
 const TILE_WIDTH = 164;
 const MAX_TILE_SCALE = 1.6;
 
@@ -20,8 +19,8 @@ export function OfferStrip() {
   const navigation = useRootNavigation();
   const {formatKilometers} = useFormatter();
   const {fontScale} = useWindowDimensions();
-  const {nearbyOffers, hasCurrentOffers, location, radiusKm} =
-    useNearbyOffers();
+  const {nearbyOffers, hasCurrentOffers, hasPosition, radiusKm} =
+    useOfferStrip();
   if (!hasCurrentOffers) return null;
 
   const tileWidth =
@@ -29,9 +28,7 @@ export function OfferStrip() {
   return (
     <Stack>
       <SectionHeader
-        title={
-          location.position ? t('offers.nearbyTitle') : t('offers.currentTitle')
-        }
+        title={hasPosition ? t('offers.nearbyTitle') : t('offers.currentTitle')}
         action={{
           label: t('offers.seeAll'),
           onPress: () => navigation.navigate('OffersNearby'),
@@ -52,7 +49,7 @@ export function OfferStrip() {
           decelerationRate="fast"
           style={styles.strip}
           contentContainerStyle={styles.tiles}>
-          {nearbyOffers.slice(0, MAX_TILE_COUNT).map(nearbyOffer => (
+          {nearbyOffers.map(nearbyOffer => (
             <OfferTile
               key={nearbyOffer.offer.id}
               {...nearbyOffer}

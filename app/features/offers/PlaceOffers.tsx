@@ -3,10 +3,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {useNow} from '../../services/device/useNow';
+import {useLocalQuery} from '../../services/query/useLocalQuery';
 import {DiscountBadge} from '../../ui/Badge';
 import {Icon} from '../../ui/Icon';
 import {RowCard} from '../../ui/RowCard';
-import {useOfferListings} from './useOfferListings';
+import {getPlaceOfferListings} from './offerQueries';
 import {useValidityLabel} from './useValidityLabel';
 
 function PlaceOfferRow({offer}: {offer: Offer}) {
@@ -34,10 +35,13 @@ function PlaceOfferRow({offer}: {offer: Offer}) {
 
 /** One card for each current offer of the place, as direct children of the parent's stack. */
 export function PlaceOffers({placeId}: {placeId: string}) {
-  const {data: listings = []} = useOfferListings();
+  const {data: listings = []} = useLocalQuery(
+    ['placeOffers', placeId],
+    database => getPlaceOfferListings(database, placeId),
+  );
   const now = useNow();
   return listings
-    .filter(offer => offer.placeId === placeId && isOfferCurrent(offer, now))
+    .filter(offer => isOfferCurrent(offer, now))
     .map(offer => <PlaceOfferRow key={offer.id} offer={offer} />);
 }
 

@@ -4,12 +4,13 @@ import {useMemo} from 'react';
 
 import {useNow} from '../../services/device/useNow';
 import {usePosition} from '../../services/device/usePosition';
+import {useLocalQuery} from '../../services/query/useLocalQuery';
 import {useSetting} from '../../services/settings/useSetting';
-import {useOfferListings} from './useOfferListings';
+import {getOfferListings} from './offerQueries';
 
 /** Never waits for a position: until there is one, `nearbyOffers` holds all current offers. */
 export function useNearbyOffers() {
-  const query = useOfferListings();
+  const query = useLocalQuery(['offerListings'], getOfferListings);
   const now = useNow();
   const location = usePosition();
   const [radiusKm, setRadiusKm] = useSetting('offerRadiusKm');

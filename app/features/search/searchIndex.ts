@@ -13,18 +13,21 @@ import {
   tours,
 } from '../../services/content/contentTables';
 import {defineStatements} from '../../services/database/defineStatements';
+import {readPlainRows} from '../../services/database/readPlainRows';
 import {getNewsSummaries} from '../news/newsQueries';
 import type {SearchEntry, SearchIndex} from './searchContent';
 
+const PLACE_COLUMNS = {
+  id: places.id,
+  title: places.name,
+  searchKey: places.searchKey,
+  category: places.category,
+  address: places.address,
+};
+
 const getStatements = defineStatements(database => ({
   selectPlaces: database
-    .select({
-      id: places.id,
-      title: places.name,
-      searchKey: places.searchKey,
-      category: places.category,
-      address: places.address,
-    })
+    .select(PLACE_COLUMNS)
     .from(places)
     .orderBy(places.searchKey)
     .prepare(),
@@ -94,15 +97,14 @@ function createPlaceEntries(
       createSearchKey(t(`common.placeCategories.${category}`)),
     ]),
   );
-  return getStatements(database)
-    .selectPlaces.all()
-    .map(row =>
+  return readPlainRows(getStatements(database).selectPlaces, PLACE_COLUMNS).map(
+    row =>
       createEntry(
         'place',
         row,
         `${categoryKeys.get(row.category)} ${createSearchKey(row.address)}`,
       ),
-    );
+  );
 }
 
 /** Reads the search keys of all stored content. Category names are indexed in the language of `t`. */

@@ -2,6 +2,7 @@ import type {Coordinates} from '@townbell/domain/geo/coordinates';
 import {DEFAULT_TILE_SIZE_PX} from '@townbell/domain/municipality/municipality';
 import {memo, useMemo} from 'react';
 import {type LatLng, Marker, Polyline, UrlTile} from 'react-native-maps';
+import {shallowEqual} from 'react-redux';
 
 import type {MapMarker, MapPolyline, MapTileLayer} from '../map';
 import {getFileUri} from './fileStore';
@@ -55,11 +56,7 @@ export function PolylineOverlay({
 }
 
 /** Uses `image`, because Android redraws a marker's child views into a bitmap every 40 ms. */
-export const MarkerOverlay = memo(function MarkerOverlay({
-  marker,
-}: {
-  marker: MapMarker;
-}) {
+function ImageMarker({marker}: {marker: MapMarker}) {
   const isAnchoredAtBottom = marker.icon.anchor === 'bottom';
   return (
     <Marker
@@ -74,4 +71,9 @@ export const MarkerOverlay = memo(function MarkerOverlay({
       accessibilityLabel={marker.accessibilityLabel}
     />
   );
-});
+}
+
+/** Compares by value, because each pan creates new objects for the clusters that stay in view. */
+export const MarkerOverlay = memo(ImageMarker, (previous, next) =>
+  shallowEqual(previous.marker, next.marker),
+);

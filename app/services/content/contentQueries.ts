@@ -6,6 +6,7 @@ import {desc, eq, sql} from 'drizzle-orm';
 
 import type {LocalDatabase} from '../../platform/PlatformServices';
 import {defineStatements} from '../database/defineStatements';
+import {readPlainRows} from '../database/readPlainRows';
 import {CONTENT_TABLES, news, places} from './contentTables';
 import {mapContentTypes} from './mapContentTypes';
 
@@ -17,6 +18,11 @@ export const PLACE_SUMMARY_COLUMNS = {
   lat: places.lat,
   lon: places.lon,
   searchKey: places.searchKey,
+};
+
+const PICTURED_PLACE_COLUMNS = {
+  ...PLACE_SUMMARY_COLUMNS,
+  imageUrl: sql<string | null>`json_extract(${places.imageUrls}, '$[0]')`,
 };
 
 const getStatements = defineStatements(database => ({
@@ -42,10 +48,7 @@ const getStatements = defineStatements(database => ({
     .limit(sql.placeholder('limit'))
     .prepare(),
   selectPlaceSummaries: database
-    .select({
-      ...PLACE_SUMMARY_COLUMNS,
-      imageUrl: sql<string | null>`json_extract(${places.imageUrls}, '$[0]')`,
-    })
+    .select(PICTURED_PLACE_COLUMNS)
     .from(places)
     .prepare(),
 }));
@@ -75,7 +78,10 @@ export function getLatestNews(database: LocalDatabase, limit: number) {
 
 /** Returns every place without parsing its item. */
 export function getPlaceSummaries(database: LocalDatabase) {
-  return getStatements(database).selectPlaceSummaries.all();
+  return readPlainRows(
+    getStatements(database).selectPlaceSummaries,
+    PICTURED_PLACE_COLUMNS,
+  );
 }
 
 export type PlaceSummary = ReturnType<typeof getPlaceSummaries>[number];

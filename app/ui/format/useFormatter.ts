@@ -1,10 +1,9 @@
-import {getTownTime} from '@townbell/domain/time/townTime';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useLocale} from '../../locales/useLocale';
 import {useTimeZone} from '../../services/content/useMunicipality';
-import {useNow} from '../../services/device/useNow';
+import {useToday} from '../../services/device/useToday';
 import {createDateFormatter} from './dateFormatter';
 import {createNumberFormatter} from './numberFormatter';
 
@@ -13,7 +12,7 @@ export function useFormatter() {
   const {t} = useTranslation();
   const locale = useLocale();
   const timeZone = useTimeZone();
-  const today = getTownTime(useNow(), timeZone).date;
+  const today = useToday();
 
   return useMemo(
     () => ({

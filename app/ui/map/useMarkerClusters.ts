@@ -50,19 +50,24 @@ export function useMarkerClusters({
         : {points: [], clusters: []},
     [index, viewport],
   );
-  const clusterMarkers = clusters
-    .map(cluster =>
-      viewport && selectedPoint
-        ? separateCluster(cluster, selectedPoint, viewport.zoom)
-        : cluster,
-    )
-    .map(cluster => ({
-      id: getClusterMarkerId(cluster),
-      lat: cluster.lat,
-      lon: cluster.lon,
-      icon: getClusterIcon(cluster.pointCount),
-      accessibilityLabel: getClusterLabel(cluster.pointCount),
-    }));
+  // A position update renders the map again, and changes no cluster.
+  const clusterMarkers = useMemo(
+    () =>
+      clusters
+        .map(cluster =>
+          viewport && selectedPoint
+            ? separateCluster(cluster, selectedPoint, viewport.zoom)
+            : cluster,
+        )
+        .map(cluster => ({
+          id: getClusterMarkerId(cluster),
+          lat: cluster.lat,
+          lon: cluster.lon,
+          icon: getClusterIcon(cluster.pointCount),
+          accessibilityLabel: getClusterLabel(cluster.pointCount),
+        })),
+    [clusters, viewport, selectedPoint, getClusterLabel],
+  );
 
   function expandCluster(cluster: Cluster): void {
     const zoom = getExpansionZoom(index, cluster);
