@@ -9,6 +9,7 @@ import {EditorLoader} from '../portal/EditorLoader';
 import {EditorScreen} from '../portal/EditorScreen';
 import {HoursExceptionsField} from '../portal/hours/HoursExceptionsField';
 import {HoursField} from '../portal/hours/HoursField';
+import {PlaceSummaryCard} from '../portal/places/PlaceSummaryCard';
 import {useEditor} from '../portal/useEditor';
 import {OWN_PLACE_RESOURCE} from './businessResources';
 
@@ -24,7 +25,10 @@ function OwnPlaceForm({place}: {place: Place}) {
   const {control} = form;
 
   return (
-    <EditorScreen editor={editor} title={place.name}>
+    <EditorScreen editor={editor} title={t('business.places.editTitle')}>
+      <PlaceSummaryCard
+        place={{...place, imageUrl: place.photoUrls[0] ?? null}}
+      />
       <HoursField control={control} name="hours" />
       <HoursExceptionsField control={control} name="hoursExceptions" />
       <TextField
@@ -39,7 +43,6 @@ function OwnPlaceForm({place}: {place: Place}) {
         name="website"
         label={t('portal.fields.website')}
         keypad="url"
-
         isOptional
       />
       <Banner message={t('business.places.otherFields')} />

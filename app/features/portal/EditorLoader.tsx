@@ -4,6 +4,7 @@ import type * as z from 'zod';
 import type {SessionKind} from '../../auth/sessionSlice';
 import {usePortalQuery} from '../../services/query/usePortalQuery';
 import {FallbackScreen} from '../../ui/screens/FallbackScreen';
+import {FormSkeletonScreen} from './FormSkeletonScreen';
 
 export interface PortalRecord {
   id: string;
@@ -39,14 +40,9 @@ function ItemLoader<Item extends PortalRecord>({
   if (isLoading && query.isSuccess && query.isFetchedAfterMount)
     setItem(query.data);
 
-  const error = query.isFetching ? null : query.error;
-  return isLoading ? (
-    <FallbackScreen
-      query={{isPending: !error, error, refetch: query.refetch}}
-    />
-  ) : (
-    children(item)
-  );
+  if (!isLoading) return children(item);
+  if (query.isFetching || !query.error) return <FormSkeletonScreen />;
+  return <FallbackScreen query={query} />;
 }
 
 /** Starts again when navigation gives the open screen another `id`. */

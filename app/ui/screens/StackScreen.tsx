@@ -25,7 +25,8 @@ export function StackScreen({title, action, ...screenProps}: StackScreenProps) {
           headingLevel={1}
           align="center"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.5}>
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}>
           {title}
         </Text>
       ) : null}
@@ -39,6 +40,7 @@ export function StackScreen({title, action, ...screenProps}: StackScreenProps) {
 
 const styles = StyleSheet.create({
   header: {minHeight: 56, paddingHorizontal: spacing.xxs},
+  title: {minWidth: 0},
   side: {flexGrow: 1, minWidth: MIN_TOUCH_TARGET},
   // Balances the back button, so that the title is centred.
   spacer: {width: MIN_TOUCH_TARGET},

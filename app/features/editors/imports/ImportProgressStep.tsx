@@ -1,13 +1,13 @@
 import type {ImportProgress} from '@townbell/domain/imports/importResult';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {useFormatter} from '../../../ui/format/useFormatter';
-import {Panel} from '../../../ui/Panel';
 import {ProgressBar} from '../../../ui/ProgressBar';
-import {ScrollContent} from '../../../ui/screens/ScrollContent';
 import {StackScreen} from '../../../ui/screens/StackScreen';
 import {Spinner} from '../../../ui/Spinner';
-import {Row} from '../../../ui/Stack';
+import {Stack} from '../../../ui/Stack';
+import {EmptyState} from '../../../ui/states/EmptyState';
 import {Text} from '../../../ui/Text';
 import {useAnnouncement} from '../../../ui/useAnnouncement';
 
@@ -35,31 +35,31 @@ export function ImportProgressStep({
 
   return (
     <StackScreen title={t('imports.title')}>
-      <ScrollContent>
-        <Panel gap="md">
-          <Row gap="md">
-            <Spinner />
-            <Text variant="bodyStrong" fill>
-              {phaseLabel}
-            </Text>
-          </Row>
-          <ProgressBar
-            accessibilityLabel={phaseLabel}
-            progress={totalCount > 0 ? completedCount / totalCount : 0}
-          />
-          {totalCount > 0 && (
-            <Text variant="small">
+      <EmptyState
+        icon="cloud-upload-outline"
+        title={phaseLabel}
+        message={t(
+          isDryRun ? 'imports.facts.preview' : 'imports.keepsRunning',
+        )}>
+        {totalCount > 0 ? (
+          <Stack gap="sm" style={styles.progress}>
+            <ProgressBar
+              accessibilityLabel={phaseLabel}
+              progress={completedCount / totalCount}
+            />
+            <Text variant="smallStrong" align="center">
               {t('imports.progressCount', {
                 completed: formatNumber(completedCount),
                 total: formatNumber(totalCount),
               })}
             </Text>
-          )}
-          <Text variant="small" color="textSecondary">
-            {t(isDryRun ? 'imports.facts.preview' : 'imports.keepsRunning')}
-          </Text>
-        </Panel>
-      </ScrollContent>
+          </Stack>
+        ) : (
+          <Spinner />
+        )}
+      </EmptyState>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({progress: {alignSelf: 'stretch'}});

@@ -12,6 +12,7 @@ import {Field} from '../../../ui/forms/Field';
 import {TextField} from '../../../ui/forms/TextField';
 import {BottomSheet} from '../../../ui/sheets/BottomSheet';
 import {useConfirm} from '../../../ui/sheets/useConfirm';
+import {showToast} from '../../../ui/showToast';
 import {useImageUpload} from '../../portal/images/useImageUpload';
 import {getSceneLabel} from '../../tours/sceneLabels';
 import {UploadTile} from '../UploadTile';
@@ -62,6 +63,11 @@ export function ScenesField({form}: {form: UseFormReturn<TourInput>}) {
     if (isConfirmed) setScenes(removeScene(form.getValues('scenes'), sceneId));
   }
 
+  function moveUp(index: number) {
+    setScenes(moveSceneUp(scenes, index));
+    showToast(t('editors.tours.moved', {number: index}), 'info');
+  }
+
   function renderScene(scene: Scene, index: number) {
     const name = getSceneLabel(scenes, scene.id, t);
     return (
@@ -80,9 +86,7 @@ export function ScenesField({form}: {form: UseFormReturn<TourInput>}) {
         onEditHotspots={
           scenes.length > 1 ? () => setEditedSceneId(scene.id) : undefined
         }
-        onMoveUp={
-          index > 0 ? () => setScenes(moveSceneUp(scenes, index)) : undefined
-        }
+        onMoveUp={index > 0 ? () => moveUp(index) : undefined}
         onRemove={() => void requestRemoval(scene.id, name)}
       />
     );

@@ -7,6 +7,7 @@ import {Chip} from '../../../ui/Chip';
 import {ChipGroup} from '../../../ui/ChipGroup';
 import {Divider} from '../../../ui/Divider';
 import {useFormatter} from '../../../ui/format/useFormatter';
+import {showToast} from '../../../ui/showToast';
 import {Stack} from '../../../ui/Stack';
 import {Text} from '../../../ui/Text';
 import {ExpandableRow} from '../ExpandableRow';
@@ -51,6 +52,7 @@ export function WeeklyHoursRows({
                   setIntervals(hours, weekdays, getIntervals(hours, weekday)),
                 );
                 setExpandedWeekday(weekdays.length === 1 ? nextWeekday : null);
+                showToast(t('portal.hours.copied', {days: label}), 'info');
               }}
             />
           ))}
