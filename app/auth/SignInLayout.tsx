@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {spacing} from '../styles/tokens';
 import {Banner} from '../ui/Banner';
@@ -12,6 +12,9 @@ import {FormContent} from '../ui/screens/FormContent';
 import {StackScreen} from '../ui/screens/StackScreen';
 import {Stack} from '../ui/Stack';
 import {Text} from '../ui/Text';
+
+/** Above this scale, the icon would push the field out of view. */
+const MAX_GLYPH_FONT_SCALE = 1.3;
 
 interface SignInLayoutProps extends SubmitBarProps {
   icon: IconName;
@@ -33,15 +36,16 @@ export function SignInLayout({
   const {t} = useTranslation();
   // Every portal screen in the stack shows sign-in, and only the top one should announce it.
   const isFocused = useIsFocused();
+  const {fontScale} = useWindowDimensions();
 
   return (
     <StackScreen bottomBar={<SubmitBar {...submitBarProps} />}>
       <FormContent>
-        {!expiryMessage && (
+        {!expiryMessage && fontScale <= MAX_GLYPH_FONT_SCALE && (
           <GlyphTile icon={icon} size={88} isRound style={styles.glyph} />
         )}
         <Stack gap="sm" style={styles.texts}>
-          <Text variant="largeTitle" align="center">
+          <Text variant="largeTitle" align="center" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           {!expiryMessage && (

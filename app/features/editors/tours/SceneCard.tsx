@@ -46,20 +46,22 @@ export function SceneCard({
             onPress={onEditHotspots}
           />
         )}
-        {onMoveUp && (
+        <Row gap="none">
+          {onMoveUp && (
+            <IconButton
+              icon="arrow-up"
+              color="textSecondary"
+              accessibilityLabel={t('editors.tours.moveUp', {name})}
+              onPress={onMoveUp}
+            />
+          )}
           <IconButton
-            icon="arrow-up"
+            icon="trash-outline"
             color="textSecondary"
-            accessibilityLabel={t('editors.tours.moveUp', {name})}
-            onPress={onMoveUp}
+            accessibilityLabel={t('editors.tours.removeScene', {name})}
+            onPress={onRemove}
           />
-        )}
-        <IconButton
-          icon="trash-outline"
-          color="textSecondary"
-          accessibilityLabel={t('editors.tours.removeScene', {name})}
-          onPress={onRemove}
-        />
+        </Row>
       </Row>
     </Card>
   );

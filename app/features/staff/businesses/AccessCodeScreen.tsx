@@ -53,6 +53,13 @@ export function AccessCodeScreen({
   return (
     <StackScreen title={t('auth.business.accessCode')} bottomBar={actions}>
       <ScrollContent>
+        <Banner
+          isAlert
+          tone="warning"
+          icon="eye-off-outline"
+          title={t('staff.accessCode.onceTitle')}
+          message={t('staff.accessCode.onceMessage')}
+        />
         <Panel gap="md" style={styles.panel}>
           <GlyphTile icon="key-outline" tone="success" size={56} isRound />
           <Text variant="bodyStrong" align="center">
@@ -72,13 +79,6 @@ export function AccessCodeScreen({
             {t('staff.accessCode.instructions')}
           </Text>
         </Panel>
-        <Banner
-          isAlert
-          tone="warning"
-          icon="eye-off-outline"
-          title={t('staff.accessCode.onceTitle')}
-          message={t('staff.accessCode.onceMessage')}
-        />
       </ScrollContent>
     </StackScreen>
   );

@@ -1,7 +1,6 @@
 import type {StaffReport} from '@townbell/domain/reports/staffReport';
 import {useTranslation} from 'react-i18next';
 
-import {joinDetails} from '../../../ui/format/joinDetails';
 import {GlyphTile} from '../../../ui/GlyphTile';
 import {RowCard} from '../../../ui/RowCard';
 import {REPORT_CATEGORY_ICONS} from '../../reports/reportCategoryIcons';
@@ -11,10 +10,7 @@ export function ReportContextCard({report}: {report: StaffReport}) {
   const {t} = useTranslation();
   return (
     <RowCard
-      title={joinDetails(
-        t(`reports.categories.${report.category}`),
-        report.referenceNumber,
-      )}
+      title={t('reports.referenceNumber', {number: report.referenceNumber})}
       subtitle={report.description}
       leading={
         <GlyphTile
