@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {useMunicipality} from '../services/content/useMunicipality';
 import {useSetting} from '../services/settings/useSetting';
@@ -8,6 +8,7 @@ import {spacing} from '../styles/tokens';
 import {Button} from '../ui/Button';
 import {Card} from '../ui/Card';
 import {Chip} from '../ui/Chip';
+import {ChipGroup} from '../ui/ChipGroup';
 import {GlyphTile} from '../ui/GlyphTile';
 import {IconButton} from '../ui/IconButton';
 import {Row, Stack} from '../ui/Stack';
@@ -55,10 +56,7 @@ export function NotificationOfferCard({
           style={styles.dismiss}
         />
       </Row>
-      <View
-        role="group"
-        aria-label={t('notifications.topics.title')}
-        style={styles.topics}>
+      <ChipGroup accessibilityLabel={t('notifications.topics.title')}>
         {TOPICS.map(({topic}) => (
           <Chip
             key={topic}
@@ -70,7 +68,7 @@ export function NotificationOfferCard({
             onPress={() => setTopics(toggleTopic(topics, topic))}
           />
         ))}
-      </View>
+      </ChipGroup>
       <Button
         variant="tinted"
         label={t('notifications.enable')}
@@ -82,10 +80,4 @@ export function NotificationOfferCard({
 
 const styles = StyleSheet.create({
   dismiss: {margin: -spacing.md},
-  topics: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginVertical: -spacing.xs,
-  },
 });

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Tone} from '../styles/colors';
@@ -7,7 +6,6 @@ import type {Action} from './action';
 import {Button} from './Button';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
-import {IconButton} from './IconButton';
 import {Row, Stack} from './Stack';
 import {Text} from './Text';
 import {useAnnouncement} from './useAnnouncement';
@@ -28,10 +26,9 @@ interface BannerProps {
   icon?: IconName;
   /** Announces the message to screen readers when it appears. */
   isAlert?: boolean;
-  /** Makes the whole banner a button. Do not combine it with `action` or `onDismiss`. */
+  /** Makes the whole banner a button. Do not combine it with `action`. */
   onPress?: () => void;
   action?: Action;
-  onDismiss?: () => void;
 }
 
 export function Banner({
@@ -42,9 +39,7 @@ export function Banner({
   isAlert = false,
   onPress,
   action,
-  onDismiss,
 }: BannerProps) {
-  const {t} = useTranslation();
   useAnnouncement(isAlert ? message : null);
 
   return (
@@ -77,15 +72,6 @@ export function Banner({
             <Icon name="chevron-forward" size={18} color={tone} />
           </View>
         )}
-        {onDismiss && (
-          <IconButton
-            icon="close"
-            color={tone}
-            accessibilityLabel={t('common.dismiss')}
-            onPress={onDismiss}
-            style={styles.dismiss}
-          />
-        )}
       </Row>
     </Card>
   );
@@ -94,5 +80,4 @@ export function Banner({
 const styles = StyleSheet.create({
   action: {marginTop: -spacing.sm, marginBottom: -spacing.md},
   chevron: {alignSelf: 'center'},
-  dismiss: {margin: -spacing.md, marginLeft: -spacing.sm},
 });

@@ -4,12 +4,9 @@ import {
 } from '@townbell/domain/ar/placesInRange';
 import {useMemo} from 'react';
 
-import {
-  getPlaceSummaries,
-  type PlaceSummary,
-} from '../../services/content/contentQueries';
+import type {PlaceSummary} from '../../services/content/contentQueries';
+import {usePlaceSummaries} from '../../services/content/usePlaceSummaries';
 import {usePosition} from '../../services/device/usePosition';
-import {useLocalQuery} from '../../services/query/useLocalQuery';
 import type {QueryState} from '../../ui/states/queryState';
 
 /** A worse accuracy, as with an approximate location permission, makes the bearings unreliable. */
@@ -27,7 +24,7 @@ export interface Surroundings {
 
 export function useSurroundings(): Surroundings {
   const {position, isUnavailable} = usePosition();
-  const placesQuery = useLocalQuery(['arPlaces'], getPlaceSummaries);
+  const placesQuery = usePlaceSummaries();
   const allPlaces = placesQuery.data;
   const places = useMemo(
     () => (allPlaces && position ? findPlacesInRange(allPlaces, position) : []),

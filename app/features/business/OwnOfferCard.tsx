@@ -6,8 +6,8 @@ import {useNow} from '../../services/device/useNow';
 import {Banner} from '../../ui/Banner';
 import {Button} from '../../ui/Button';
 import {OfferCard} from '../offers/OfferCard';
+import {OfferPhaseBadge} from '../portal/OfferPhaseBadge';
 import {OfferActionRow} from './OfferActionRow';
-import {OfferPhaseBadge} from './OfferPhaseBadge';
 import {useOfferActions} from './useOfferActions';
 
 export function OwnOfferCard({offer}: {offer: ManagedOffer}) {

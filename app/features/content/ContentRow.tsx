@@ -4,13 +4,13 @@ import type {ReactNode} from 'react';
 
 import {useContentItem} from '../../services/content/useContentItem';
 import {useNow} from '../../services/device/useNow';
+import {useTextContext} from '../../ui/format/useTextContext';
 import {GlyphTile} from '../../ui/GlyphTile';
 import {ContentImage} from '../../ui/images/ContentImage';
 import {RowCard} from '../../ui/RowCard';
 import {Text} from '../../ui/Text';
 import {OpenStatusBadge} from '../places/OpenStatusBadge';
 import {CONTENT_ICONS, describeContent} from './describeContent';
-import {useTextContext} from './useTextContext';
 
 const IMAGE_SIZE = 56;
 

@@ -4,11 +4,11 @@ import type {
 } from '@townbell/domain/content/contentTypes';
 
 import {joinDetails} from '../../ui/format/joinDetails';
+import type {TextContext} from '../../ui/format/useTextContext';
 import type {Glyph} from '../../ui/GlyphTile';
 import type {IconName} from '../../ui/Icon';
 import {formatEventSummary} from '../events/eventTexts';
 import {ROUTE_TYPE_ICONS} from '../routes/routeTypeIcons';
-import type {TextContext} from './useTextContext';
 
 export const CONTENT_ICONS: Record<ContentType, IconName> = {
   place: 'location',

@@ -3,11 +3,11 @@ import {useWindowDimensions, View} from 'react-native';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {Badge} from '../../ui/Badge';
 import {Card} from '../../ui/Card';
+import {useTextContext} from '../../ui/format/useTextContext';
 import {IconText} from '../../ui/IconText';
 import {Row, Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
 import {useOpenContent} from '../content/useOpenContent';
-import {useTextContext} from '../content/useTextContext';
 import type {EventSummary} from './eventQueries';
 import {EventStatusBadge} from './EventStatusBadge';
 import {formatAgendaTimes, formatVenue} from './eventTexts';
@@ -24,7 +24,11 @@ export function AgendaRow({event, date}: {event: EventSummary; date: string}) {
   const openContent = useOpenContent();
   const {fontScale} = useWindowDimensions();
   const hasTimeColumn = fontScale <= MAX_COLUMN_FONT_SCALE;
-  const {startText, endText, untilText} = formatAgendaTimes(event, date, textContext);
+  const {startText, endText, untilText} = formatAgendaTimes(
+    event,
+    date,
+    textContext,
+  );
   const venue = formatVenue(event.placeName, event.venueText);
 
   return (
@@ -33,20 +37,30 @@ export function AgendaRow({event, date}: {event: EventSummary; date: string}) {
         {hasTimeColumn && (
           <View style={{width: TIME_COLUMN_WIDTH * fontScale}}>
             <Text variant="bodyStrong">{startText}</Text>
-            {endText ? <Text variant="small" color="textSecondary">{endText}</Text> : null}
+            {endText ? (
+              <Text variant="small" color="textSecondary">
+                {endText}
+              </Text>
+            ) : null}
           </View>
         )}
-        <View style={[styles.accent, event.isCancelled && styles.mutedAccent]} />
+        <View
+          style={[styles.accent, event.isCancelled && styles.mutedAccent]}
+        />
         <Stack gap="xxs" fill>
           {!hasTimeColumn && (
-            <Text variant="smallStrong">{endText ? `${startText} – ${endText}` : startText}</Text>
+            <Text variant="smallStrong">
+              {endText ? `${startText} – ${endText}` : startText}
+            </Text>
           )}
           <EventTitle event={event} />
           {venue ? <IconText icon="location-outline" text={venue} /> : null}
           <Row gap="xs" wrap style={styles.badges}>
             <EventStatusBadge event={event} />
             <Badge label={event.category} />
-            {untilText ? <Badge tone="info" icon="calendar-clear" label={untilText} /> : null}
+            {untilText ? (
+              <Badge tone="info" icon="calendar-clear" label={untilText} />
+            ) : null}
           </Row>
         </Stack>
       </Row>

@@ -2,10 +2,10 @@ import {getEventDates} from '@townbell/domain/events/eventDays';
 import type {ReactNode} from 'react';
 
 import {Card} from '../../ui/Card';
+import {useTextContext} from '../../ui/format/useTextContext';
 import {IconText} from '../../ui/IconText';
 import {Row, Stack} from '../../ui/Stack';
 import {useOpenContent} from '../content/useOpenContent';
-import {useTextContext} from '../content/useTextContext';
 import {DateTile} from './DateTile';
 import type {EventSummary} from './eventQueries';
 import {EventStatusBadge} from './EventStatusBadge';
@@ -31,7 +31,10 @@ export function EventRow({event, onPress, trailing}: EventRowProps) {
         <DateTile date={getEventDates(event, textContext.timeZone).firstDate} />
         <Stack gap="xxs" fill>
           <EventTitle event={event} />
-          <IconText icon="time-outline" text={formatEventSummary(event, textContext)} />
+          <IconText
+            icon="time-outline"
+            text={formatEventSummary(event, textContext)}
+          />
           {venue ? <IconText icon="location-outline" text={venue} /> : null}
           <EventStatusBadge event={event} />
         </Stack>

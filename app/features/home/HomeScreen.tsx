@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {useMunicipality} from '../../services/content/useMunicipality';
 import {useNow} from '../../services/device/useNow';
-import {useRefresh} from '../../services/sync/useRefresh';
 import {useFormatter} from '../../ui/format/useFormatter';
 import {IconButton} from '../../ui/IconButton';
 import {ScrollContent} from '../../ui/screens/ScrollContent';
@@ -13,6 +12,7 @@ import {ListSkeleton} from '../../ui/states/Skeleton';
 import {OfferStrip} from '../offers/OfferStrip';
 import {SyncBanner} from '../sync/SyncBanner';
 import {TownDataGate} from '../sync/TownDataGate';
+import {useManualSync} from '../sync/useManualSync';
 import {HomeFeed} from './HomeFeed';
 import {useHomeContent} from './useHomeContent';
 import {WarningBanner} from './WarningBanner';
@@ -41,7 +41,7 @@ export function HomeScreen() {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const {formatLongDate} = useFormatter();
-  const {isRefreshing, refresh} = useRefresh();
+  const runSync = useManualSync();
   const now = useNow();
   const title = useMunicipality()?.name ?? t('home.appName');
 
@@ -58,7 +58,7 @@ export function HomeScreen() {
             onPress={() => navigation.navigate('Search')}
           />
         }>
-        <ScrollContent isRefreshing={isRefreshing} onRefresh={refresh}>
+        <ScrollContent onRefresh={runSync}>
           <SyncBanner />
           <HomeContent />
         </ScrollContent>

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useMunicipality} from '../../services/content/useMunicipality';
 import {InfoRow} from '../../ui/InfoRow';
+import {useOpenUrl} from '../../ui/links/useOpenUrl';
 import {MenuSection} from '../../ui/MenuSection';
 import {ScrollContent} from '../../ui/screens/ScrollContent';
 import {StackScreen} from '../../ui/screens/StackScreen';
-import {useOpenUrl} from '../../ui/useOpenUrl';
-import {FirstDownloadScreen} from '../more/FirstDownloadScreen';
+import {FirstDownloadScreen} from '../sync/FirstDownloadScreen';
 
 const OPEN_STREET_MAP_COPYRIGHT_URL = 'https://www.openstreetmap.org/copyright';
 const GOOGLE_PRIVACY_URL = 'https://policies.google.com/privacy';

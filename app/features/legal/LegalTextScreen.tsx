@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import type {RootScreenProps} from '../../navigation/routes';
 import {usePlatform} from '../../platform/PlatformContext';
 import {useMunicipality} from '../../services/content/useMunicipality';
+import {LinkedText} from '../../ui/links/LinkedText';
 import {Panel} from '../../ui/Panel';
 import {ScrollContent} from '../../ui/screens/ScrollContent';
 import {StackScreen} from '../../ui/screens/StackScreen';
 import {Stack} from '../../ui/Stack';
 import {Text} from '../../ui/Text';
-import {LinkedText} from '../content/LinkedText';
-import {FirstDownloadScreen} from '../more/FirstDownloadScreen';
+import {FirstDownloadScreen} from '../sync/FirstDownloadScreen';
 import {parseLegalParagraphs} from './legalParagraphs';
 
 /** Facts of the app itself, which hold whatever the town's own notice says. */

@@ -33,7 +33,7 @@ export const MapFilterChips = memo(function MapFilterChips({
         onPress={() => dispatch(toggleOpenNow())}
       />
       <Chip
-        label={t('content.all')}
+        label={t('common.all')}
         isSelected={category === null}
         isFloating={isFloating}
         onPress={() => dispatch(selectCategory(null))}

@@ -5,13 +5,13 @@ import type {FlatList} from 'react-native';
 
 import {usePosition} from '../../services/device/usePosition';
 import {useAppSelector} from '../../services/store/useAppSelector';
-import {useRefresh} from '../../services/sync/useRefresh';
 import {Banner} from '../../ui/Banner';
 import {ItemList} from '../../ui/lists/ItemList';
 import {EmptyState} from '../../ui/states/EmptyState';
 import {usePermissionAction} from '../../ui/states/PermissionState';
 import {Text} from '../../ui/Text';
 import {PlaceRow} from '../places/PlaceRow';
+import {useManualSync} from '../sync/useManualSync';
 import type {MapPlace} from './placeFilter';
 import {useNearestFirst} from './useNearestFirst';
 import {useNoMatchContent} from './useNoMatchContent';
@@ -27,7 +27,7 @@ export function PlaceList({places, placesQuery}: PlaceListProps) {
   const filter = useAppSelector(state => state.map.filter);
   const nearestPlaces = useNearestFirst(places);
   const noMatchContent = useNoMatchContent(Boolean(placesQuery.data?.length));
-  const {refresh, isRefreshing} = useRefresh();
+  const runSync = useManualSync();
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -41,8 +41,7 @@ export function PlaceList({places, placesQuery}: PlaceListProps) {
       renderItem={place => <PlaceRow place={place} />}
       header={places.length > 0 && <ListHeader placeCount={places.length} />}
       emptyState={<EmptyState icon="search-outline" {...noMatchContent} />}
-      onRefresh={refresh}
-      isRefreshing={isRefreshing}
+      onRefresh={runSync}
     />
   );
 }

@@ -13,6 +13,7 @@ import type {
   MarkerIcon,
 } from '../../platform/map';
 import {usePosition} from '../../services/device/usePosition';
+import {getInitialCamera} from '../../ui/map/mapCameras';
 import {
   PLACE_MARKER_ICONS,
   POSITION_ICON,
@@ -20,7 +21,6 @@ import {
 } from '../../ui/map/markerIcons';
 import {TownMap} from '../../ui/map/TownMap';
 import {useMarkerClusters} from '../../ui/map/useMarkerClusters';
-import {getInitialCamera} from './mapCameras';
 import {selectPlace} from './mapSlice';
 import {OverlappingPlacesSheet} from './OverlappingPlacesSheet';
 import type {MapPlace} from './placeFilter';

@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import type {MapCamera} from '../../platform/map';
 import {usePermission} from '../../services/device/usePermission';
 import {useServices} from '../../services/ServicesContext';
+import {getInitialCamera, getStreetCamera} from '../../ui/map/mapCameras';
 import {useConfirm} from '../../ui/sheets/useConfirm';
 import {showToast} from '../../ui/showToast';
-import {getInitialCamera, getStreetCamera} from './mapCameras';
 
 const POSITION_TIMEOUT_MS = 10_000;
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
-import {useRefresh} from '../../services/sync/useRefresh';
 import type {Action} from '../../ui/action';
+import {useSyncAction} from '../sync/useSyncAction';
 import {resetFilter} from './mapSlice';
 
 /** Returns what the map and the list say while they show no place. */
@@ -13,7 +13,7 @@ export function useNoMatchContent(hasPlaces: boolean): {
 } {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {refresh, isRefreshing} = useRefresh();
+  const syncAction = useSyncAction(t('map.noPlaces.refresh'));
 
   if (hasPlaces) {
     return {
@@ -28,10 +28,6 @@ export function useNoMatchContent(hasPlaces: boolean): {
   return {
     title: t('map.noPlaces.title'),
     message: t('map.noPlaces.message'),
-    action: {
-      label: t('map.noPlaces.refresh'),
-      onPress: refresh,
-      isPending: isRefreshing,
-    },
+    action: syncAction,
   };
 }

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {useNow} from '../../services/device/useNow';
 import {Banner} from '../../ui/Banner';
 import {useFormatter} from '../../ui/format/useFormatter';
+import {LinkedText} from '../../ui/links/LinkedText';
 import {Panel} from '../../ui/Panel';
 import {SectionHeader} from '../../ui/SectionHeader';
 import {Stack} from '../../ui/Stack';
 import {ContentRow} from '../content/ContentRow';
-import {LinkedText} from '../content/LinkedText';
 
 interface NewsBodyProps {
   article: Pick<NewsItem, 'body' | 'links' | 'warningExpiresAt'>;
@@ -23,7 +23,13 @@ function WarningNotice({expiresAt}: {expiresAt: string}) {
 
   if (new Date(expiresAt) <= now)
     return <Banner message={t('news.warningExpiredAt', {time})} />;
-  return <Banner tone="danger" icon="warning" message={t('news.warningUntil', {time})} />;
+  return (
+    <Banner
+      tone="danger"
+      icon="warning"
+      message={t('news.warningUntil', {time})}
+    />
+  );
 }
 
 /** A news item below its image, title and date. */
@@ -32,7 +38,9 @@ export function NewsBody({article, onLinkPress}: NewsBodyProps) {
 
   return (
     <Stack>
-      {article.warningExpiresAt ? <WarningNotice expiresAt={article.warningExpiresAt} /> : null}
+      {article.warningExpiresAt ? (
+        <WarningNotice expiresAt={article.warningExpiresAt} />
+      ) : null}
       <Panel>
         <LinkedText text={article.body} />
       </Panel>

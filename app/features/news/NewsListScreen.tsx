@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 
 import {useLocalQuery} from '../../services/query/useLocalQuery';
-import {useRefresh} from '../../services/sync/useRefresh';
 import {ItemList} from '../../ui/lists/ItemList';
 import {StackScreen} from '../../ui/screens/StackScreen';
 import {SyncProblemBanner} from '../sync/SyncProblemBanner';
+import {useManualSync} from '../sync/useManualSync';
 import {useSyncProblem} from '../sync/useSyncProblem';
 import {getNewsSummaries} from './newsQueries';
 import {NewsRow} from './NewsRow';
@@ -13,7 +13,7 @@ import {NoNewsState} from './NoNewsState';
 export function NewsListScreen() {
   const {t} = useTranslation();
   const newsQuery = useLocalQuery(['newsSummaries'], getNewsSummaries);
-  const {isRefreshing, refresh} = useRefresh();
+  const runSync = useManualSync();
   const syncProblem = useSyncProblem();
 
   return (
@@ -24,8 +24,7 @@ export function NewsListScreen() {
         renderItem={newsItem => <NewsRow newsItem={newsItem} />}
         header={syncProblem && <SyncProblemBanner />}
         emptyState={<NoNewsState />}
-        isRefreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={runSync}
       />
     </StackScreen>
   );

@@ -1,18 +1,18 @@
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../ui/states/EmptyState';
-import {useSyncRetry} from '../sync/useSyncRetry';
+import {useSyncAction} from '../sync/useSyncAction';
 
 export function NoNewsState() {
   const {t} = useTranslation();
-  const syncAction = useSyncRetry();
+  const syncAction = useSyncAction(t('sync.checkNow'));
 
   return (
     <EmptyState
       icon="newspaper-outline"
       title={t('news.emptyTitle')}
       message={t('news.emptyMessage')}
-      action={{...syncAction, label: t('sync.checkNow')}}
+      action={syncAction}
       actionVariant="tinted"
     />
   );

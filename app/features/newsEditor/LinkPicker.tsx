@@ -5,12 +5,12 @@ import {
 import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {FilterChips} from '../../ui/FilterChips';
 import {ItemList} from '../../ui/lists/ItemList';
 import {SearchField} from '../../ui/SearchField';
 import {Stack} from '../../ui/Stack';
 import {EmptyState} from '../../ui/states/EmptyState';
 import {ContentRow} from '../content/ContentRow';
-import {FilterChips} from '../content/FilterChips';
 import {NoMatchState} from '../portal/NoMatchState';
 import {useContentSearch} from '../search/useContentSearch';
 

@@ -2,12 +2,13 @@ import {MAX_OFFER_RADIUS_KM} from '@townbell/domain/offers/nearbyOffers';
 import {useTranslation} from 'react-i18next';
 
 import type {RootScreenProps} from '../../navigation/routes';
-import {useRefresh} from '../../services/sync/useRefresh';
 import {useFormatter} from '../../ui/format/useFormatter';
 import {ItemList} from '../../ui/lists/ItemList';
 import {StackScreen} from '../../ui/screens/StackScreen';
 import {EmptyState} from '../../ui/states/EmptyState';
 import {Text} from '../../ui/Text';
+import {useManualSync} from '../sync/useManualSync';
+import {useSyncAction} from '../sync/useSyncAction';
 import {LocationBanner} from './LocationBanner';
 import {OfferCard} from './OfferCard';
 import {RadiusCard} from './RadiusCard';
@@ -18,7 +19,8 @@ export function OffersNearbyScreen({
 }: RootScreenProps<'OffersNearby'>) {
   const {t} = useTranslation();
   const {formatKilometers} = useFormatter();
-  const {isRefreshing, refresh} = useRefresh();
+  const runSync = useManualSync();
+  const syncAction = useSyncAction(t('offers.none.action'));
   const {
     query,
     nearbyOffers,
@@ -76,11 +78,7 @@ export function OffersNearbyScreen({
       icon="pricetag-outline"
       title={t('offers.none.title')}
       message={t('offers.none.message')}
-      action={{
-        label: t('offers.none.action'),
-        onPress: refresh,
-        isPending: isRefreshing,
-      }}
+      action={syncAction}
       actionVariant="tinted"
     />
   );
@@ -93,8 +91,7 @@ export function OffersNearbyScreen({
         getKey={({offer}) => offer.id}
         header={header}
         emptyState={emptyState}
-        onRefresh={refresh}
-        isRefreshing={isRefreshing}
+        onRefresh={runSync}
         renderItem={({offer, distanceM}) => (
           <OfferCard
             offer={offer}

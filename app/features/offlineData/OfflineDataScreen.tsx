@@ -4,7 +4,7 @@ import {useMunicipality} from '../../services/content/useMunicipality';
 import {FallbackScreen} from '../../ui/screens/FallbackScreen';
 import {ScrollContent} from '../../ui/screens/ScrollContent';
 import {StackScreen} from '../../ui/screens/StackScreen';
-import {FirstDownloadScreen} from '../more/FirstDownloadScreen';
+import {FirstDownloadScreen} from '../sync/FirstDownloadScreen';
 import {SyncProblemBanner} from '../sync/SyncProblemBanner';
 import {StorageSection} from './StorageSection';
 import {TownDataPanel} from './TownDataPanel';

@@ -5,6 +5,7 @@ import {useSyncStatus} from '../../services/sync/useSyncStatus';
 import {Button} from '../../ui/Button';
 import {useFormatter} from '../../ui/format/useFormatter';
 import {showToast} from '../../ui/showToast';
+import {useManualSync} from '../sync/useManualSync';
 import {useSyncProblem} from '../sync/useSyncProblem';
 import {StatusPanel} from './StatusPanel';
 
@@ -15,17 +16,15 @@ export function TownDataPanel({
 }) {
   const {t} = useTranslation();
   const {formatRelativeDateTime, formatNumber} = useFormatter();
-  const {sync, thumbnails, jobs} = useServices();
+  const {thumbnails, jobs} = useServices();
+  const runSync = useManualSync();
   const {isSyncing, lastSyncAt, downloadedItemCount: count} = useSyncStatus();
   const problem = useSyncProblem();
   const isCurrent = problem === null && lastSyncAt !== null;
 
   async function updateTownData(): Promise<void> {
-    const {failure} = await sync.run('manual');
-    if (failure) {
-      showToast(t(`sync.problems.${failure}`), 'error');
-      return;
-    }
+    const {failure} = await runSync();
+    if (failure) return;
     showToast(t('offlineData.townData.upToDate'), 'success');
     await thumbnails.reconcile();
     await onUpdated();

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {useContentItem} from '../../services/content/useContentItem';
 import {Button} from '../../ui/Button';
-import {useDirections} from './useDirections';
+import {useDirections} from '../../ui/links/useDirections';
 
 /** The buttons of Place Detail's bottom bar. */
 export function PlaceActions({place}: {place: Place}) {

@@ -1,9 +1,9 @@
 import type {Place} from '@townbell/domain/content/place';
 
 import {InfoRow} from '../../ui/InfoRow';
+import {getPhoneUrl, getWebsiteLabel} from '../../ui/links/externalUrls';
+import {useOpenUrl} from '../../ui/links/useOpenUrl';
 import {MenuSection} from '../../ui/MenuSection';
-import {useOpenUrl} from '../../ui/useOpenUrl';
-import {getPhoneUrl, getWebsiteLabel} from './placeUrls';
 
 export function PlaceContact({
   place: {address, phone, website},

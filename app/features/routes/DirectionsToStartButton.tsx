@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {Button} from '../../ui/Button';
-import {useDirections} from '../places/useDirections';
+import {useDirections} from '../../ui/links/useDirections';
 
 export function DirectionsToStartButton({
   name,

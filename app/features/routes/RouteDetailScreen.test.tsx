@@ -155,3 +155,13 @@ it('offers the settings when following is not permitted', async () => {
     await screen.findByRole('button', {name: 'Open settings'}),
   ).toBeOnTheScreen();
 });
+
+it('removes a deleted route although the server becomes unreachable', async () => {
+  const {server, services, runAndSettle} = await renderRoute({}, {id: 'hike'});
+  server.stubRoute('GET /content/:type/:id', 'unreachable');
+  server.publish({deletedItems: [{type: 'route', id: 'hike'}]});
+
+  await runAndSettle(() => services.sync.run('manual'));
+
+  expect(screen.queryByRole('img', {name: /Elevation profile/})).toBeNull();
+});

@@ -19,7 +19,8 @@ import {useRouteLayers} from './useRouteLayers';
 export function RouteDetailScreen({route}: RootScreenProps<'RouteDetail'>) {
   const routeQuery = useContentItem('route', route.params.routeId);
 
-  if (!routeQuery.data) return <FallbackScreen query={routeQuery} />;
+  if (routeQuery.isError || !routeQuery.data)
+    return <FallbackScreen query={routeQuery} />;
   return <RouteDetails key={routeQuery.data.id} route={routeQuery.data} />;
 }
 

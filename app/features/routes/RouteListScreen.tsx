@@ -3,19 +3,20 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useItemsByName} from '../../services/content/useItemsByName';
-import {useRefresh} from '../../services/sync/useRefresh';
-import {Chip} from '../../ui/Chip';
-import {ChipRow} from '../../ui/ChipRow';
+import {FilterChips} from '../../ui/FilterChips';
 import {ItemList} from '../../ui/lists/ItemList';
 import {StackScreen} from '../../ui/screens/StackScreen';
 import {EmptyState} from '../../ui/states/EmptyState';
+import {useManualSync} from '../sync/useManualSync';
+import {useSyncAction} from '../sync/useSyncAction';
 import {RouteRow} from './RouteRow';
 import {ROUTE_TYPE_ICONS} from './routeTypeIcons';
 
 export function RouteListScreen() {
   const {t} = useTranslation();
   const routesQuery = useItemsByName('route');
-  const {isRefreshing, refresh} = useRefresh();
+  const runSync = useManualSync();
+  const syncAction = useSyncAction(t('routes.refresh'));
   const [selectedType, setSelectedType] = useState<RouteType | null>(null);
   const routes = routesQuery.data?.filter(
     ({type}) => selectedType === null || type === selectedType,
@@ -37,38 +38,27 @@ export function RouteListScreen() {
         icon="trail-sign-outline"
         title={t('routes.emptyTitle')}
         message={t('routes.emptyMessage')}
-        action={{
-          label: t('routes.refresh'),
-          onPress: refresh,
-          isPending: isRefreshing,
-        }}
+        action={syncAction}
       />
     );
 
   return (
     <StackScreen title={t('routes.title')}>
-      <ChipRow accessibilityLabel={t('routes.filter')}>
-        <Chip
-          label={t('routes.all')}
-          isSelected={selectedType === null}
-          onPress={() => setSelectedType(null)}
-        />
-        {ROUTE_TYPES.map(type => (
-          <Chip
-            key={type}
-            label={t(`routes.types.${type}`)}
-            icon={ROUTE_TYPE_ICONS[type]}
-            isSelected={type === selectedType}
-            onPress={() => setSelectedType(type)}
-          />
-        ))}
-      </ChipRow>
+      <FilterChips
+        accessibilityLabel={t('routes.filter')}
+        options={ROUTE_TYPES.map(type => ({
+          value: type,
+          label: t(`routes.types.${type}`),
+          icon: ROUTE_TYPE_ICONS[type],
+        }))}
+        value={selectedType}
+        onChange={setSelectedType}
+      />
       <ItemList
         items={routes}
         query={routesQuery}
         renderItem={route => <RouteRow route={route} />}
-        onRefresh={refresh}
-        isRefreshing={isRefreshing}
+        onRefresh={runSync}
         emptyState={emptyState}
       />
     </StackScreen>

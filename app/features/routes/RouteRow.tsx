@@ -10,7 +10,13 @@ import {RouteThumbnail} from './RouteThumbnail';
 import {RouteTypeBadge} from './RouteTypeBadge';
 import {useRouteFigures} from './useRouteFigures';
 
-export function RouteRow({route}: {route: Route}) {
+interface RouteRowProps {
+  route: Route;
+  /** Defaults to opening Route Detail. */
+  onPress?: () => void;
+}
+
+export function RouteRow({route, onPress}: RouteRowProps) {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const {length, ascent} = useRouteFigures(route);
@@ -20,7 +26,10 @@ export function RouteRow({route}: {route: Route}) {
       title={route.name}
       leading={<RouteThumbnail route={route} />}
       hasChevron
-      onPress={() => navigation.navigate('RouteDetail', {routeId: route.id})}>
+      onPress={
+        onPress ??
+        (() => navigation.navigate('RouteDetail', {routeId: route.id}))
+      }>
       <View style={styles.figures}>
         <Text variant="smallStrong">{length}</Text>
         {ascent && (

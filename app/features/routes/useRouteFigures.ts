@@ -3,7 +3,11 @@ import type {Route} from '@townbell/domain/content/route';
 import {useFormatter} from '../../ui/format/useFormatter';
 
 /** `ascent` is null when it is unknown: a track without elevations is stored with an ascent of 0. */
-export function useRouteFigures({lengthKm, ascentM, elevationsM}: Route) {
+export function useRouteFigures({
+  lengthKm,
+  ascentM,
+  elevationsM,
+}: Pick<Route, 'lengthKm' | 'ascentM' | 'elevationsM'>) {
   const {formatKilometers, formatMeters} = useFormatter();
   return {
     length: formatKilometers(lengthKm),

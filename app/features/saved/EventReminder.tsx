@@ -3,13 +3,16 @@ import {useState} from 'react';
 
 import {useNow} from '../../services/device/useNow';
 import {usePermission} from '../../services/device/usePermission';
+import {
+  REMINDER_TIMINGS,
+  type ReminderTiming,
+} from '../../services/settings/savedItem';
+import {useTextContext} from '../../ui/format/useTextContext';
 import {MenuRow} from '../../ui/MenuRow';
 import {MenuSection} from '../../ui/MenuSection';
 import {ChoiceSheet} from '../../ui/sheets/ChoiceSheet';
-import {useTextContext} from '../content/useTextContext';
 import {ReminderPermissionBanner} from './ReminderPermissionBanner';
 import {getReminderTime} from './reminderTime';
-import {REMINDER_TIMINGS, type ReminderTiming} from './savedItem';
 import {useSavedItem} from './useSavedItem';
 
 /** Offers the reminder times that are still ahead, and renders nothing without one. A choice also saves the event. */

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
+import type {SavedItemKey} from '../../services/settings/savedItem';
 import {IconButton} from '../../ui/IconButton';
 import {showToast} from '../../ui/showToast';
-import type {SavedItemKey} from './savedItem';
 import {useSavedItem} from './useSavedItem';
 
 /** The action of a DetailScreen. Removing an event also removes its reminder. */

@@ -3,7 +3,7 @@ import {addDaysToDate} from '@townbell/domain/time/calendarDate';
 import {MS_PER_HOUR} from '@townbell/domain/time/durations';
 import {getTownInstant, getTownTime} from '@townbell/domain/time/townTime';
 
-import type {ReminderTiming} from './savedItem';
+import type {ReminderTiming} from '../../services/settings/savedItem';
 
 const MORNING_TIME = '08:00';
 const EVENING_TIME = '18:00';

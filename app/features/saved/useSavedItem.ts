@@ -1,10 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../services/ServicesContext';
+import type {
+  ReminderTiming,
+  SavedItem,
+  SavedItemKey,
+} from '../../services/settings/savedItem';
 import {useSetting} from '../../services/settings/useSetting';
 import {showToast} from '../../ui/showToast';
 import {updateReminders} from './eventReminders';
-import type {ReminderTiming, SavedItem, SavedItemKey} from './savedItem';
 
 export function useSavedItem({type, id}: SavedItemKey) {
   const {t} = useTranslation();

@@ -5,10 +5,10 @@ import {getContentItem} from '../../services/content/contentQueries';
 import {useTimeZone} from '../../services/content/useMunicipality';
 import {useNow} from '../../services/device/useNow';
 import {useLocalQuery} from '../../services/query/useLocalQuery';
+import type {SavedItem} from '../../services/settings/savedItem';
 import {useSetting} from '../../services/settings/useSetting';
 import type {EventSummary} from '../events/eventQueries';
 import {getReminderTime} from './reminderTime';
-import type {SavedItem} from './savedItem';
 
 export type SavedRow =
   | {kind: 'heading'; id: 'events' | 'places'}

@@ -6,8 +6,8 @@ import {Spinner} from '../../ui/Spinner';
 import {Row} from '../../ui/Stack';
 import {EmptyState} from '../../ui/states/EmptyState';
 import {Text} from '../../ui/Text';
+import {useSyncAction} from './useSyncAction';
 import {useSyncProblem} from './useSyncProblem';
-import {useSyncRetry} from './useSyncRetry';
 
 function DownloadProgress({itemCount}: {itemCount: number}) {
   const {t} = useTranslation();
@@ -36,7 +36,7 @@ export function FirstDownloadState() {
   const {t} = useTranslation();
   const {isSyncing, downloadedItemCount} = useSyncStatus();
   const problem = useSyncProblem();
-  const retryAction = useSyncRetry();
+  const retryAction = useSyncAction(t('common.retry'));
 
   if (problem === null || (isSyncing && problem !== 'offline'))
     return <DownloadProgress itemCount={downloadedItemCount} />;

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useSyncStatus} from '../../services/sync/useSyncStatus';
 import {Banner} from '../../ui/Banner';
 import {useFormatter} from '../../ui/format/useFormatter';
+import {useSyncAction} from './useSyncAction';
 import {useSyncProblem} from './useSyncProblem';
-import {useSyncRetry} from './useSyncRetry';
 
 /** Names the problem and the age of the stored data. Renders nothing while sync works. */
 export function SyncProblemBanner() {
@@ -12,12 +12,17 @@ export function SyncProblemBanner() {
   const {formatDateTime} = useFormatter();
   const {lastSyncAt} = useSyncStatus();
   const problem = useSyncProblem();
-  const retryAction = useSyncRetry();
+  const retryAction = useSyncAction(t('common.retry'));
   if (problem === null) return null;
 
   const time = lastSyncAt && formatDateTime(lastSyncAt);
   if (problem === 'offline' && time)
-    return <Banner icon="cloud-offline-outline" message={t('sync.offline', {time})} />;
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        message={t('sync.offline', {time})}
+      />
+    );
   return (
     <Banner
       tone="warning"

@@ -1,16 +1,18 @@
 import {useTranslation} from 'react-i18next';
 
 import {useItemsByName} from '../../services/content/useItemsByName';
-import {useRefresh} from '../../services/sync/useRefresh';
 import {ItemList} from '../../ui/lists/ItemList';
 import {StackScreen} from '../../ui/screens/StackScreen';
 import {EmptyState} from '../../ui/states/EmptyState';
+import {useManualSync} from '../sync/useManualSync';
+import {useSyncAction} from '../sync/useSyncAction';
 import {TourCard} from './TourCard';
 
 export function TourListScreen() {
   const {t} = useTranslation();
   const toursQuery = useItemsByName('tour');
-  const {isRefreshing, refresh} = useRefresh();
+  const runSync = useManualSync();
+  const syncAction = useSyncAction(t('tours.refresh'));
 
   return (
     <StackScreen title={t('tours.title')}>
@@ -18,18 +20,13 @@ export function TourListScreen() {
         items={toursQuery.data}
         query={toursQuery}
         renderItem={tour => <TourCard tour={tour} />}
-        onRefresh={refresh}
-        isRefreshing={isRefreshing}
+        onRefresh={runSync}
         emptyState={
           <EmptyState
             icon="globe-outline"
             title={t('tours.emptyTitle')}
             message={t('tours.emptyMessage')}
-            action={{
-              label: t('tours.refresh'),
-              onPress: refresh,
-              isPending: isRefreshing,
-            }}
+            action={syncAction}
           />
         }
       />

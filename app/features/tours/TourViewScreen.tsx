@@ -20,7 +20,8 @@ import type {PanoramaDirection} from './viewerMessages';
 export function TourViewScreen({route}: RootScreenProps<'TourView'>) {
   const tourQuery = useContentItem('tour', route.params.tourId);
 
-  if (!tourQuery.data) return <FallbackScreen query={tourQuery} />;
+  if (tourQuery.isError || !tourQuery.data)
+    return <FallbackScreen query={tourQuery} />;
   return <TourView key={tourQuery.data.id} tour={tourQuery.data} />;
 }
 

@@ -9,13 +9,13 @@ import {useIsConnected} from '../../services/device/useIsConnected';
 import {spacing} from '../../styles/tokens';
 import {Banner} from '../../ui/Banner';
 import {IconButton} from '../../ui/IconButton';
+import {useOpenUrl} from '../../ui/links/useOpenUrl';
 import {ProgressBar} from '../../ui/ProgressBar';
 import {StackScreen} from '../../ui/screens/StackScreen';
 import {useBottomInset} from '../../ui/screens/useBottomInset';
 import {EmptyState} from '../../ui/states/EmptyState';
 import {useAnnouncement} from '../../ui/useAnnouncement';
-import {useOpenUrl} from '../../ui/useOpenUrl';
-import {FirstDownloadScreen} from '../more/FirstDownloadScreen';
+import {FirstDownloadScreen} from '../sync/FirstDownloadScreen';
 import {useWebsite} from './useWebsite';
 
 function UnavailableWebsite({onRetry}: {onRetry: () => void}) {

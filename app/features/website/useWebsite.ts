@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import type {WebViewHandle, WebViewProps} from '../../platform/components';
 import {usePlatform} from '../../platform/PlatformContext';
+import {useOpenUrl} from '../../ui/links/useOpenUrl';
 import {showToast} from '../../ui/showToast';
-import {useOpenUrl} from '../../ui/useOpenUrl';
 import {getLinkPolicy} from './linkPolicy';
 
 /** A failure unmounts the web view, whose process may have ended. A retry or a reconnection opens its last page. */

@@ -50,6 +50,7 @@ const getStatements = defineStatements(database => ({
   selectPlaceSummaries: database
     .select(PICTURED_PLACE_COLUMNS)
     .from(places)
+    .orderBy(places.searchKey, places.id)
     .prepare(),
 }));
 
@@ -76,7 +77,7 @@ export function getLatestNews(database: LocalDatabase, limit: number) {
   return rows.map(row => row.item);
 }
 
-/** Returns every place without parsing its item. */
+/** Returns every place in alphabetical order, without parsing its item. */
 export function getPlaceSummaries(database: LocalDatabase) {
   return readPlainRows(
     getStatements(database).selectPlaceSummaries,

@@ -10,21 +10,28 @@ const pageSchema = createListPageSchema(z.string());
 function usePortal() {
   return {
     list: usePortalList('staff', '/items', pageSchema),
-    deletion: usePortalMutation('staff', (api, id) => api.delete(`/items/${id}`)),
+    deletion: usePortalMutation('staff', (api, id) =>
+      api.delete(`/items/${id}`),
+    ),
   };
 }
 
 function stubItems({server}) {
   server.stubRoute('DELETE /items/:id', {});
   server.stubRoute('GET /items', ({query}) => ({
-    body: query.cursor ? {items: ['b'], nextCursor: null} : {items: ['a'], nextCursor: 'next'},
+    body: query.cursor
+      ? {items: ['b'], nextCursor: null}
+      : {items: ['a'], nextCursor: 'next'},
   }));
 }
 
 it('appends the next page', async () => {
-  const {getResult, runAndSettle} = await renderHookWithProviders(usePortal, {signedInAs: 'staff', setUp: stubItems});
+  const {getResult, runAndSettle} = await renderHookWithProviders(usePortal, {
+    signedInAs: 'staff',
+    setUp: stubItems,
+  });
 
-  await runAndSettle(getResult().list.loadMore);
+  await runAndSettle(getResult().list.listQuery.fetchNextPage);
 
   expect(getResult().list.items).toEqual(['a', 'b']);
 });
@@ -36,7 +43,10 @@ it('sends no request while signed out', async () => {
 });
 
 it('refetches the list and syncs after a write', async () => {
-  const {getResult, server, runAndSettle} = await renderHookWithProviders(usePortal, {content: null, signedInAs: 'staff', setUp: stubItems});
+  const {getResult, server, runAndSettle} = await renderHookWithProviders(
+    usePortal,
+    {content: null, signedInAs: 'staff', setUp: stubItems},
+  );
   server.stubRoute('GET /items', {body: {items: [], nextCursor: null}});
 
   await runAndSettle(() => getResult().deletion.mutateAsync('a'));

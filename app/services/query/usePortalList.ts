@@ -36,12 +36,5 @@ export function usePortalList<Page extends ListPage<unknown>>(
     [pages],
   );
 
-  /** Safe to call repeatedly, as `onEndReached` does. */
-  function loadMore(): void {
-    if (listQuery.hasNextPage && !listQuery.isFetching) {
-      void listQuery.fetchNextPage();
-    }
-  }
-
-  return {items, firstPage: pages?.[0], loadMore, listQuery};
+  return {items, firstPage: pages?.[0], listQuery};
 }

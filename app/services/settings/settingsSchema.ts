@@ -7,7 +7,7 @@ import {
 import {pushTopicSchema} from '@townbell/domain/push/pushMessage';
 import * as z from 'zod';
 
-import {savedItemSchema} from '../../features/saved/savedItem';
+import {savedItemSchema} from './savedItem';
 
 /** A new setting is one line here and needs no migration. `catch` gives its default, also for an invalid stored value. */
 export const settingsSchema = z.object({

@@ -22,7 +22,6 @@ const KEYPAD_PROPS = {
   email: {...VERBATIM, inputMode: 'email', autoComplete: 'email'},
   phone: {...VERBATIM, inputMode: 'tel', autoComplete: 'tel'},
   url: {...VERBATIM, inputMode: 'url'},
-  decimal: {...VERBATIM, inputMode: 'decimal'},
   oneTimeCode: {
     ...VERBATIM,
     inputMode: 'numeric',

@@ -1,22 +1,30 @@
 import type {Coordinates} from '@townbell/domain/geo/coordinates';
-import {getSearchTerms, matchesSearchTerms} from '@townbell/domain/search/searchText';
+import {
+  getSearchTerms,
+  matchesSearchTerms,
+} from '@townbell/domain/search/searchText';
 import {useTranslation} from 'react-i18next';
 
+import {usePlaceSummaries} from '../../services/content/usePlaceSummaries';
 import {GlyphTile} from '../GlyphTile';
 import {ItemList} from '../lists/ItemList';
 import {RowCard} from '../RowCard';
 import {EmptyState} from '../states/EmptyState';
-import {useLandmarks} from './usePinDescription';
 
 interface PinSearchResultsProps {
   searchText: string;
   onSelect: (pin: Coordinates) => void;
 }
 
-export function PinSearchResults({searchText, onSelect}: PinSearchResultsProps) {
+export function PinSearchResults({
+  searchText,
+  onSelect,
+}: PinSearchResultsProps) {
   const {t} = useTranslation();
   const terms = getSearchTerms(searchText);
-  const places = useLandmarks()?.filter(place => matchesSearchTerms(place.searchKey, terms));
+  const places = usePlaceSummaries().data?.filter(place =>
+    matchesSearchTerms(place.searchKey, terms),
+  );
 
   return (
     <ItemList
@@ -30,7 +38,11 @@ export function PinSearchResults({searchText, onSelect}: PinSearchResultsProps) 
         />
       )}
       emptyState={
-        <EmptyState icon="search-outline" title={t('pin.noResults.title')} message={t('pin.noResults.message')} />
+        <EmptyState
+          icon="search-outline"
+          title={t('pin.noResults.title')}
+          message={t('pin.noResults.message')}
+        />
       }
     />
   );

@@ -11,7 +11,7 @@ import {Screen, type ScreenProps} from './Screen';
 import {StatusBarScrim} from './StatusBarScrim';
 import {useBottomInset} from './useBottomInset';
 
-export const HERO_HEIGHT = 230;
+const HERO_HEIGHT = 230;
 const HEADER_HEIGHT = MIN_TOUCH_TARGET + spacing.md;
 
 interface DetailScreenProps extends Omit<ScreenProps, 'header'> {

@@ -6,24 +6,19 @@ import {useTheme} from '../../styles/theme';
 export interface RefreshProps {
   /** The indicator shows until a returned promise settles, so that a background refetch does not move the content. */
   onRefresh?: () => unknown;
-  /** For an `onRefresh` that returns no promise. */
-  isRefreshing?: boolean;
 }
 
-export function useRefreshControl({
-  onRefresh,
-  isRefreshing = false,
-}: RefreshProps) {
+export function useRefreshControl({onRefresh}: RefreshProps) {
   const {colors} = useTheme();
-  const [isAwaiting, setIsAwaiting] = useState(false);
+  const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
   return (
     <RefreshControl
-      refreshing={isRefreshing || isAwaiting}
+      refreshing={isRefreshing}
       onRefresh={() => {
-        setIsAwaiting(true);
-        void Promise.resolve(onRefresh()).finally(() => setIsAwaiting(false));
+        setIsRefreshing(true);
+        void Promise.resolve(onRefresh()).finally(() => setIsRefreshing(false));
       }}
       tintColor={colors.primary}
       colors={[colors.primary]}

@@ -12,10 +12,7 @@ interface SkeletonBlockProps {
   height?: number;
 }
 
-export function SkeletonBlock({
-  width = '100%',
-  height = 14,
-}: SkeletonBlockProps) {
+function SkeletonBlock({width = '100%', height = 14}: SkeletonBlockProps) {
   const {colors, radius} = useTheme();
   return (
     <View
@@ -30,7 +27,7 @@ export function SkeletonBlock({
 }
 
 /** Presents its blocks to screen readers as one loading indicator. */
-export function Skeleton({children}: PropsWithChildren) {
+function Skeleton({children}: PropsWithChildren) {
   const {t} = useTranslation();
   return (
     <Stack accessible role="progressbar" aria-label={t('common.loading')}>

@@ -9,7 +9,7 @@ import {DEMO_TOWN} from '../demoTown';
 export type Point = readonly [x: number, y: number];
 
 const GRID_ROTATION_RAD = -0.26;
-export const SAMPLE_SPACING_M = 10;
+const SAMPLE_SPACING_M = 10;
 
 /** Maps plan space to ground space, which bends and rotates the grid. The origin stays fixed. */
 export function warpPoint([x, y]: Point): Point {
@@ -69,7 +69,7 @@ export function offsetFromLine(
 }
 
 /** Parses the SVG `points` syntax, such as `0,0 120,-40`. */
-export function parsePoints(text: string): Point[] {
+function parsePoints(text: string): Point[] {
   return text.split(' ').map(pair => {
     const [x = NaN, y = NaN] = pair.split(',').map(Number);
     return [x, y];

@@ -4,16 +4,17 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../../styles/tokens';
 import {Card} from '../../../ui/Card';
+import {joinDetails} from '../../../ui/format/joinDetails';
 import {TownMap} from '../../../ui/map/TownMap';
 import {Text} from '../../../ui/Text';
+import {useRouteFigures} from '../../routes/useRouteFigures';
 import {useRouteLayers} from '../../routes/useRouteLayers';
-import {useRouteFigures} from './useRouteFigures';
 
 export type Track = Omit<GpxRoute, 'name' | 'description'>;
 
 export function TrackPreview({track}: {track: Track}) {
   const {t} = useTranslation();
-  const formatFigures = useRouteFigures();
+  const {length, ascent} = useRouteFigures(track);
   const {polylines, markers, overviewCamera} = useRouteLayers(track);
 
   return (
@@ -29,7 +30,7 @@ export function TrackPreview({track}: {track: Track}) {
         />
       </View>
       <Text variant="bodyStrong" style={styles.figures}>
-        {formatFigures(track)}
+        {joinDetails(length, ascent && t('routes.ascentOf', {ascent}))}
       </Text>
     </Card>
   );

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {usePlaceSummaries} from '../../../services/content/usePlaceSummaries';
 import {Field} from '../../../ui/forms/Field';
 import {PickerButton} from '../../../ui/forms/PickerButton';
 import {type ControlledFieldProps, useField} from '../../../ui/forms/useField';
@@ -11,7 +12,6 @@ import {BottomSheet} from '../../../ui/sheets/BottomSheet';
 import {getStringValues} from '../getStringValues';
 import {PlacePickerList} from './PlacePickerList';
 import {PlaceSummaryCard} from './PlaceSummaryCard';
-import {usePlaceChoices} from './usePlaceChoices';
 
 /** Edits one place id or null, or several when the form's value is an array. */
 export function PlaceField<Values extends FieldValues, Output>(
@@ -19,7 +19,7 @@ export function PlaceField<Values extends FieldValues, Output>(
 ) {
   const {t} = useTranslation();
   const {value, onChange, hasError, fieldProps} = useField(props);
-  const {data: places} = usePlaceChoices();
+  const {data: places} = usePlaceSummaries();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const isMultiple = Array.isArray(value);
   const placeIds = getStringValues(value);

@@ -5,13 +5,13 @@ import {
 import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {usePlaceSummaries} from '../../../services/content/usePlaceSummaries';
 import {ItemList} from '../../../ui/lists/ItemList';
 import {SearchField} from '../../../ui/SearchField';
 import {Stack} from '../../../ui/Stack';
 import {EmptyState} from '../../../ui/states/EmptyState';
 import {NoMatchState} from '../NoMatchState';
 import {PlaceSummaryCard} from './PlaceSummaryCard';
-import {usePlaceChoices} from './usePlaceChoices';
 
 export function PlacePickerList({
   excludedIds,
@@ -21,7 +21,7 @@ export function PlacePickerList({
   onSelect: (placeId: string) => void;
 }) {
   const {t} = useTranslation();
-  const placesQuery = usePlaceChoices();
+  const placesQuery = usePlaceSummaries();
   const [searchText, setSearchText] = useState('');
   const search = useDeferredValue(searchText.trim());
   const terms = getSearchTerms(search);

@@ -3,10 +3,10 @@ import {StyleSheet} from 'react-native';
 
 import {MIN_TOUCH_TARGET, spacing} from '../../../styles/tokens';
 import {Icon} from '../../../ui/Icon';
+import {getPhoneUrl} from '../../../ui/links/externalUrls';
+import {useOpenUrl} from '../../../ui/links/useOpenUrl';
 import {Text} from '../../../ui/Text';
 import {Touchable} from '../../../ui/Touchable';
-import {useOpenUrl} from '../../../ui/useOpenUrl';
-import {getPhoneUrl} from '../../places/placeUrls';
 
 export function EmergencyLine({phone}: {phone: string}) {
   const {t} = useTranslation();

@@ -6,7 +6,7 @@ import {IconButton} from '../../../ui/IconButton';
 import {RowCard} from '../../../ui/RowCard';
 import {showToast} from '../../../ui/showToast';
 import {Row} from '../../../ui/Stack';
-import {useStaffAction} from '../useStaffAction';
+import {usePortalAction} from '../../portal/usePortalAction';
 import {STAFF_ROLE_ICONS} from './staffRoleIcons';
 
 interface AccountCardProps {
@@ -20,7 +20,7 @@ export function AccountCard({
   isOwn,
 }: AccountCardProps) {
   const {t} = useTranslation();
-  const removal = useStaffAction({
+  const removal = usePortalAction('staff', {
     write: api => api.delete(`/staff/accounts/${id}`),
     onSuccess: () => showToast(t('staff.accounts.removal.done')),
   });

@@ -11,7 +11,7 @@ import {useTranslation} from 'react-i18next';
 import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
 import {useConfirm} from '../../../ui/sheets/useConfirm';
 import {useEditor} from '../../portal/useEditor';
-import {useStaffAction} from '../useStaffAction';
+import {usePortalAction} from '../../portal/usePortalAction';
 
 /** Only the response that creates a business has its `accessCode`. */
 export const BUSINESS_RESOURCE = {
@@ -30,7 +30,7 @@ export function useBusinessEditor(business: Business | null) {
   });
   const [issuedCredentials, setIssuedCredentials] =
     useState<BusinessWithAccessCode | null>(null);
-  const rotation = useStaffAction({
+  const rotation = usePortalAction('staff', {
     write: (api, businessId: string) =>
       api.post(
         `/businesses/${businessId}/access-code`,

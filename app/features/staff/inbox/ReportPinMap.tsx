@@ -8,12 +8,12 @@ import {spacing} from '../../../styles/tokens';
 import {Banner} from '../../../ui/Banner';
 import {Card} from '../../../ui/Card';
 import {joinDetails} from '../../../ui/format/joinDetails';
+import {getOverviewCamera} from '../../../ui/map/mapCameras';
 import {REPORT_MARKER_ICONS} from '../../../ui/map/markerIcons';
 import {TownMap} from '../../../ui/map/TownMap';
 import {useMapCamera} from '../../../ui/map/useMapCamera';
 import {useMarkerClusters} from '../../../ui/map/useMarkerClusters';
 import {useBottomInset} from '../../../ui/screens/useBottomInset';
-import {getOverviewCamera} from '../../map/mapCameras';
 import {ReportHeading} from '../../reports/ReportHeading';
 import {getStaffStatusLabel} from '../getStaffStatusLabel';
 

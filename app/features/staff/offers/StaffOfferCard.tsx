@@ -10,15 +10,15 @@ import {Button} from '../../../ui/Button';
 import {showToast} from '../../../ui/showToast';
 import {Text} from '../../../ui/Text';
 import {OfferActionRow} from '../../business/OfferActionRow';
-import {OfferPhaseBadge} from '../../business/OfferPhaseBadge';
 import {OfferCard} from '../../offers/OfferCard';
-import {useStaffAction} from '../useStaffAction';
+import {OfferPhaseBadge} from '../../portal/OfferPhaseBadge';
+import {usePortalAction} from '../../portal/usePortalAction';
 
 /** Shows all of an offer's text, because staff judge it from here. */
 export function StaffOfferCard({offer}: {offer: ManagedOffer}) {
   const {t} = useTranslation();
   const now = useNow();
-  const takedown = useStaffAction({
+  const takedown = usePortalAction('staff', {
     write: api =>
       api.patch(`/offers/${offer.id}`, {status: 'ended'}, managedOfferSchema),
     onSuccess: () => showToast(t('staff.offers.takedown.done')),

@@ -9,13 +9,13 @@ import {MenuRow} from '../../../ui/MenuRow';
 import {MenuSection} from '../../../ui/MenuSection';
 import {useActionSheet} from '../../../ui/sheets/useActionSheet';
 import {showToast} from '../../../ui/showToast';
-import {useStaffAction} from '../useStaffAction';
+import {usePortalAction} from '../../portal/usePortalAction';
 
 export function ReportActionSection({report}: {report: StaffReport}) {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
   const chooseAction = useActionSheet();
-  const erasure = useStaffAction({
+  const erasure = usePortalAction('staff', {
     write: (api, scope: ErasureScope) =>
       api.delete(`/reports/${report.id}/personal-data`, {query: {scope}}),
     onSuccess: () => showToast(t('staff.erasure.done')),

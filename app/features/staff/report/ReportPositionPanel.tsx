@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 
 import {FloatingPill} from '../../../ui/FloatingPill';
 import {IconText} from '../../../ui/IconText';
+import {useDirections} from '../../../ui/links/useDirections';
 import {MapPreview} from '../../../ui/map/MapPreview';
 import {REPORT_MARKER_ICONS} from '../../../ui/map/markerIcons';
 import {usePinDescription} from '../../../ui/map/usePinDescription';
 import {Panel} from '../../../ui/Panel';
-import {useDirections} from '../../places/useDirections';
 
 export function ReportPositionPanel({report}: {report: StaffReport}) {
   const {t} = useTranslation();

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useFormatter} from '../../../ui/format/useFormatter';
 import {InfoRow} from '../../../ui/InfoRow';
+import {useOpenUrl} from '../../../ui/links/useOpenUrl';
 import {MenuSection} from '../../../ui/MenuSection';
-import {useOpenUrl} from '../../../ui/useOpenUrl';
 
 export function ReporterSection({report}: {report: StaffReport}) {
   const {t} = useTranslation();

@@ -1,4 +1,4 @@
-import {getDirectionsUrl, getPhoneUrl, getWebsiteLabel} from './placeUrls';
+import {getDirectionsUrl, getPhoneUrl, getWebsiteLabel} from './externalUrls';
 
 const destination = {lat: 48.4, lon: 9.2, name: 'Bar & Grill (Süd)'};
 

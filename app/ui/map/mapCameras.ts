@@ -7,7 +7,7 @@ import {type Coordinates, getDistanceM} from '@townbell/domain/geo/coordinates';
 import type {Municipality} from '@townbell/domain/municipality/municipality';
 
 import type {MapCamera} from '../../platform/map';
-import {STREET_ZOOM, TOWN_ZOOM} from '../../ui/map/TownMap';
+import {STREET_ZOOM, TOWN_ZOOM} from './TownMap';
 
 /** Keeps the outermost markers clear of the floating controls. */
 const OVERVIEW_MARGIN_RATIO = 0.5;

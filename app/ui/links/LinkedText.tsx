@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 
-import {Text} from '../../ui/Text';
-import {useOpenUrl} from '../../ui/useOpenUrl';
+import {Text} from '../Text';
+import {useOpenUrl} from './useOpenUrl';
 import {splitWebAddresses} from './webAddresses';
 
 /** Running text whose web addresses open in the browser. */

@@ -1,24 +1,25 @@
 import {useTranslation} from 'react-i18next';
 
+import type {SessionKind} from '../../auth/sessionSlice';
 import type {ApiClient} from '../../services/api/apiClient';
 import {usePortalMutation} from '../../services/query/usePortalMutation';
 import {getErrorMessage} from '../../ui/format/getErrorMessage';
 import {useConfirm} from '../../ui/sheets/useConfirm';
 import {showToast} from '../../ui/showToast';
 
-interface StaffActionOptions<Result, Input> {
+interface PortalActionOptions<Result, Input> {
   write: (api: ApiClient, input: Input) => Promise<Result>;
   onSuccess: (result: Result) => void;
 }
 
 /** A write that a button starts, outside a form. A failure shows as a toast. */
-export function useStaffAction<Result, Input = void>({
-  write,
-  onSuccess,
-}: StaffActionOptions<Result, Input>) {
+export function usePortalAction<Result, Input = void>(
+  kind: SessionKind,
+  {write, onSuccess}: PortalActionOptions<Result, Input>,
+) {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  const {mutateAsync, isPending} = usePortalMutation('staff', write);
+  const {mutateAsync, isPending} = usePortalMutation(kind, write);
 
   function runAction(input: Input): void {
     mutateAsync(input).then(onSuccess, (error: unknown) =>

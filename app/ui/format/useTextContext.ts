@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useTimeZone} from '../../services/content/useMunicipality';
-import {useFormatter} from '../../ui/format/useFormatter';
+import {useFormatter} from './useFormatter';
 
 /** Returns what a pure function needs to describe an item in the app's language and the town's time. */
 export function useTextContext() {

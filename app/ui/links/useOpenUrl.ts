@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {usePlatform} from '../platform/PlatformContext';
-import {showToast} from './showToast';
+import {usePlatform} from '../../platform/PlatformContext';
+import {showToast} from '../showToast';
 
 /** Returns a function that hands a URL to another app, and shows a toast when no app takes it. */
 export function useOpenUrl(): (url: string) => void {

@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {usePlatform} from '../../platform/PlatformContext';
-import type {Action} from '../../ui/action';
-import {useOpenUrl} from '../../ui/useOpenUrl';
-import {type Destination, getDirectionsUrl} from './placeUrls';
+import type {Action} from '../action';
+import {type Destination, getDirectionsUrl} from './externalUrls';
+import {useOpenUrl} from './useOpenUrl';
 
 /** Returns the "Route here" action, which opens the device's maps app. */
 export function useDirections(destination: Destination): Action {

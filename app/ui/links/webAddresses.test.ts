@@ -7,7 +7,10 @@ function getUrls(text: string) {
 it.each([
   ['See https://town.example/waste.', 'https://town.example/waste'],
   ['See www.town.example, then call.', 'https://www.town.example'],
-  ['Forms (https://town.example/forms) are online', 'https://town.example/forms'],
+  [
+    'Forms (https://town.example/forms) are online',
+    'https://town.example/forms',
+  ],
   ['https://wiki.example/Linde_(Fluss)', 'https://wiki.example/Linde_(Fluss)'],
   ['Unter „https://town.example/bücher“', 'https://town.example/bücher'],
   ['HTTPS://town.example/A?b=1&c=2#d!', 'https://town.example/A?b=1&c=2#d'],
@@ -15,9 +18,12 @@ it.each([
   expect(getUrls(text)).toEqual([expectedUrl]);
 });
 
-it.each(['Call 112.', 'javascript:alert(1)', 'https:// is the scheme'])('finds no address in %j', text => {
-  expect(getUrls(text)).toEqual([]);
-});
+it.each(['Call 112.', 'javascript:alert(1)', 'https:// is the scheme'])(
+  'finds no address in %j',
+  text => {
+    expect(getUrls(text)).toEqual([]);
+  },
+);
 
 it('keeps every character of the text', () => {
   const text = 'A: www.a.example.\n\nB (http://b.example/x_(y)), end';
