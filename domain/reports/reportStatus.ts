@@ -8,14 +8,13 @@ export const STAFF_SET_STATUSES = [
 ] as const;
 /** The statuses of a report on the server. */
 export const REPORT_STATUSES = ['submitted', ...STAFF_SET_STATUSES] as const;
-/** The statuses of a report that exists only on the phone. */
-const UNSENT_STATUSES = ['draft', 'queued'] as const;
 
 export const reportStatusSchema = z.enum(REPORT_STATUSES);
 
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 export type StaffSetStatus = (typeof STAFF_SET_STATUSES)[number];
-export type UnsentStatus = (typeof UNSENT_STATUSES)[number];
+/** The statuses of a report that exists only on the phone. */
+export type UnsentStatus = 'draft' | 'queued';
 
 export const OPEN_STATUSES: readonly ReportStatus[] = [
   'submitted',
