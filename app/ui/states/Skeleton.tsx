@@ -12,7 +12,10 @@ interface SkeletonBlockProps {
   height?: number;
 }
 
-function SkeletonBlock({width = '100%', height = 14}: SkeletonBlockProps) {
+export function SkeletonBlock({
+  width = '100%',
+  height = 14,
+}: SkeletonBlockProps) {
   const {colors, radius} = useTheme();
   return (
     <View
@@ -27,7 +30,7 @@ function SkeletonBlock({width = '100%', height = 14}: SkeletonBlockProps) {
 }
 
 /** Presents its blocks to screen readers as one loading indicator. */
-function Skeleton({children}: PropsWithChildren) {
+export function Skeleton({children}: PropsWithChildren) {
   const {t} = useTranslation();
   return (
     <Stack accessible role="progressbar" aria-label={t('common.loading')}>
