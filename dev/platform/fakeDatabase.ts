@@ -11,6 +11,8 @@ export type FakeDatabase = LocalDatabase & {
   /** Simulates a full disk: after `successCount` more writes, each write throws. */
   failWrites(successCount?: number): void;
   restoreWrites(): void;
+  /** Returns the number of result rows that all queries so far have fetched. */
+  getReadRowCount(): number;
 };
 
 export interface FakeDatabaseOptions {
@@ -27,6 +29,19 @@ export function createFakeDatabase(
 ): FakeDatabase {
   const connection = new sqlJs.Database(image);
   let remainingWriteCount = Infinity;
+  let readRowCount = 0;
+
+  // Drizzle fetches each result row with one call of a statement's `get`.
+  const prepareStatement = connection.prepare.bind(connection);
+  connection.prepare = (...prepareArguments) => {
+    const statement = prepareStatement(...prepareArguments);
+    const getRow = statement.get.bind(statement);
+    statement.get = parameters => {
+      readRowCount += 1;
+      return getRow(parameters);
+    };
+    return statement;
+  };
 
   function interceptStatement(statement: string): void {
     if (!WRITE_STATEMENT.test(statement)) return;
@@ -40,6 +55,7 @@ export function createFakeDatabase(
   });
   return Object.assign(database, {
     exportImage: () => connection.export(),
+    getReadRowCount: () => readRowCount,
     failWrites(successCount = 0) {
       remainingWriteCount = successCount;
     },

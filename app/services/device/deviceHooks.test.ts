@@ -1,3 +1,4 @@
+import {offsetCoordinates} from '@townbell/domain/geo/coordinates';
 import {TOWN_CENTER} from '@townbell/domain/testing/builders';
 import {MS_PER_HOUR} from '@townbell/domain/time/durations';
 
@@ -8,7 +9,8 @@ import {createTestServices} from '../../testing/testPlatform';
 import {useIsConnected} from './useIsConnected';
 import {useNow} from './useNow';
 import {usePermission} from './usePermission';
-import {usePosition} from './usePosition';
+import {useCoarsePosition, usePosition} from './usePosition';
+import {useToday} from './useToday';
 
 async function reopenApp({platform, runAndSettle}) {
   await runAndSettle(() => platform.lifecycle.setForeground(false));
@@ -137,6 +139,43 @@ describe('usePosition', () => {
     await runAndSettle(() => platform.lifecycle.setForeground(true));
 
     expect(getResult()).toMatchObject({position: null, isUnavailable: true});
+  });
+});
+
+describe('useCoarsePosition', () => {
+  async function getPositionAfterSteps(offsetsM) {
+    const {getResult, platform, runAndSettle} = await renderHookWithProviders(
+      useCoarsePosition,
+      {position: TOWN_CENTER},
+    );
+    for (const northM of offsetsM) {
+      await runAndSettle(() =>
+        platform.location.setPosition(offsetCoordinates(TOWN_CENTER, {northM})),
+      );
+    }
+    return getResult().position;
+  }
+
+  it('ignores a step of 15 m', async () => {
+    expect(await getPositionAfterSteps([15])).toMatchObject(TOWN_CENTER);
+  });
+
+  it('follows small steps once they add up', async () => {
+    expect(await getPositionAfterSteps([15, 30])).toMatchObject(
+      offsetCoordinates(TOWN_CENTER, {northM: 30}),
+    );
+  });
+});
+
+describe('useToday', () => {
+  it('changes at midnight in the town', async () => {
+    const {getResult, platform, services, runAndSettle} =
+      await renderHookWithProviders(useToday);
+
+    platform.clock.setNow(new Date('2027-05-13T00:00+02:00'));
+    await runAndSettle(services.minuteClock.refresh);
+
+    expect(getResult()).toBe('2027-05-13');
   });
 });
 

@@ -1,3 +1,4 @@
+import {getDistanceM} from '@townbell/domain/geo/coordinates';
 import {MS_PER_MINUTE} from '@townbell/domain/time/durations';
 
 import type {PlatformServices} from '../../platform/PlatformServices';
@@ -7,6 +8,8 @@ import {createObservable} from '../observable';
 
 /** A position survives a change of screen, but not a longer pause of the watch. */
 const MAX_PAUSE_MS = MS_PER_MINUTE;
+/** About the accuracy of a phone's position between buildings. */
+const COARSE_STEP_M = 20;
 
 export interface PositionReading {
   position: Position | null;
@@ -22,10 +25,24 @@ export const EMPTY_READING: PositionReading = {
 /** Callers must have the location permission. */
 export interface PositionStore {
   getReading: () => PositionReading;
+  /** Returns the same reading until the position has moved by COARSE_STEP_M or its availability has changed. */
+  getCoarseReading: () => PositionReading;
   /** All subscribers share one watch, which stops with the last of them. */
   subscribe: (listener: () => void) => Unsubscribe;
   /** Resolves to null when the device has no position within `timeoutMs`. */
   waitForPosition: (timeoutMs: number) => Promise<Position | null>;
+}
+
+function isWithinCoarseStep(
+  first: PositionReading,
+  second: PositionReading,
+): boolean {
+  return (
+    first.position !== null &&
+    second.position !== null &&
+    first.isUnavailable === second.isUnavailable &&
+    getDistanceM(first.position, second.position) < COARSE_STEP_M
+  );
 }
 
 export function createPositionStore({
@@ -33,7 +50,14 @@ export function createPositionStore({
   clock,
 }: Pick<PlatformServices, 'location' | 'clock'>): PositionStore {
   const reading = createObservable(EMPTY_READING, startWatch);
+  let coarseReading = EMPTY_READING;
   let stoppedAtMs = 0;
+
+  function getCoarseReading(): PositionReading {
+    if (!isWithinCoarseStep(coarseReading, reading.get()))
+      coarseReading = reading.get();
+    return coarseReading;
+  }
 
   function startWatch(): Unsubscribe {
     const pauseMs = Math.abs(clock.getNow().getTime() - stoppedAtMs);
@@ -69,6 +93,7 @@ export function createPositionStore({
 
   return {
     getReading: reading.get,
+    getCoarseReading,
     subscribe: reading.subscribe,
     waitForPosition,
   };

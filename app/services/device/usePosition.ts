@@ -6,12 +6,13 @@ import {EMPTY_READING, type PositionReading} from './positionStore';
 import {useIsScreenActive} from './useIsScreenActive';
 import {type Permission, usePermission} from './usePermission';
 
+type PositionState = PositionReading & {permission: Permission};
+
 function skipSubscription(): Unsubscribe {
   return () => undefined;
 }
 
-/** Watches the position while the screen is active. It never prompts; without permission `position` is null. */
-export function usePosition(): PositionReading & {permission: Permission} {
+function useReading(getReading: () => PositionReading): PositionState {
   const {position} = useServices();
   const permission = usePermission('location');
   const isScreenActive = useIsScreenActive();
@@ -19,7 +20,17 @@ export function usePosition(): PositionReading & {permission: Permission} {
     permission.isGranted && isScreenActive
       ? position.subscribe
       : skipSubscription,
-    () => (permission.isGranted ? position.getReading() : EMPTY_READING),
+    () => (permission.isGranted ? getReading() : EMPTY_READING),
   );
   return {...reading, permission};
+}
+
+/** Watches the position while the screen is active. It never prompts; without permission `position` is null. */
+export function usePosition(): PositionState {
+  return useReading(useServices().position.getReading);
+}
+
+/** Like `usePosition`, but ignores small steps. Use it for lists, which would sort and render again at each one. */
+export function useCoarsePosition(): PositionState {
+  return useReading(useServices().position.getCoarseReading);
 }
