@@ -114,5 +114,5 @@ try {
 } catch (error) {
   reportStartError(error);
 } finally {
-  for (const cleanUp of cleanupTasks) await cleanUp();
+  for (const runCleanupTask of cleanupTasks) await runCleanupTask();
 }

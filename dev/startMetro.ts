@@ -4,7 +4,7 @@ import {setTimeout} from 'node:timers/promises';
 
 import {ConfigError} from '../server/ConfigError';
 import {spawnExpo} from './expoCli';
-import {listen} from './network/listen';
+import {startListening} from './network/startListening';
 
 const POLL_INTERVAL_MS = 200;
 
@@ -20,7 +20,7 @@ export async function startMetro(
   env: Record<string, string>,
 ): Promise<Metro> {
   // On a used port, Expo would offer another one instead of failing.
-  await (await listen(createServer(), port)).close();
+  await (await startListening(createServer(), port)).close();
   const metro = spawnExpo(['start', '--go', `--port=${port}`], {
     env: {EXPO_PUBLIC_FOLDER: 'dev/public', ...env},
     stdio: ['ignore', 'ignore', 'inherit'],

@@ -13,7 +13,8 @@ import {
   selectTextFile,
   waitForPanorama,
 } from './support/editorForms';
-import {addReportPhotos, pressButton} from './support/reportForm';
+import {pressButton} from './support/pressButton';
+import {addReportPhotos} from './support/reportForm';
 import {expect, test} from './support/test';
 
 test.beforeEach(async ({town, phone}) => {

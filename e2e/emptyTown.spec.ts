@@ -6,7 +6,7 @@ import {
   saveEditor,
 } from './support/editorForms';
 import type {Phone} from './support/Phone';
-import {pressButton} from './support/reportForm';
+import {pressButton} from './support/pressButton';
 import {signInWithMailedCode} from './support/staffSignIn';
 import {expect, test} from './support/test';
 

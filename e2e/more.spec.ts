@@ -3,10 +3,10 @@ import {buildEvent, buildPlace} from '@townbell/domain/testing/builders';
 import {devices} from '../server/modules/devices/schema';
 import {reportPhotos, reports} from '../server/modules/reports/schema';
 import type {Phone} from './support/Phone';
+import {pressButton} from './support/pressButton';
 import {
   addReportPhotos,
   fillReportForm,
-  pressButton,
   sendReport,
 } from './support/reportForm';
 import {expect, test} from './support/test';

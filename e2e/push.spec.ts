@@ -3,7 +3,8 @@ import {buildEvent} from '@townbell/domain/testing/builders';
 import {buildJpeg} from '../server/testing/fakes';
 import {fillNewsComposer, NEWS_BODY, NEWS_TITLE} from './support/newsComposer';
 import type {Phone} from './support/Phone';
-import {fillReportForm, pressButton, sendReport} from './support/reportForm';
+import {pressButton} from './support/pressButton';
+import {fillReportForm, sendReport} from './support/reportForm';
 import {expect, test} from './support/test';
 import type {Town} from './support/Town';
 

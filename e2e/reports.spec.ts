@@ -4,10 +4,10 @@ import {inboxPageSchema} from '@townbell/domain/reports/staffReport';
 import {MS_PER_DAY} from '@townbell/domain/time/durations';
 
 import {createReport} from '../server/testing/reportRequests';
+import {pressButton} from './support/pressButton';
 import {
   addReportPhotos,
   fillReportForm,
-  pressButton,
   REPORT_DESCRIPTION,
   sendReport,
 } from './support/reportForm';

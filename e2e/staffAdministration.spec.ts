@@ -1,6 +1,6 @@
 import {buildPlace} from '@townbell/domain/testing/builders';
 
-import {pressButton} from './support/reportForm';
+import {pressButton} from './support/pressButton';
 import {expect, test} from './support/test';
 
 test('creates a business whose access code signs in', async ({

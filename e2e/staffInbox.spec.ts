@@ -1,6 +1,7 @@
 import {buildJpeg} from '../server/testing/fakes';
 import {createReport} from '../server/testing/reportRequests';
-import {fillReportForm, pressButton, sendReport} from './support/reportForm';
+import {pressButton} from './support/pressButton';
+import {fillReportForm, sendReport} from './support/reportForm';
 import {expect, test} from './support/test';
 
 const REPLY = 'We replaced the lamp this morning.';

@@ -2,7 +2,7 @@ import {SESSION_DURATION_DAYS} from '@townbell/domain/auth/session';
 import {MS_PER_DAY} from '@townbell/domain/time/durations';
 
 import {createReport} from '../server/testing/reportRequests';
-import {pressButton} from './support/reportForm';
+import {pressButton} from './support/pressButton';
 import {signInWithMailedCode} from './support/staffSignIn';
 import {expect, test} from './support/test';
 

@@ -1,5 +1,5 @@
 import {notifyManager} from '@tanstack/react-query';
-import {act, render, userEvent} from '@testing-library/react-native';
+import {act, render, screen, userEvent} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 
 import type {PlatformServices} from '../platform/PlatformServices';
@@ -51,5 +51,13 @@ export async function renderOnTestPlatform(
   await options.setUp?.(context);
   render(createElement(context.platform));
   await context.runAndSettle();
-  return {...context, user: userEvent.setup()};
+  const user = userEvent.setup();
+
+  /** Also waits for the jobs that the press starts. */
+  async function pressButton(name: string | RegExp): Promise<void> {
+    await user.press(await screen.findByRole('button', {name}));
+    await context.runAndSettle();
+  }
+
+  return {...context, user, pressButton};
 }

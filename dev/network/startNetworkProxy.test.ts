@@ -3,15 +3,15 @@ import {createServer} from 'node:http';
 
 import {expect, it, onTestFinished} from 'vitest';
 
-import {listen} from './listen';
 import {CONNECTIVITY_PATH} from './paths';
+import {startListening} from './startListening';
 import {startNetworkProxy} from './startNetworkProxy';
 
 async function startNetwork() {
   const apiServer = createServer((request, response) => {
     if (request.url !== '/long-poll') request.pipe(response.writeHead(201));
   });
-  const api = await listen(apiServer, 0);
+  const api = await startListening(apiServer, 0);
   const proxy = await startNetworkProxy({apiUrl: api.url, port: 0});
   onTestFinished(() => proxy.close().then(() => api.close()));
   const setConnectivity = (state: string) =>

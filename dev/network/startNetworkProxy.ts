@@ -5,8 +5,8 @@ import {
   type ServerResponse,
 } from 'node:http';
 
-import {listen, type RunningServer} from './listen';
 import {CONNECTIVITY_PATH} from './paths';
+import {startListening, type RunningServer} from './startListening';
 
 function allowCrossOriginUse(
   request: IncomingMessage,
@@ -75,5 +75,5 @@ export function startNetworkProxy({
       forwardRequest(apiUrl, request, response);
     }
   });
-  return listen(server, port);
+  return startListening(server, port);
 }

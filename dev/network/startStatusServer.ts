@@ -2,7 +2,7 @@ import {createServer} from 'node:http';
 
 import type {TownStatus} from '../preview/panel/townStatus';
 import type {TownServer} from '../startTownServer';
-import {listen, type RunningServer} from './listen';
+import {startListening, type RunningServer} from './startListening';
 
 interface StatusServerOptions {
   isDemo: boolean;
@@ -35,5 +35,5 @@ export function startStatusServer(
       })
       .end(JSON.stringify(status));
   });
-  return listen(server, 0);
+  return startListening(server, 0);
 }

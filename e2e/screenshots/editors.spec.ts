@@ -4,7 +4,7 @@ import {
   selectTextFile,
   waitForPanorama,
 } from '../support/editorForms';
-import {pressButton} from '../support/reportForm';
+import {pressButton} from '../support/pressButton';
 import {expect, test} from '../support/test';
 
 const PLACES_CSV =

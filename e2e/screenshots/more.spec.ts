@@ -1,4 +1,4 @@
-import {pressButton} from '../support/reportForm';
+import {pressButton} from '../support/pressButton';
 import {expect, test} from '../support/test';
 import {completeTownMap, SMALL_BOUNDING_BOX} from '../support/townMap';
 

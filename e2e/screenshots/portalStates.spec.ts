@@ -1,7 +1,7 @@
 import {buildOffer, buildPlace} from '@townbell/domain/testing/builders';
 
 import {fillTextField, selectTextFile} from '../support/editorForms';
-import {pressButton} from '../support/reportForm';
+import {pressButton} from '../support/pressButton';
 import {expect, test} from '../support/test';
 
 const LONG_NAME =

@@ -1,6 +1,7 @@
 import {renderIllustration} from '../../dev/demo/illustrations/renderIllustration';
 import {fillNewsComposer} from '../support/newsComposer';
-import {fillReportForm, pressButton, sendReport} from '../support/reportForm';
+import {pressButton} from '../support/pressButton';
+import {fillReportForm, sendReport} from '../support/reportForm';
 import {expect, test} from '../support/test';
 
 test.use({townContent: 'demo'});

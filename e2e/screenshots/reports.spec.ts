@@ -2,10 +2,10 @@ import {offsetCoordinates} from '@townbell/domain/geo/coordinates';
 import {inboxPageSchema} from '@townbell/domain/reports/staffReport';
 import {MS_PER_DAY} from '@townbell/domain/time/durations';
 
+import {pressButton} from '../support/pressButton';
 import {
   addReportPhotos,
   fillReportForm,
-  pressButton,
   sendReport,
 } from '../support/reportForm';
 import {expect, test} from '../support/test';

@@ -1,5 +1,5 @@
 import {TEST_LOGINS} from '../../dev/demo/testLogins';
-import {pressButton} from '../support/reportForm';
+import {pressButton} from '../support/pressButton';
 import {signInWithMailedCode} from '../support/staffSignIn';
 import {expect, test} from '../support/test';
 

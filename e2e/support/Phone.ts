@@ -103,7 +103,7 @@ export class Phone {
 
   /** Acts as Android's Back button and iOS's back gesture do on the navigator. */
   async goBack() {
-    await this.perform(() => window.phone.navigationRef.goBack());
+    await this.runAction(() => window.phone.navigationRef.goBack());
   }
 
   async updateSettings(patch: PhoneSettingsPatch) {
@@ -151,24 +151,24 @@ export class Phone {
 
   /** Moves the app to the background. */
   lock() {
-    return this.perform(() =>
+    return this.runAction(() =>
       window.phone.platform.lifecycle.setForeground(false),
     );
   }
 
   unlock() {
-    return this.perform(() =>
+    return this.runAction(() =>
       window.phone.platform.lifecycle.setForeground(true),
     );
   }
 
   /** Moves the app to the background and back, which starts a sync. */
   sync() {
-    return this.perform(() => window.phone.resumeApp());
+    return this.runAction(() => window.phone.resumeApp());
   }
 
   runBackgroundTask() {
-    return this.perform(() => window.phone.runBackgroundTask());
+    return this.runAction(() => window.phone.runBackgroundTask());
   }
 
   /** Returns the settings, notifications, opened links, calendar entries and how often the system settings opened. */
@@ -200,7 +200,7 @@ export class Phone {
     this.page.once('filechooser', chooser => chooser.setFiles(files));
   }
 
-  private async perform(runInPage: () => unknown) {
+  private async runAction(runInPage: () => unknown) {
     await this.page.evaluate(runInPage);
     await this.waitUntilIdle();
   }

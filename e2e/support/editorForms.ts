@@ -5,7 +5,7 @@ import {
   renderPanorama,
 } from '../../dev/demo/illustrations/renderIllustration';
 import type {Phone} from './Phone';
-import {pressButton} from './reportForm';
+import {pressButton} from './pressButton';
 
 export async function fillTextField(page: Page, name: string, text: string) {
   await page.getByRole('textbox', {name, exact: true}).fill(text);

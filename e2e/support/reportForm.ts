@@ -5,13 +5,10 @@ import {
   renderIllustration,
 } from '../../dev/demo/illustrations/renderIllustration';
 import type {Phone} from './Phone';
+import {pressButton} from './pressButton';
 
 export const REPORT_DESCRIPTION =
   'The lamp at the footbridge has been off since Monday.';
-
-export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', {name, exact: true}).click();
-}
 
 /** Opens the Report tab and fills in each required field, with the phone's position as the pin. */
 export async function fillReportForm(

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import {pressButton} from './reportForm';
+import {pressButton} from './pressButton';
 import type {Town} from './Town';
 
 /** Completes the visible staff sign-in with the code that the SMTP sink receives. */

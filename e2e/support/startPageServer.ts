@@ -2,7 +2,10 @@ import {readFile} from 'node:fs/promises';
 import {createServer} from 'node:http';
 import path from 'node:path';
 
-import {listen, type RunningServer} from '../../dev/network/listen';
+import {
+  startListening,
+  type RunningServer,
+} from '../../dev/network/startListening';
 import {BUILD_DIRECTORY} from './buildPhonePage';
 
 const CONTENT_TYPES: Record<string, string> = {
@@ -28,5 +31,5 @@ export function startPageServer(): Promise<RunningServer> {
       () => response.writeHead(404).end(),
     );
   });
-  return listen(server, 0);
+  return startListening(server, 0);
 }

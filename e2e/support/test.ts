@@ -2,7 +2,7 @@ import {test as base, expect} from '@playwright/test';
 
 import {createDemoMunicipality} from '../../dev/demo/demoMunicipality';
 import {startDemoServer} from '../../dev/demo/startDemoServer';
-import type {RunningServer} from '../../dev/network/listen';
+import type {RunningServer} from '../../dev/network/startListening';
 import {startNetworkProxy} from '../../dev/network/startNetworkProxy';
 import {startTownServer} from '../../dev/startTownServer';
 import type {MunicipalityConfig} from '../../server/municipalityConfig';

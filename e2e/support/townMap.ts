@@ -1,7 +1,7 @@
 import {expect} from '@playwright/test';
 
 import type {Phone} from './Phone';
-import {pressButton} from './reportForm';
+import {pressButton} from './pressButton';
 
 /** About 700 m square around the demo's centre, so that the town map has few tiles. */
 export const SMALL_BOUNDING_BOX = {

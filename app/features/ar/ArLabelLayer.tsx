@@ -27,7 +27,7 @@ interface ArLabelLayerProps {
   onPlacePress: (placeId: string) => void;
 }
 
-/** Hidden from screen readers, for which the list of the same places is the way in. */
+/** Hidden from screen readers, for which the list of the same places is the alternative. */
 export function ArLabelLayer({
   places,
   direction,

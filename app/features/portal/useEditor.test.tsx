@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {buildPlace} from '@townbell/domain/testing/builders';
 
+import {pressButton, replaceText} from '../../testing/formActions';
 import {renderScreen} from '../../testing/renderScreen';
 import {buildErrorResponse} from '../../testing/stubServer';
-import {pressButton, replaceText} from './testing/formActions';
 
 const PLACE = buildPlace({id: 'cafe'});
 const NEWER_UPDATED_AT = '2027-05-12T11:00:00.000Z';

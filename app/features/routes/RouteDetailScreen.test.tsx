@@ -28,14 +28,13 @@ async function renderRoute(options = {}, overrides = {}) {
     {routeId: route.id},
     {content: {routes: [route]}, ...options},
   );
-  const {platform, runAndSettle, user} = context;
+  const {platform, runAndSettle} = context;
   return {
     ...context,
     moveTo: (northM, eastM = 0) =>
       runAndSettle(() =>
         platform.location.setPosition(getCoordinates(northM, eastM)),
       ),
-    pressButton: name => user.press(screen.getByRole('button', {name})),
   };
 }
 

@@ -58,7 +58,7 @@ function getEndMarkers({parts}: RouteLine, t: TFunction): MapMarker[] {
 }
 
 /** The northern margin is larger, so that the line clears the status bar and the back button. */
-function getOverviewCamera({parts}: RouteLine): MapCamera {
+function getRouteCamera({parts}: RouteLine): MapCamera {
   const {south, west, north, east} = expandBoundingBox(
     getBoundingBox(parts.flat()),
     MIN_MARGIN_M,
@@ -84,7 +84,7 @@ export function useRouteLayers(route: RouteGeometry) {
       line,
       polylines: getPolylines(line),
       markers: getEndMarkers(line, t),
-      overviewCamera: getOverviewCamera(line),
+      overviewCamera: getRouteCamera(line),
     }),
     [line, t],
   );

@@ -5,7 +5,7 @@ import NativeMapView, {type MapPressEvent} from 'react-native-maps';
 import type {MapViewProps} from '../map';
 import {MarkerOverlay, PolylineOverlay, TileOverlay} from './MapLayers';
 import {getRegion, type MapSize} from './mapRegion';
-import {useMapCamera} from './useMapCamera';
+import {useMapRegion} from './useMapRegion';
 
 export function MapView({
   ref,
@@ -21,7 +21,7 @@ export function MapView({
   onPress,
 }: MapViewProps) {
   const [size, setSize] = useState<MapSize | null>(null);
-  const {mapRef, applyPendingCamera, reportRegion} = useMapCamera({
+  const {mapRef, applyPendingCamera, reportRegion} = useMapRegion({
     ref,
     initialCamera,
     size,

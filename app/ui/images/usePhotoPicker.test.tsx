@@ -4,7 +4,7 @@ import {renderHookWithProviders} from '../../testing/renderWithProviders';
 import {usePhotoPicker} from './usePhotoPicker';
 
 async function openPickerWithBlockedCamera() {
-  const {platform, user, runAndSettle, getResult} =
+  const {platform, user, pressButton, getResult} =
     await renderHookWithProviders(usePhotoPicker, {
       permissions: {camera: 'blocked'},
     });
@@ -12,10 +12,6 @@ async function openPickerWithBlockedCamera() {
   platform.photos.selectPhotos({name: 'lamp.jpg'});
   await runAndSettle(() => void getResult()(3).then(onPicked));
 
-  async function pressButton(name: string) {
-    await user.press(await screen.findByRole('button', {name}));
-    await runAndSettle();
-  }
   return {platform, onPicked, pressButton};
 }
 

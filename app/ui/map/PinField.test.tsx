@@ -11,10 +11,6 @@ async function renderPinField(value = null, options = {}) {
     <PinField label="Where?" value={value} onChange={onChange} />,
     options,
   );
-  async function pressButton(name) {
-    await context.user.press(screen.getByRole('button', {name}));
-    await context.runAndSettle();
-  }
   const tapMap = pin =>
     context.runAndSettle(() =>
       fireEvent(

@@ -36,7 +36,7 @@ function EditorScreen({onSubmit}) {
 }
 
 async function renderEditor(title: string, onSubmit = jest.fn()) {
-  const {user, runAndSettle} = await renderWithProviders(
+  const {user, pressButton} = await renderWithProviders(
     <RootStack.Navigator screenOptions={{headerShown: false}}>
       <RootStack.Screen name="StaffNewsList" component={ListScreen} />
       <RootStack.Screen name="NewsEditor">
@@ -44,10 +44,6 @@ async function renderEditor(title: string, onSubmit = jest.fn()) {
       </RootStack.Screen>
     </RootStack.Navigator>,
   );
-  async function pressButton(name: string) {
-    await user.press(screen.getByRole('button', {name}));
-    await runAndSettle();
-  }
   await pressButton('New');
   await user.paste(screen.getByLabelText('Title'), title);
   return {pressButton, onSubmit};

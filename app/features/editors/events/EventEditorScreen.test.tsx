@@ -1,13 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {buildEvent, buildPlace} from '@townbell/domain/testing/builders';
 
-import {renderScreen} from '../../../testing/renderScreen';
-import {buildErrorResponse} from '../../../testing/stubServer';
 import {
   pickDateTime,
   pressButton,
   replaceText,
-} from '../../portal/testing/formActions';
+} from '../../../testing/formActions';
+import {renderScreen} from '../../../testing/renderScreen';
+import {buildErrorResponse} from '../../../testing/stubServer';
 
 const OCCURRENCE = buildEvent({id: 'concert', seriesId: 'series'});
 

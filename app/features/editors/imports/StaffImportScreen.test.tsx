@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {MAX_IMPORT_FILE_BYTES} from '@townbell/domain/imports/importRequest';
 
+import {pressButton} from '../../../testing/formActions';
 import {renderScreen} from '../../../testing/renderScreen';
-import {pressButton} from '../../portal/testing/formActions';
 
 const RUN_ID = '7d5f3c1e-8a52-4c0b-9f6e-2b1d4a7c9e30';
 
@@ -61,7 +61,7 @@ async function startPreview(
   return {...result, getSentOptions};
 }
 
-it('imports for real only after the preview is confirmed', async () => {
+it('stores the import only after the preview is confirmed', async () => {
   const {user, getSentOptions} = await startPreview(buildSuccess());
 
   await pressButton(user, 'Import now');

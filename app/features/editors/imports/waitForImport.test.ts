@@ -34,14 +34,14 @@ it('continues after a failed poll', async () => {
   expect(await settleImport(get)).toEqual(OUTCOME);
 });
 
-it('gives up when the server stays unreachable', async () => {
+it('rejects when the server stays unreachable', async () => {
   const get = jest.fn().mockRejectedValue(UNREACHABLE_ERROR);
 
   expect(await settleImport(get)).toBe(UNREACHABLE_ERROR);
   expect(get).toHaveBeenCalledTimes(MAX_FAILED_POLL_COUNT);
 });
 
-it('gives up at once when the server refuses', async () => {
+it('rejects without a retry when the server refuses', async () => {
   const get = jest
     .fn()
     .mockRejectedValue(new ApiError('unauthorized', 'expired'));

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildPlace} from '@townbell/domain/testing/builders';
 
+import {replaceText} from '../../../testing/formActions';
 import {renderScreen} from '../../../testing/renderScreen';
-import {replaceText} from '../../portal/testing/formActions';
 
 function renderList(places: {name: string}[]) {
   return renderScreen('StaffPlaceList', undefined, {

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {buildRoute} from '@townbell/domain/testing/builders';
 
+import {pressButton, replaceText} from '../../../testing/formActions';
 import {renderScreen} from '../../../testing/renderScreen';
-import {pressButton, replaceText} from '../../portal/testing/formActions';
 
 const GPX_READING = {status: 'succeeded', route: buildRoute(), warnings: []};
 

@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildTour} from '@townbell/domain/testing/builders';
 
+import {pressButton, replaceText} from '../../../testing/formActions';
 import {renderScreen} from '../../../testing/renderScreen';
 import {buildErrorResponse} from '../../../testing/stubServer';
-import {pressButton, replaceText} from '../../portal/testing/formActions';
 
 const GATE = {id: 'gate', title: 'Gate', imageUrl: '/media/gate', hotspots: []};
 const YARD = {id: 'yard', title: 'Yard', imageUrl: '/media/yard', hotspots: []};

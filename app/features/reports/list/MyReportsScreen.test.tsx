@@ -1,25 +1,37 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {TEST_NOW} from '@townbell/domain/testing/builders';
-import {buildOwnReport, buildUuid} from '@townbell/domain/testing/reportBuilders';
+import {
+  buildOwnReport,
+  buildUuid,
+} from '@townbell/domain/testing/reportBuilders';
 
 import {renderScreen} from '../../../testing/renderScreen';
 import {writeReports} from '../data/reportQueries';
-import {buildDraftReport, buildReportValues, buildSentReport, buildSubscribedReport, getListedStates, getUploadedReport, stubAcceptedUploads, stubReportList} from '../testing/reportFixtures';
+import {
+  buildDraftReport,
+  buildReportValues,
+  buildSentReport,
+  buildSubscribedReport,
+  getListedStates,
+  getUploadedReport,
+  stubAcceptedUploads,
+  stubReportList,
+} from '../testing/reportFixtures';
 
 async function renderMyReports(saved, options = {}) {
-  const context = await renderScreen('MyReports', undefined, {
+  return renderScreen('MyReports', undefined, {
     ...options,
     setUp: ({services}) => writeReports(services, {saved}),
   });
-  async function pressButton(name) {
-    await context.user.press(await screen.findByRole('button', {name}));
-    await context.runAndSettle();
-  }
-  return {...context, pressButton};
 }
 
 function buildQueuedReport() {
-  return {state: 'queued', localId: buildUuid(), listedAt: TEST_NOW.toISOString(), values: buildReportValues()};
+  return {
+    state: 'queued',
+    localId: buildUuid(),
+    listedAt: TEST_NOW.toISOString(),
+    values: buildReportValues(),
+  };
 }
 
 it('leads from the empty state to the form', async () => {
@@ -32,8 +44,12 @@ it('leads from the empty state to the form', async () => {
 
 it('shows a reply after a sync', async () => {
   const report = buildOwnReport();
-  const {services, server, runAndSettle} = await renderMyReports([buildSentReport(report)]);
-  stubReportList(server, [{...report, status: 'resolved', staffReply: 'We replaced the lamp.'}]);
+  const {services, server, runAndSettle} = await renderMyReports([
+    buildSentReport(report),
+  ]);
+  stubReportList(server, [
+    {...report, status: 'resolved', staffReply: 'We replaced the lamp.'},
+  ]);
 
   await runAndSettle(() => services.sync.run('push'));
 
@@ -42,25 +58,38 @@ it('shows a reply after a sync', async () => {
 
 it('removes the refresh failure after a later successful sync', async () => {
   const report = buildOwnReport();
-  const {services, server, runAndSettle} = await renderMyReports([buildSentReport(report)]);
+  const {services, server, runAndSettle} = await renderMyReports([
+    buildSentReport(report),
+  ]);
   await screen.findByText('The latest status could not be loaded.');
   stubReportList(server, [report]);
 
   await runAndSettle(() => services.sync.run('push'));
 
-  expect(screen.queryByText('The latest status could not be loaded.')).toBeNull();
+  expect(
+    screen.queryByText('The latest status could not be loaded.'),
+  ).toBeNull();
 });
 
 it('shows the history and photos of a report offline', async () => {
-  const reply = {id: 2, type: 'reply', text: 'A crew is on its way.', createdAt: TEST_NOW.toISOString()};
-  const report = buildSentReport(buildOwnReport({history: [reply]}), ['photo.jpg']);
+  const reply = {
+    id: 2,
+    type: 'reply',
+    text: 'A crew is on its way.',
+    createdAt: TEST_NOW.toISOString(),
+  };
+  const report = buildSentReport(buildOwnReport({history: [reply]}), [
+    'photo.jpg',
+  ]);
   const {pressButton} = await renderMyReports([report], {isConnected: false});
 
   await pressButton(/No. 2027-0142/);
   await pressButton('Open photo 1 of 1');
 
   expect(screen.getByText('A crew is on its way.')).toBeVisible();
-  expect(screen.getByTestId('ImageViewer').props.images).toEqual([{uri: 'file:///documents/photo.jpg'}]);
+  expect(screen.getByTestId('ImageViewer').props.images).toEqual([
+    {uri: 'file:///documents/photo.jpg'},
+  ]);
 });
 
 it('sends a queued report again on request', async () => {
@@ -74,7 +103,10 @@ it('sends a queued report again on request', async () => {
 });
 
 it('shows that the result of a send could not be stored', async () => {
-  const {platform, server, runAndSettle} = await renderMyReports([buildQueuedReport()], {isConnected: false});
+  const {platform, server, runAndSettle} = await renderMyReports(
+    [buildQueuedReport()],
+    {isConnected: false},
+  );
   stubAcceptedUploads(server);
   platform.database.failWrites();
 
@@ -84,12 +116,16 @@ it('shows that the result of a send could not be stored', async () => {
 });
 
 it('stops following a report', async () => {
-  const {server, pressButton, user} = await renderMyReports([buildSentReport(buildSubscribedReport())]);
+  const {server, pressButton, user} = await renderMyReports([
+    buildSentReport(buildSubscribedReport()),
+  ]);
   server.stubRoute('DELETE /reports/:id/subscription', {});
   await pressButton(/Following/);
   await pressButton('Stop following');
 
-  await user.press(screen.getAllByRole('button', {name: 'Stop following'}).at(-1));
+  await user.press(
+    screen.getAllByRole('button', {name: 'Stop following'}).at(-1),
+  );
 
   expect(await screen.findByText('No reports yet')).toBeVisible();
 });
@@ -100,17 +136,27 @@ describe('draft', () => {
     const {server, pressButton, runAndSettle} = await renderMyReports([draft]);
     stubAcceptedUploads(server);
     await pressButton(/Daily limit reached/);
-    await runAndSettle(() => fireEvent.changeText(screen.getByLabelText('Description'), 'Both lamps are out.'));
+    await runAndSettle(() =>
+      fireEvent.changeText(
+        screen.getByLabelText('Description'),
+        'Both lamps are out.',
+      ),
+    );
 
     await pressButton('Send again');
 
-    expect(server.getRequests('POST /reports').map(getUploadedReport)).toMatchObject([
+    expect(
+      server.getRequests('POST /reports').map(getUploadedReport),
+    ).toMatchObject([
       {localId: draft.localId, description: 'Both lamps are out.'},
     ]);
   });
 
   it("shows the server's error under its field", async () => {
-    const refusal = {code: 'validation_failed', fieldErrors: {contactEmail: {code: 'invalid_email'}}};
+    const refusal = {
+      code: 'validation_failed',
+      fieldErrors: {contactEmail: {code: 'invalid_email'}},
+    };
     const {pressButton} = await renderMyReports([buildDraftReport({refusal})]);
 
     await pressButton(/Draft/);

@@ -9,34 +9,38 @@ export const DESCRIPTION = 'The lamp at the footbridge is off.';
 
 /** Opens the Report tab in the town centre, with a server that accepts reports. */
 export async function renderReportForm(options: RenderOptions = {}) {
-  const context = await renderScreen('Report', undefined, {position: TOWN_CENTER, ...options});
+  const context = await renderScreen('Report', undefined, {
+    position: TOWN_CENTER,
+    ...options,
+  });
   stubAcceptedUploads(context.server);
 
-  async function pressButton(name: string | RegExp) {
-    await context.user.press(await screen.findByRole('button', {name}));
-    await context.runAndSettle();
-  }
-
   async function enterText(label: string, text: string) {
-    await context.runAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
+    await context.runAndSettle(() =>
+      fireEvent.changeText(screen.getByLabelText(label), text),
+    );
   }
 
   async function selectCategory() {
-    await context.user.press(screen.getByRole('radio', {name: 'Street lighting'}));
+    await context.user.press(
+      screen.getByRole('radio', {name: 'Street lighting'}),
+    );
     await context.runAndSettle();
   }
 
   async function fillForm() {
     await selectCategory();
     await enterText('Description', DESCRIPTION);
-    await pressButton('Use my location');
+    await context.pressButton('Use my location');
   }
 
   async function addPhotos(photoCount: number) {
-    context.platform.photos.selectPhotos(...Array.from({length: photoCount}, () => ({})));
-    await pressButton('Add photo');
-    await pressButton('Choose from gallery');
+    context.platform.photos.selectPhotos(
+      ...Array.from({length: photoCount}, () => ({})),
+    );
+    await context.pressButton('Add photo');
+    await context.pressButton('Choose from gallery');
   }
 
-  return {...context, pressButton, enterText, selectCategory, fillForm, addPhotos};
+  return {...context, enterText, selectCategory, fillForm, addPhotos};
 }

@@ -7,7 +7,7 @@ import {getRegion, getViewport, type MapSize} from './mapRegion';
 
 const ANIMATION_DURATION_MS = 350;
 
-interface MapCameraOptions {
+interface MapRegionOptions {
   ref: Ref<MapHandle> | undefined;
   initialCamera: MapCamera;
   size: MapSize | null;
@@ -15,12 +15,12 @@ interface MapCameraOptions {
 }
 
 /** The native map ignores camera commands until it is ready, so the latest one is held until then. */
-export function useMapCamera({
+export function useMapRegion({
   ref,
   initialCamera,
   size,
   onViewportChange,
-}: MapCameraOptions) {
+}: MapRegionOptions) {
   const mapRef = useRef<NativeMapView>(null);
   const pendingCameraRef = useRef<MapCamera | null>(initialCamera);
 

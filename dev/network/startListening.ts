@@ -8,7 +8,7 @@ export interface RunningServer {
 }
 
 /** Listens on the loopback interface. A `port` of 0 selects a free port. */
-export async function listen(
+export async function startListening(
   server: Server,
   port: number,
 ): Promise<RunningServer> {
