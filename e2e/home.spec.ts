@@ -6,9 +6,15 @@ import {
 
 import {expect, test} from './support/test';
 
-test('acceptance check 1: a fresh install without a connection asks to connect once', async ({town, phone, page}) => {
+test('acceptance check 1: a fresh install without a connection asks to connect once', async ({
+  town,
+  phone,
+  page,
+}) => {
   await town.saveItem('news', buildNewsItem({title: 'River path reopens'}));
-  const prompt = page.getByRole('heading', {name: 'Connect once to download town data'});
+  const prompt = page.getByRole('heading', {
+    name: 'Connect once to download town data',
+  });
 
   await phone.open({isConnected: false});
   await expect(prompt).toBeVisible();
@@ -17,18 +23,35 @@ test('acceptance check 1: a fresh install without a connection asks to connect o
 
   await page.getByRole('tab', {name: 'Home'}).click();
   await phone.goOnline();
-  await expect(page.getByRole('button', {name: /River path reopens/})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /River path reopens/}),
+  ).toBeVisible();
 });
 
-test('acceptance check 9: a news link opens its event, and is no longer available after the deletion', async ({town, phone, page}) => {
-  const event = await town.saveItem('event', buildEvent({title: 'Evening concert'}));
-  await town.saveItem('news', buildNewsItem({title: 'Summer programme', links: [{targetType: 'event', targetId: event.id}]}));
+test('acceptance check 9: a news link opens its event, and is no longer available after the deletion', async ({
+  town,
+  phone,
+  page,
+}) => {
+  const event = await town.saveItem(
+    'event',
+    buildEvent({title: 'Evening concert'}),
+  );
+  await town.saveItem(
+    'news',
+    buildNewsItem({
+      title: 'Summer programme',
+      links: [{targetType: 'event', targetId: event.id}],
+    }),
+  );
   const linkButton = page.getByRole('button', {name: /^Event Evening concert/});
   await phone.open();
 
   await page.getByRole('button', {name: /Summer programme/}).click();
   await linkButton.click();
-  await expect(page.getByRole('heading', {name: 'Evening concert'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Evening concert'}),
+  ).toBeVisible();
 
   await page.getByRole('button', {name: 'Back'}).click();
   await town.deleteItem('event', event.id);
@@ -37,7 +60,11 @@ test('acceptance check 9: a news link opens its event, and is no longer availabl
   await expect(linkButton).toBeHidden();
 });
 
-test('finds places by category name and events by title with the network off', async ({town, phone, page}) => {
+test('finds places by category name and events by title with the network off', async ({
+  town,
+  phone,
+  page,
+}) => {
   await town.saveItems('place', [
     buildPlace({name: 'Pizzeria Roma', category: 'gastronomy'}),
     buildPlace({name: 'Bücherei', category: 'public_facility'}),
@@ -50,7 +77,9 @@ test('finds places by category name and events by title with the network off', a
   await page.getByRole('button', {name: 'Search'}).click();
   await page.getByRole('searchbox').pressSequentially('food');
   await expect(page.getByRole('button', {name: /Pizzeria Roma/})).toBeVisible();
-  await expect(page.getByRole('button', {name: /Street food night/})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /Street food night/}),
+  ).toBeVisible();
   await expect(page.getByRole('button', {name: /Bücherei/})).toBeHidden();
 
   await page.getByRole('searchbox').fill('buecherei');

@@ -42,7 +42,11 @@ function createCoreServices(platform: HeadlessPlatform) {
     getDeviceIdentity,
     sessions: {
       staff: createSessionManager('staff', {platform, store, queryClient}),
-      business: createSessionManager('business', {platform, store, queryClient}),
+      business: createSessionManager('business', {
+        platform,
+        store,
+        queryClient,
+      }),
     },
     thumbnails: createThumbnailStore(platform),
     permissions: createPermissionStore(platform),

@@ -1,4 +1,6 @@
-export type Mutex = <Result>(operation: () => Promise<Result>) => Promise<Result>;
+export type Mutex = <Result>(
+  operation: () => Promise<Result>,
+) => Promise<Result>;
 
 /** Returns a function that runs operations one at a time, in call order. It is not reentrant. */
 export function createMutex(): Mutex {

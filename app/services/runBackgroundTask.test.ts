@@ -11,7 +11,9 @@ it('stores content and thumbnails before it resolves', async () => {
   platform.lifecycle.setForeground(false);
 
   expect(await runBackgroundTask(platform)).toBe('success');
-  expect(getAppServices(platform).thumbnails.getStoredUri('/media/river')).not.toBeNull();
+  expect(
+    getAppServices(platform).thumbnails.getStoredUri('/media/river'),
+  ).not.toBeNull();
 });
 
 it('fails without a connection', async () => {

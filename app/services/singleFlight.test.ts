@@ -8,9 +8,17 @@ it('shares one follow-up run among the calls during a run', async () => {
 });
 
 it('starts the follow-up run after a rejection', async () => {
-  const run = createSingleFlight(jest.fn().mockRejectedValueOnce(new Error('failed')).mockResolvedValue('done'));
+  const run = createSingleFlight(
+    jest
+      .fn()
+      .mockRejectedValueOnce(new Error('failed'))
+      .mockResolvedValue('done'),
+  );
 
   const results = await Promise.allSettled([run(), run()]);
 
-  expect(results.map(result => result.status)).toEqual(['rejected', 'fulfilled']);
+  expect(results.map(result => result.status)).toEqual([
+    'rejected',
+    'fulfilled',
+  ]);
 });

@@ -9,7 +9,10 @@ function startSlowMapping(lifecycle) {
     jest.advanceTimersByTime(5);
     return value * 2;
   });
-  return {transform, results: mapInTimeSlices([1, 2, 3, 4, 5], transform, lifecycle)};
+  return {
+    transform,
+    results: mapInTimeSlices([1, 2, 3, 4, 5], transform, lifecycle),
+  };
 }
 
 it('yields to the event loop when a slice is used up', async () => {

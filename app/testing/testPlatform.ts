@@ -65,7 +65,9 @@ export async function createTestPlatform(options: TestPlatformOptions = {}) {
     server.publish(content);
     const {failure} = await earlierLaunch.sync.run('launch');
     if (failure) {
-      throw new Error(`options.content must be valid, but sync failed (${failure})`);
+      throw new Error(
+        `options.content must be valid, but sync failed (${failure})`,
+      );
     }
     await earlierLaunch.jobs.waitUntilIdle();
   }

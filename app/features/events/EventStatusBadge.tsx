@@ -9,8 +9,12 @@ export function EventStatusBadge({event}: {event: EventSummary}) {
   const {t} = useTranslation();
   const now = useNow();
 
-  if (event.isCancelled) return <Badge tone="danger" icon="close-circle" label={t('events.cancelled')} />;
-  if (new Date(event.endsAt) <= now) return <Badge icon="checkmark" label={t('events.ended')} />;
+  if (event.isCancelled)
+    return (
+      <Badge tone="danger" icon="close-circle" label={t('events.cancelled')} />
+    );
+  if (new Date(event.endsAt) <= now)
+    return <Badge icon="checkmark" label={t('events.ended')} />;
   if (event.isAllDay || now < new Date(event.startsAt)) return null;
   return <Badge tone="success" icon="time" label={t('events.started')} />;
 }

@@ -15,4 +15,6 @@ export function EventTitle({event}: {event: EventSummary}) {
   );
 }
 
-const styles = StyleSheet.create({cancelled: {textDecorationLine: 'line-through'}});
+const styles = StyleSheet.create({
+  cancelled: {textDecorationLine: 'line-through'},
+});

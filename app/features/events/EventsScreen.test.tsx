@@ -12,7 +12,10 @@ const juneMarket = buildEvent({
 });
 
 function renderEvents(events, now?: string) {
-  return renderScreen('Events', undefined, {content: {events}, now: now ? new Date(now) : undefined});
+  return renderScreen('Events', undefined, {
+    content: {events},
+    now: now ? new Date(now) : undefined,
+  });
 }
 
 function getHeadings() {
@@ -20,7 +23,12 @@ function getHeadings() {
 }
 
 it('lists an all-day event on 2027-03-28, when the clocks change, once', async () => {
-  const event = buildEvent({title: 'Easter fair', isAllDay: true, startsAt: '2027-03-27T23:00:00.000Z', endsAt: '2027-03-28T22:00:00.000Z'});
+  const event = buildEvent({
+    title: 'Easter fair',
+    isAllDay: true,
+    startsAt: '2027-03-27T23:00:00.000Z',
+    endsAt: '2027-03-28T22:00:00.000Z',
+  });
 
   await renderEvents([event], '2027-03-20T12:00:00.000Z');
 
@@ -30,18 +38,26 @@ it('lists an all-day event on 2027-03-28, when the clocks change, once', async (
 });
 
 it('lists an event of 12–16 January under today on the 14th', async () => {
-  const event = buildEvent({title: 'Winter show', startsAt: '2027-01-12T09:00:00.000Z', endsAt: '2027-01-16T17:00:00.000Z'});
+  const event = buildEvent({
+    title: 'Winter show',
+    startsAt: '2027-01-12T09:00:00.000Z',
+    endsAt: '2027-01-16T17:00:00.000Z',
+  });
 
   await renderEvents([event], '2027-01-14T12:00:00.000Z');
 
   expect(getHeadings()).toEqual(['Events', 'Today']);
-  expect(screen.getByRole('button', {name: /Winter show/})).toHaveTextContent(/Until 16 Jan/);
+  expect(screen.getByRole('button', {name: /Winter show/})).toHaveTextContent(
+    /Until 16 Jan/,
+  );
 });
 
 it('shows times in the town’s time zone', async () => {
   await renderEvents([concert]);
 
-  expect(screen.getByRole('button', {name: /Concert/})).toHaveTextContent(/20:00.*22:00/);
+  expect(screen.getByRole('button', {name: /Concert/})).toHaveTextContent(
+    /20:00.*22:00/,
+  );
 });
 
 it('marks a cancelled event', async () => {
@@ -71,7 +87,9 @@ it('shows the first month that has an event of the selected category', async () 
 it('shows the month that is chosen in the picker', async () => {
   const {user} = await renderEvents([concert, juneMarket]);
 
-  await user.press(screen.getByRole('button', {name: 'Choose a month: May 2027'}));
+  await user.press(
+    screen.getByRole('button', {name: 'Choose a month: May 2027'}),
+  );
   await user.press(screen.getByRole('radio', {name: /June 2027/}));
 
   expect(screen.getByText('June market')).toBeOnTheScreen();

@@ -5,13 +5,24 @@ import {getEventDates} from '@townbell/domain/events/eventDays';
 import type {CalendarEntry} from '../../platform/integrations';
 import {formatVenue} from './eventTexts';
 
-export function createCalendarEntry(event: TownEvent, place: Place | null, timeZone: string): CalendarEntry {
+export function createCalendarEntry(
+  event: TownEvent,
+  place: Place | null,
+  timeZone: string,
+): CalendarEntry {
   return {
     title: event.title,
     notes: event.description,
-    location: [formatVenue(place?.name, event.venueText), place?.address].filter(Boolean).join(', '),
+    location: [formatVenue(place?.name, event.venueText), place?.address]
+      .filter(Boolean)
+      .join(', '),
     period: event.isAllDay
       ? {isAllDay: true, ...getEventDates(event, timeZone)}
-      : {isAllDay: false, startsAt: new Date(event.startsAt), endsAt: new Date(event.endsAt), timeZone},
+      : {
+          isAllDay: false,
+          startsAt: new Date(event.startsAt),
+          endsAt: new Date(event.endsAt),
+          timeZone,
+        },
   };
 }

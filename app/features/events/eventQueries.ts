@@ -6,12 +6,16 @@ import {events, places} from '../../services/content/contentTables';
 import {defineStatements} from '../../services/database/defineStatements';
 
 /** What a row shows of an event. A complete event is a summary without `placeName`. */
-export interface EventSummary extends Omit<TownEvent, 'description' | 'placeId' | 'seriesId' | 'updatedAt'> {
+export interface EventSummary extends Omit<
+  TownEvent,
+  'description' | 'placeId' | 'seriesId' | 'updatedAt'
+> {
   placeName?: string | null;
 }
 
 const getStatements = defineStatements(database => {
-  const isCancelled = sql`json_extract(${events.item}, '$.isCancelled')`.mapWith(Boolean);
+  const isCancelled =
+    sql`json_extract(${events.item}, '$.isCancelled')`.mapWith(Boolean);
   const hasNotEnded = gt(events.endsAt, sql.placeholder('endsAfter'));
   const selectSummaries = () =>
     database
@@ -20,10 +24,14 @@ const getStatements = defineStatements(database => {
         title: sql<string>`json_extract(${events.item}, '$.title')`,
         startsAt: events.startsAt,
         endsAt: events.endsAt,
-        isAllDay: sql`json_extract(${events.item}, '$.isAllDay')`.mapWith(Boolean),
+        isAllDay: sql`json_extract(${events.item}, '$.isAllDay')`.mapWith(
+          Boolean,
+        ),
         isCancelled,
         category: events.category,
-        venueText: sql<string | null>`json_extract(${events.item}, '$.venueText')`,
+        venueText: sql<
+          string | null
+        >`json_extract(${events.item}, '$.venueText')`,
         placeName: places.name,
       })
       .from(events)
@@ -34,7 +42,11 @@ const getStatements = defineStatements(database => {
     selectUpcoming: selectSummaries().where(hasNotEnded).prepare(),
     selectNext: selectSummaries()
       .where(
-        and(gte(events.startsAt, sql.placeholder('startsFrom')), hasNotEnded, not(isCancelled)),
+        and(
+          gte(events.startsAt, sql.placeholder('startsFrom')),
+          hasNotEnded,
+          not(isCancelled),
+        ),
       )
       .limit(sql.placeholder('limit'))
       .prepare(),
@@ -42,14 +54,23 @@ const getStatements = defineStatements(database => {
 });
 
 /** Returns the events that end after `endsAfter`, in order of their start. */
-export function getUpcomingEvents(database: LocalDatabase, endsAfter: Date): EventSummary[] {
-  return getStatements(database).selectUpcoming.all({endsAfter: endsAfter.toISOString()});
+export function getUpcomingEvents(
+  database: LocalDatabase,
+  endsAfter: Date,
+): EventSummary[] {
+  return getStatements(database).selectUpcoming.all({
+    endsAfter: endsAfter.toISOString(),
+  });
 }
 
 /** Returns the first `limit` events that are not cancelled. `startsFrom` excludes long-running ones. */
 export function getNextEvents(
   database: LocalDatabase,
-  {startsFrom, endsAfter, limit}: {startsFrom: Date; endsAfter: Date; limit: number},
+  {
+    startsFrom,
+    endsAfter,
+    limit,
+  }: {startsFrom: Date; endsAfter: Date; limit: number},
 ): EventSummary[] {
   return getStatements(database).selectNext.all({
     startsFrom: startsFrom.toISOString(),

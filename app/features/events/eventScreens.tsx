@@ -1,4 +1,6 @@
 import {RootStack} from '../../navigation/RootStack';
 import {EventDetailScreen} from './EventDetailScreen';
 
-export const eventScreens = <RootStack.Screen name="EventDetail" component={EventDetailScreen} />;
+export const eventScreens = (
+  <RootStack.Screen name="EventDetail" component={EventDetailScreen} />
+);

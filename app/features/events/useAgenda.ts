@@ -17,7 +17,7 @@ export function useAgenda() {
   const query = useLocalQuery(
     ['upcomingEvents', today, timeZone],
     database => getUpcomingEvents(database, getTownMidnight(today, timeZone)),
-{keepsPreviousData: true},
+    {keepsPreviousData: true},
   );
   const events = useMemo(() => {
     const nowInstant = now.toISOString();
@@ -28,7 +28,9 @@ export function useAgenda() {
   // A sync can remove the last event of the selected category or month.
   const category = categories.find(name => name === selectedCategory) ?? null;
   const months = useMemo(() => {
-    const matchingEvents = events.filter(event => category === null || event.category === category);
+    const matchingEvents = events.filter(
+      event => category === null || event.category === category,
+    );
     return groupEventsByMonth(matchingEvents, today, timeZone);
   }, [events, category, today, timeZone]);
   const shownMonth =

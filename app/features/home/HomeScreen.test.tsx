@@ -6,7 +6,10 @@ import {renderApp} from '../../testing/renderScreen';
 
 function buildDailyNews(itemCount: number) {
   return Array.from({length: itemCount}, (_, index) =>
-    buildNewsItem({title: `Item ${index + 1}`, publishedAt: new Date(Date.UTC(2027, 4, 12 - index)).toISOString()}),
+    buildNewsItem({
+      title: `Item ${index + 1}`,
+      publishedAt: new Date(Date.UTC(2027, 4, 12 - index)).toISOString(),
+    }),
   );
 }
 
@@ -26,7 +29,9 @@ it('shows the latest 10 news items, newest first', async () => {
 
   await renderApp({content: {news}});
 
-  expect(getTexts(/^Item \d+$/)).toEqual(news.slice(0, 10).map(item => item.title));
+  expect(getTexts(/^Item \d+$/)).toEqual(
+    news.slice(0, 10).map(item => item.title),
+  );
 });
 
 it('leads to the list of all news', async () => {
@@ -40,7 +45,11 @@ it('leads to the list of all news', async () => {
 
 it('shows the next three events that are not cancelled', async () => {
   const events = [1, 2, 3, 4, 5].map(number =>
-    buildEvent({title: `Show ${number}`, startsAt: `2027-05-12T1${number}:00:00.000Z`, isCancelled: number === 2}),
+    buildEvent({
+      title: `Show ${number}`,
+      startsAt: `2027-05-12T1${number}:00:00.000Z`,
+      isCancelled: number === 2,
+    }),
   );
 
   await renderApp({content: {events}});
@@ -49,7 +58,11 @@ it('shows the next three events that are not cancelled', async () => {
 });
 
 describe('a warning that is older than the latest 10 news items', () => {
-  const warning = buildNewsItem({title: 'High water', publishedAt: '2027-04-01T08:00:00.000Z', warningExpiresAt: '2027-05-12T11:00:00.000Z'});
+  const warning = buildNewsItem({
+    title: 'High water',
+    publishedAt: '2027-04-01T08:00:00.000Z',
+    warningExpiresAt: '2027-05-12T11:00:00.000Z',
+  });
   const content = {news: [...buildDailyNews(10), warning]};
 
   it('opens from its banner', async () => {
@@ -57,11 +70,16 @@ describe('a warning that is older than the latest 10 news items', () => {
 
     await user.press(screen.getByRole('button', {name: /High water/}));
 
-    expect(navigationRef.getCurrentRoute().params).toEqual({newsId: warning.id});
+    expect(navigationRef.getCurrentRoute().params).toEqual({
+      newsId: warning.id,
+    });
   });
 
   it('disappears at its expiry without a connection', async () => {
-    const {platform, services, runAndSettle} = await renderApp({content, isConnected: false});
+    const {platform, services, runAndSettle} = await renderApp({
+      content,
+      isConnected: false,
+    });
 
     platform.clock.setNow(new Date(warning.warningExpiresAt));
     await runAndSettle(services.minuteClock.refresh);

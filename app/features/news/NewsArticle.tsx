@@ -20,11 +20,20 @@ export function NewsArticle({article}: NewsArticleProps) {
   return (
     <Stack>
       {article.imageUrl ? (
-        <ContentImage image={article.imageUrl} isFullSize style={styles.image} />
+        <ContentImage
+          image={article.imageUrl}
+          isFullSize
+          style={styles.image}
+        />
       ) : null}
       <Stack gap="sm">
-        <Text variant="largeTitle" headingLevel={2}>{article.title}</Text>
-        <IconText icon="time-outline" text={formatRelativeDateTime(article.publishedAt)} />
+        <Text variant="largeTitle" headingLevel={2}>
+          {article.title}
+        </Text>
+        <IconText
+          icon="time-outline"
+          text={formatRelativeDateTime(article.publishedAt)}
+        />
       </Stack>
       <NewsBody article={article} />
     </Stack>

@@ -13,13 +13,19 @@ export function NewsDetailScreen({route}: RootScreenProps<'NewsDetail'>) {
   const {formatRelativeDateTime} = useFormatter();
   const openContent = useOpenContent();
 
-  if (newsQuery.isError || !newsQuery.data) return <FallbackScreen query={newsQuery} />;
+  if (newsQuery.isError || !newsQuery.data)
+    return <FallbackScreen query={newsQuery} />;
   const {title, imageUrl, publishedAt} = newsQuery.data;
   return (
     <DetailScreen
       title={title}
       hero={imageUrl ? <PhotoCarousel images={[imageUrl]} /> : null}
-      subtitle={<IconText icon="time-outline" text={formatRelativeDateTime(publishedAt)} />}>
+      subtitle={
+        <IconText
+          icon="time-outline"
+          text={formatRelativeDateTime(publishedAt)}
+        />
+      }>
       <NewsBody
         article={newsQuery.data}
         onLinkPress={link => openContent(link.targetType, link.targetId)}

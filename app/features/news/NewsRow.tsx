@@ -8,7 +8,10 @@ import {useOpenContent} from '../content/useOpenContent';
 import {WarningBadge} from './WarningBadge';
 
 interface NewsRowProps {
-  newsItem: Pick<NewsItem, 'id' | 'title' | 'imageUrl' | 'publishedAt' | 'warningExpiresAt'>;
+  newsItem: Pick<
+    NewsItem,
+    'id' | 'title' | 'imageUrl' | 'publishedAt' | 'warningExpiresAt'
+  >;
   /** Defaults to opening News Detail. */
   onPress?: () => void;
 }
@@ -23,7 +26,11 @@ export function NewsRow({newsItem, onPress}: NewsRowProps) {
       subtitle={formatRelativeDate(newsItem.publishedAt)}
       overline={<WarningBadge expiresAt={newsItem.warningExpiresAt} />}
       leading={
-        <ContentImage image={newsItem.imageUrl} fallback={{icon: CONTENT_ICONS.news}} size={80} />
+        <ContentImage
+          image={newsItem.imageUrl}
+          fallback={{icon: CONTENT_ICONS.news}}
+          size={80}
+        />
       }
       onPress={onPress ?? (() => openContent('news', newsItem.id))}
     />

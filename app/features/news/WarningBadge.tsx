@@ -8,6 +8,7 @@ export function WarningBadge({expiresAt}: {expiresAt: string | null}) {
   const now = useNow();
 
   if (expiresAt === null) return null;
-  if (new Date(expiresAt) <= now) return <Badge label={t('news.expiredWarning')} />;
+  if (new Date(expiresAt) <= now)
+    return <Badge label={t('news.expiredWarning')} />;
   return <Badge tone="danger" icon="warning" label={t('news.warning')} />;
 }

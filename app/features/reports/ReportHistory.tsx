@@ -1,4 +1,7 @@
-import type {HistoryEntry, StaffHistoryEntry} from '@townbell/domain/reports/reportHistory';
+import type {
+  HistoryEntry,
+  StaffHistoryEntry,
+} from '@townbell/domain/reports/reportHistory';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -15,18 +18,40 @@ import {REPORT_STATUS_GLYPHS} from './ReportStatusBadge';
 
 type Entry = HistoryEntry | StaffHistoryEntry;
 
-function describeEntry(entry: Entry, t: TFunction): {title: string; icon: IconName; tone: Tone} {
+function describeEntry(
+  entry: Entry,
+  t: TFunction,
+): {title: string; icon: IconName; tone: Tone} {
   switch (entry.type) {
     case 'status':
-      return {title: t(`reports.statuses.${entry.status}`), ...REPORT_STATUS_GLYPHS[entry.status]};
+      return {
+        title: t(`reports.statuses.${entry.status}`),
+        ...REPORT_STATUS_GLYPHS[entry.status],
+      };
     case 'reply':
-      return {title: t('reports.history.reply'), icon: 'chatbubble', tone: 'primary'};
+      return {
+        title: t('reports.history.reply'),
+        icon: 'chatbubble',
+        tone: 'primary',
+      };
     case 'note':
-      return {title: t('reports.history.note'), icon: 'lock-closed', tone: 'warning'};
+      return {
+        title: t('reports.history.note'),
+        icon: 'lock-closed',
+        tone: 'warning',
+      };
     case 'forward':
-      return {title: t('reports.history.forward', {email: entry.recipientEmail}), icon: 'arrow-redo', tone: 'neutral'};
+      return {
+        title: t('reports.history.forward', {email: entry.recipientEmail}),
+        icon: 'arrow-redo',
+        tone: 'neutral',
+      };
     case 'erasure':
-      return {title: t('reports.history.erasure'), icon: 'trash', tone: 'neutral'};
+      return {
+        title: t('reports.history.erasure'),
+        icon: 'trash',
+        tone: 'neutral',
+      };
   }
 }
 
@@ -63,7 +88,11 @@ export function ReportHistory({entries}: {entries: readonly Entry[]}) {
   return (
     <View role="list">
       {entries.map((entry, index) => (
-        <HistoryRow key={entry.id} entry={entry} isLast={index === entries.length - 1} />
+        <HistoryRow
+          key={entry.id}
+          entry={entry}
+          isLast={index === entries.length - 1}
+        />
       ))}
     </View>
   );
@@ -72,5 +101,10 @@ export function ReportHistory({entries}: {entries: readonly Entry[]}) {
 const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
   line: {flex: 1, width: 2, backgroundColor: colors.divider},
   spaced: {paddingBottom: spacing.lg},
-  message: {marginTop: spacing.sm, padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.background},
+  message: {
+    marginTop: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.background,
+  },
 }));

@@ -7,6 +7,9 @@ export const reportScreens = (
   <>
     <RootStack.Screen name="MyReports" component={MyReportsScreen} />
     <RootStack.Screen name="MyReportDetail" component={MyReportDetailScreen} />
-    <RootStack.Screen name="ReportDraftEditor" component={ReportDraftEditorScreen} />
+    <RootStack.Screen
+      name="ReportDraftEditor"
+      component={ReportDraftEditorScreen}
+    />
   </>
 );

@@ -25,19 +25,33 @@ export function SearchScreen() {
         <Row gap="none" style={styles.header}>
           <BackButton />
           <Stack fill>
-            <SearchField autoFocus placeholder={t('search.placeholder')} value={text} onChangeText={setText} />
+            <SearchField
+              autoFocus
+              placeholder={t('search.placeholder')}
+              value={text}
+              onChangeText={setText}
+            />
           </Stack>
         </Row>
       }>
       {getSearchTerms(query).length === 0 ? (
         <SearchSuggestions onSelect={setText} />
       ) : (
-        <SearchResults query={query} groups={groups} indexQuery={indexQuery} onClear={() => setText('')} />
+        <SearchResults
+          query={query}
+          groups={groups}
+          indexQuery={indexQuery}
+          onClear={() => setText('')}
+        />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {paddingVertical: spacing.sm, paddingLeft: spacing.xxs, paddingRight: spacing.gutter},
+  header: {
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.xxs,
+    paddingRight: spacing.gutter,
+  },
 });

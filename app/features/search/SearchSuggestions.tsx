@@ -12,7 +12,11 @@ import {usePlaceCategoryOptions} from '../../ui/usePlaceCategoryOptions';
 const MIN_TILE_WIDTH = 130;
 
 /** Offers the place categories as queries while the field is empty. */
-export function SearchSuggestions({onSelect}: {onSelect: (query: string) => void}) {
+export function SearchSuggestions({
+  onSelect,
+}: {
+  onSelect: (query: string) => void;
+}) {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const categoryOptions = usePlaceCategoryOptions();
@@ -22,7 +26,10 @@ export function SearchSuggestions({onSelect}: {onSelect: (query: string) => void
       <SectionHeader title={t('search.suggestions')} />
       <Row gap="md" align="stretch" wrap>
         {categoryOptions.map(({value, label}) => (
-          <Card key={value} onPress={() => onSelect(label)} style={[styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale}]}>
+          <Card
+            key={value}
+            onPress={() => onSelect(label)}
+            style={[styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale}]}>
             <GlyphTile category={value} size={44} isRound />
             <Text variant="smallStrong">{label}</Text>
           </Card>

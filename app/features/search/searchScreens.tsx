@@ -1,4 +1,6 @@
 import {RootStack} from '../../navigation/RootStack';
 import {SearchScreen} from './SearchScreen';
 
-export const searchScreens = <RootStack.Screen name="Search" component={SearchScreen} />;
+export const searchScreens = (
+  <RootStack.Screen name="Search" component={SearchScreen} />
+);

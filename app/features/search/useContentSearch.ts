@@ -11,8 +11,13 @@ import {getSearchIndex} from './searchIndex';
 export function useContentSearch(query: string, types = SEARCH_TYPES) {
   const {t} = useTranslation();
   const now = useNow();
-  const indexQuery = useLocalQuery(['searchIndex', useLocale()], database => getSearchIndex(database, t));
+  const indexQuery = useLocalQuery(['searchIndex', useLocale()], database =>
+    getSearchIndex(database, t),
+  );
   const index = indexQuery.data;
-  const groups = useMemo(() => (index ? searchContent(index, query, now, types) : []), [index, query, now, types]);
+  const groups = useMemo(
+    () => (index ? searchContent(index, query, now, types) : []),
+    [index, query, now, types],
+  );
   return {groups, indexQuery};
 }

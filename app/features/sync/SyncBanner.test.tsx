@@ -8,7 +8,10 @@ import {buildErrorResponse} from '../../testing/stubServer';
 const now = new Date('2027-05-12T06:14:00.000Z');
 
 function renderWithSyncResponse(response) {
-  return renderApp({now, setUp: ({server}) => server.stubRoute('GET /sync', response)});
+  return renderApp({
+    now,
+    setUp: ({server}) => server.stubRoute('GET /sync', response),
+  });
 }
 
 it('shows the time of the last sync', async () => {
@@ -20,7 +23,9 @@ it('shows the time of the last sync', async () => {
 it('shows the age of the data when offline', async () => {
   await renderApp({now, isConnected: false});
 
-  expect(screen.getByText('Offline – data from 12 May, 08:14')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Offline – data from 12 May, 08:14'),
+  ).toBeOnTheScreen();
 });
 
 it('tells an unreachable server from a missing connection', async () => {
@@ -55,7 +60,9 @@ it('recovers after a retry', async () => {
 });
 
 it('keeps the stored news on screen during a slow sync', async () => {
-  const {server, services, runAndSettle} = await renderApp({content: {news: [buildNewsItem()]}});
+  const {server, services, runAndSettle} = await renderApp({
+    content: {news: [buildNewsItem()]},
+  });
   const response = createDeferred();
   server.stubRoute('GET /sync', () => response.promise);
 

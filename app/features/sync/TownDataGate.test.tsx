@@ -5,13 +5,18 @@ import {createDeferred} from '../../testing/createDeferred';
 import {renderApp} from '../../testing/renderScreen';
 
 function renderFreshInstall() {
-  return renderApp({content: null, setUp: ({server}) => server.stubRoute('GET /sync', 'unreachable')});
+  return renderApp({
+    content: null,
+    setUp: ({server}) => server.stubRoute('GET /sync', 'unreachable'),
+  });
 }
 
 it('asks for one connection on a fresh install', async () => {
   await renderApp({content: null, isConnected: false});
 
-  expect(screen.getByText('Connect once to download town data')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Connect once to download town data'),
+  ).toBeOnTheScreen();
 });
 
 it('names an unreachable server as the cause', async () => {
@@ -27,7 +32,9 @@ it('shows the town after a successful retry', async () => {
 
   await user.press(screen.getByRole('button', {name: 'Try again'}));
 
-  expect(await screen.findByRole('heading', {name: 'Lindenbrück'})).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', {name: 'Lindenbrück'}),
+  ).toBeOnTheScreen();
 });
 
 it('counts the entries of the first download', async () => {
@@ -35,7 +42,11 @@ it('counts the entries of the first download', async () => {
   const secondResponse = createDeferred();
   server.publish({places: [buildPlace(), buildPlace()]});
   server.publish();
-  server.stubRoute('GET /sync', request => request.query.since ? secondResponse.promise : server.answerSyncRequest(request));
+  server.stubRoute('GET /sync', request =>
+    request.query.since
+      ? secondResponse.promise
+      : server.answerSyncRequest(request),
+  );
 
   act(() => void services.sync.run('manual'));
 

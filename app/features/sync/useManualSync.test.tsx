@@ -37,5 +37,7 @@ it('reports a failed refresh with a toast', async () => {
 
   await runAndSettle(pullToRefresh);
 
-  expect(await screen.findByText('Can’t reach the town’s server')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Can’t reach the town’s server'),
+  ).toBeOnTheScreen();
 });

@@ -36,6 +36,8 @@ export function useContentItem<Type extends ContentType>(
   const {api} = useServices();
   return useLocalQuery(['contentItem', type, id], async database => {
     if (id === null) return null;
-    return getContentItem(database, type, id) ?? fetchContentItem(api, type, id);
+    return (
+      getContentItem(database, type, id) ?? fetchContentItem(api, type, id)
+    );
   });
 }

@@ -27,7 +27,12 @@ it('applies only the pending migrations', async () => {
 it('rolls back a failed migration', async () => {
   const database = await createMigratedDatabase();
 
-  expect(() => migrateDatabase(database, [FIRST_MIGRATION, ['create table b (id)', 'invalid']])).toThrow();
+  expect(() =>
+    migrateDatabase(database, [
+      FIRST_MIGRATION,
+      ['create table b (id)', 'invalid'],
+    ]),
+  ).toThrow();
   expect(getTableNames(database)).toEqual(['a']);
 });
 

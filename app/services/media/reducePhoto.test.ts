@@ -17,7 +17,11 @@ it('scales the longest side to 1600 px', async () => {
 });
 
 it('lowers the quality until the file has at most 2 MB', async () => {
-  const photo = await reduceSelectedPhoto({width: 1600, height: 1600, sizeBytes: 4_000_000});
+  const photo = await reduceSelectedPhoto({
+    width: 1600,
+    height: 1600,
+    sizeBytes: 4_000_000,
+  });
 
   expect(photo.sizeBytes).toBeLessThanOrEqual(REPORT_PHOTO_MAX_BYTES);
 });

@@ -16,11 +16,16 @@ interface PhotoLimits {
 export async function reducePhoto(
   photos: PhotoService,
   uri: string,
-  {maxSidePx = REPORT_PHOTO_MAX_SIDE_PX, maxBytes = REPORT_PHOTO_MAX_BYTES}: PhotoLimits = {},
+  {
+    maxSidePx = REPORT_PHOTO_MAX_SIDE_PX,
+    maxBytes = REPORT_PHOTO_MAX_BYTES,
+  }: PhotoLimits = {},
 ): Promise<Photo> {
   for (const quality of JPEG_QUALITIES) {
     const photo = await photos.encodeJpeg(uri, {maxSidePx, quality});
     if (photo.sizeBytes <= maxBytes) return photo;
   }
-  throw new Error(`photo at uri (${uri}) exceeds maxBytes (${maxBytes}) at every quality`);
+  throw new Error(
+    `photo at uri (${uri}) exceeds maxBytes (${maxBytes}) at every quality`,
+  );
 }

@@ -15,17 +15,28 @@ async function syncAndListFiles({services, platform}) {
 it('downloads each thumbnail once', async () => {
   const context = await createTestServices();
   const download = jest.spyOn(context.platform.files, 'download');
-  context.server.publish({places: [place], news: [buildNewsItem({imageUrl: '/media/garden'})]});
+  context.server.publish({
+    places: [place],
+    news: [buildNewsItem({imageUrl: '/media/garden'})],
+  });
 
   await syncAndListFiles(context);
   context.server.publish({places: [place]});
   await syncAndListFiles(context);
 
-  expect(download.mock.calls.map(([url]) => url)).toEqual([`${TEST_API_URL}/media/garden?size=thumbnail`, `${TEST_API_URL}/media/front?size=thumbnail`]);
+  expect(download.mock.calls.map(([url]) => url)).toEqual([
+    `${TEST_API_URL}/media/garden?size=thumbnail`,
+    `${TEST_API_URL}/media/front?size=thumbnail`,
+  ]);
 });
 
 it('removes only the thumbnails that no item uses', async () => {
-  const context = await createTestServices({content: {places: [place], news: [buildNewsItem({imageUrl: '/media/garden'})]}});
+  const context = await createTestServices({
+    content: {
+      places: [place],
+      news: [buildNewsItem({imageUrl: '/media/garden'})],
+    },
+  });
   context.server.publish({deletedItems: [{type: 'place', id: place.id}]});
 
   expect(await syncAndListFiles(context)).toEqual(['thumbnails/garden']);
@@ -40,5 +51,8 @@ it('retries a failed download after a sync without changes', async () => {
 
   context.platform.files.restoreWrites();
 
-  expect(await syncAndListFiles(context)).toEqual(['thumbnails/front', 'thumbnails/garden']);
+  expect(await syncAndListFiles(context)).toEqual([
+    'thumbnails/front',
+    'thumbnails/garden',
+  ]);
 });

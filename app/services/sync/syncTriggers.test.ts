@@ -28,22 +28,36 @@ it('syncs on launch, foreground, reconnection and every six hours, until stopped
   stopTriggers();
   simulateEveryTrigger();
 
-  expect(onTrigger.mock.calls.map(([, trigger]) => trigger)).toEqual(['launch', 'foreground', 'reconnection', 'timer']);
+  expect(onTrigger.mock.calls.map(([, trigger]) => trigger)).toEqual([
+    'launch',
+    'foreground',
+    'reconnection',
+    'timer',
+  ]);
 });
 
 it('passes the result of a failed download to afterSync', async () => {
   const afterSync = jest.fn();
-  const {services} = await createServicesWithTask({afterSync}, {isConnected: false});
+  const {services} = await createServicesWithTask(
+    {afterSync},
+    {isConnected: false},
+  );
 
   await services.sync.run('push');
   await services.jobs.waitUntilIdle();
 
-  expect(afterSync.mock.calls[0][1]).toEqual({trigger: 'push', hasChanges: false, failure: 'unreachable'});
+  expect(afterSync.mock.calls[0][1]).toEqual({
+    trigger: 'push',
+    hasChanges: false,
+    failure: 'unreachable',
+  });
 });
 
 it('reports the error of a task without failing the download', async () => {
   const error = new Error('task failed');
-  const {services, server} = await createServicesWithTask({onTrigger: () => Promise.reject(error)});
+  const {services, server} = await createServicesWithTask({
+    onTrigger: () => Promise.reject(error),
+  });
   const errorListener = jest.fn();
   services.jobs.subscribeToErrors(errorListener);
   server.publish({places: [buildPlace()]});

@@ -22,12 +22,30 @@ interface PinPickerMapProps {
   onViewportChange: (viewport: MapViewport) => void;
 }
 
-export function PinPickerMap({mapRef, pin, townCenter, isLocating, onLocate, onStep, ...mapHandlers}: PinPickerMapProps) {
+export function PinPickerMap({
+  mapRef,
+  pin,
+  townCenter,
+  isLocating,
+  onLocate,
+  onStep,
+  ...mapHandlers
+}: PinPickerMapProps) {
   const {t} = useTranslation();
   const [layer, setLayer] = useState<TileLayer>('standard');
   const otherLayer = layer === 'standard' ? 'satellite' : 'standard';
   const markers = useMemo(
-    () => (pin ? [{...pin, id: 'pin', icon: PIN_ICON, accessibilityLabel: t('pin.marker')}] : []),
+    () =>
+      pin
+        ? [
+            {
+              ...pin,
+              id: 'pin',
+              icon: PIN_ICON,
+              accessibilityLabel: t('pin.marker'),
+            },
+          ]
+        : [],
     [pin, t],
   );
 
@@ -38,7 +56,10 @@ export function PinPickerMap({mapRef, pin, townCenter, isLocating, onLocate, onS
         ref={mapRef}
         accessibilityLabel={t('pin.map')}
         layer={layer}
-        initialCamera={{center: pin ?? townCenter, zoom: pin ? STREET_ZOOM : TOWN_ZOOM}}
+        initialCamera={{
+          center: pin ?? townCenter,
+          zoom: pin ? STREET_ZOOM : TOWN_ZOOM,
+        }}
         markers={markers}
       />
       <IconButton

@@ -1,4 +1,7 @@
-import {type Coordinates, offsetCoordinates} from '@townbell/domain/geo/coordinates';
+import {
+  type Coordinates,
+  offsetCoordinates,
+} from '@townbell/domain/geo/coordinates';
 import {useTranslation} from 'react-i18next';
 
 import {createThemedStyles} from '../../styles/createThemedStyles';
@@ -37,5 +40,9 @@ export function PinStepButtons({pin, onMove}: PinStepButtonsProps) {
 }
 
 const useStyles = createThemedStyles(({colors, radius, shadows}) => ({
-  bar: {borderRadius: radius.pill, backgroundColor: colors.surface, boxShadow: shadows.floating},
+  bar: {
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
 }));

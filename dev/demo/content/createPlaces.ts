@@ -36,13 +36,11 @@ function parseHours(expression: string): OpeningHours[] {
       .map(name => WEEKDAY_NAMES.indexOf(name) + 1);
     return createRange(Math.min(...weekdays), Math.max(...weekdays)).flatMap(
       weekday =>
-        intervals
-          .split(',')
-          .map(interval => ({
-            weekday,
-            opens: interval.slice(0, 5),
-            closes: interval.slice(6),
-          })),
+        intervals.split(',').map(interval => ({
+          weekday,
+          opens: interval.slice(0, 5),
+          closes: interval.slice(6),
+        })),
     );
   });
 }

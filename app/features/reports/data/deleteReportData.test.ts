@@ -1,13 +1,25 @@
-import {buildOwnReport, buildUuid} from '@townbell/domain/testing/reportBuilders';
+import {
+  buildOwnReport,
+  buildUuid,
+} from '@townbell/domain/testing/reportBuilders';
 
 import {createTestServices} from '../../../testing/testPlatform';
-import {buildDraftReport, buildReportValues, buildSentReport, buildSubscribedReport, getListedStates} from '../testing/reportFixtures';
+import {
+  buildDraftReport,
+  buildReportValues,
+  buildSentReport,
+  buildSubscribedReport,
+  getListedStates,
+} from '../testing/reportFixtures';
 import {deleteReportData} from './deleteReportData';
 import {getPhotoDirectory} from './reportPhotos';
 import {getListedReports, writeReports} from './reportQueries';
 import {getReportQueue} from './reportQueue';
 
-const CONTACT = {contactName: 'Private Name', contactEmail: 'private@example.org'};
+const CONTACT = {
+  contactName: 'Private Name',
+  contactEmail: 'private@example.org',
+};
 const PHOTO_PATH = `${getPhotoDirectory('report-1')}/private.jpg`;
 
 async function createServicesWithPersonalData() {
@@ -31,7 +43,9 @@ it('removes the contact details and photos of reports in every state', async () 
 
   await deleteReportData(services);
 
-  expect(JSON.stringify(getListedReports(platform.database))).not.toMatch(/private/i);
+  expect(JSON.stringify(getListedReports(platform.database))).not.toMatch(
+    /private/i,
+  );
   expect(platform.files.exists(PHOTO_PATH)).toBe(false);
 });
 
@@ -48,7 +62,9 @@ it('changes nothing when the server is unreachable', async () => {
   const reports = getListedReports(platform.database);
   server.stubRoute('DELETE /devices/me', 'unreachable');
 
-  await expect(deleteReportData(services)).rejects.toMatchObject({code: 'unreachable'});
+  await expect(deleteReportData(services)).rejects.toMatchObject({
+    code: 'unreachable',
+  });
 
   expect(getListedReports(platform.database)).toEqual(reports);
   expect(platform.files.exists(PHOTO_PATH)).toBe(true);

@@ -4,16 +4,29 @@ import {memoizeByOwner} from '../../../services/memoizeByOwner';
 import {isSubscription, type ListedReport} from './localReport';
 import {getReportMutex} from './reportMutex';
 import {REPORT_PHOTO_DIRECTORY} from './reportPhotos';
-import {getListedReports, getReportsByState, writeReports} from './reportQueries';
+import {
+  getListedReports,
+  getReportsByState,
+  writeReports,
+} from './reportQueries';
 
 const NO_CONTACT = {contactName: null, contactEmail: null};
 
 /** Emits after each deletion, so that a mounted form drops the values that it holds in memory. */
-export const getReportDataDeletions = memoizeByOwner<AppServices, Emitter<void>>(() => createEmitter());
+export const getReportDataDeletions = memoizeByOwner<
+  AppServices,
+  Emitter<void>
+>(() => createEmitter());
 
-function removePersonalData(localReport: ListedReport, now: Date): ListedReport {
+function removePersonalData(
+  localReport: ListedReport,
+  now: Date,
+): ListedReport {
   if (localReport.state !== 'sent') {
-    return {...localReport, values: {...localReport.values, ...NO_CONTACT, photoPaths: []}};
+    return {
+      ...localReport,
+      values: {...localReport.values, ...NO_CONTACT, photoPaths: []},
+    };
   }
   const {report} = localReport;
   if (report.relation === 'subscriber') return localReport;
@@ -36,8 +49,13 @@ export function deleteReportData(services: AppServices): Promise<void> {
     await files.remove(REPORT_PHOTO_DIRECTORY);
     const reports = getListedReports(database);
     writeReports(services, {
-      saved: reports.filter(report => !isSubscription(report)).map(report => removePersonalData(report, clock.getNow())),
-      deleted: [...reports.filter(isSubscription), ...getReportsByState(database, 'composing')],
+      saved: reports
+        .filter(report => !isSubscription(report))
+        .map(report => removePersonalData(report, clock.getNow())),
+      deleted: [
+        ...reports.filter(isSubscription),
+        ...getReportsByState(database, 'composing'),
+      ],
     });
     getReportDataDeletions(services).emit();
   });

@@ -2,7 +2,13 @@ import {TEST_NOW} from '@townbell/domain/testing/builders';
 import {buildOwnReport} from '@townbell/domain/testing/reportBuilders';
 
 import {createTestServices} from '../../../testing/testPlatform';
-import {buildReportValues, buildSentReport, buildSubscribedReport, getListedStates, stubReportList} from '../testing/reportFixtures';
+import {
+  buildReportValues,
+  buildSentReport,
+  buildSubscribedReport,
+  getListedStates,
+  stubReportList,
+} from '../testing/reportFixtures';
 import {refreshReports} from './refreshReports';
 import {getPhotoDirectory, REPORT_PHOTO_DIRECTORY} from './reportPhotos';
 import {getListedReports, writeReports} from './reportQueries';
@@ -11,7 +17,10 @@ import {getReportQueue} from './reportQueue';
 it('stores the reports of every page', async () => {
   const {services, server} = await createTestServices();
   server.stubRoute('GET /reports', ({query}) => ({
-    body: {items: [buildOwnReport()], nextCursor: query.cursor ? null : 'page-2'},
+    body: {
+      items: [buildOwnReport()],
+      nextCursor: query.cursor ? null : 'page-2',
+    },
   }));
 
   await refreshReports(services);
@@ -66,7 +75,9 @@ it('removes the photos of an erased report', async () => {
 
 it('downloads the photos of a report from an earlier installation', async () => {
   const {services, server, platform} = await createTestServices();
-  stubReportList(server, [buildOwnReport({photoUrls: ['/reports/1/photos/0']})]);
+  stubReportList(server, [
+    buildOwnReport({photoUrls: ['/reports/1/photos/0']}),
+  ]);
 
   await refreshReports(services);
   await services.jobs.waitUntilIdle();

@@ -1,4 +1,7 @@
-import type {AppServices, HeadlessPlatform} from '../../../services/appServices';
+import type {
+  AppServices,
+  HeadlessPlatform,
+} from '../../../services/appServices';
 import {reducePhoto} from '../../../services/media/reducePhoto';
 import type {SentReport} from './localReport';
 import {getLocalReport, getReportsByState, writeReports} from './reportQueries';
@@ -25,20 +28,28 @@ function getPhotoUrls({report}: SentReport): string[] {
   return report.relation === 'reporter' ? report.photoUrls : [];
 }
 
-async function downloadPhotos(services: AppServices, sentReport: SentReport): Promise<void> {
+async function downloadPhotos(
+  services: AppServices,
+  sentReport: SentReport,
+): Promise<void> {
   const {apiUrl, database, files} = services.platform;
   const {deviceSecret} = await services.getDeviceIdentity();
   const directory = getPhotoDirectory(sentReport.localId);
   const photoPaths: string[] = [];
   for (const [index, url] of getPhotoUrls(sentReport).entries()) {
     const path = `${directory}/${index}.jpg`;
-    await files.download(apiUrl + url, path, {Authorization: `Bearer ${deviceSecret}`});
+    await files.download(apiUrl + url, path, {
+      Authorization: `Bearer ${deviceSecret}`,
+    });
     photoPaths.push(path);
   }
 
   // A download has no timeout, so it does not hold the mutex. The photos may have been erased in the meantime.
   const currentReport = getLocalReport(database, sentReport.localId);
-  if (currentReport?.state === 'sent' && getPhotoUrls(currentReport).length > 0) {
+  if (
+    currentReport?.state === 'sent' &&
+    getPhotoUrls(currentReport).length > 0
+  ) {
     writeReports(services, {saved: [{...currentReport, photoPaths}]});
   } else {
     await files.remove(directory);
@@ -46,9 +57,14 @@ async function downloadPhotos(services: AppServices, sentReport: SentReport): Pr
 }
 
 /** Downloads the photos that this installation lacks, as after a reinstall. The next call retries a failed download. */
-export async function downloadMissingPhotos(services: AppServices): Promise<void> {
-  const incompleteReports = getReportsByState(services.platform.database, 'sent').filter(
-    report => report.photoPaths.length < getPhotoUrls(report).length,
+export async function downloadMissingPhotos(
+  services: AppServices,
+): Promise<void> {
+  const incompleteReports = getReportsByState(
+    services.platform.database,
+    'sent',
+  ).filter(report => report.photoPaths.length < getPhotoUrls(report).length);
+  await Promise.allSettled(
+    incompleteReports.map(report => downloadPhotos(services, report)),
   );
-  await Promise.allSettled(incompleteReports.map(report => downloadPhotos(services, report)));
 }

@@ -11,7 +11,8 @@ import {localReports} from './reportTables';
 export const REPORTS_QUERY_KEY = ['reports'];
 
 const getStatements = defineStatements(database => {
-  const selectItems = () => database.select({item: localReports.item}).from(localReports);
+  const selectItems = () =>
+    database.select({item: localReports.item}).from(localReports);
   const hasLocalId = eq(localReports.localId, sql.placeholder('localId'));
   return {
     selectOne: selectItems().where(hasLocalId).prepare(),
@@ -31,25 +32,36 @@ const getStatements = defineStatements(database => {
         listedAt: sql.placeholder('listedAt'),
         item: sql.placeholder('item'),
       })
-      .onConflictDoUpdate({target: localReports.localId, set: getExcludedColumns(localReports)})
+      .onConflictDoUpdate({
+        target: localReports.localId,
+        set: getExcludedColumns(localReports),
+      })
       .prepare(),
     deleteOne: database.delete(localReports).where(hasLocalId).prepare(),
   };
 });
 
-export function getLocalReport(database: LocalDatabase, localId: string): LocalReport | null {
+export function getLocalReport(
+  database: LocalDatabase,
+  localId: string,
+): LocalReport | null {
   return getStatements(database).selectOne.get({localId})?.item ?? null;
 }
 
 /** Returns the oldest first. */
-export function getReportsByState<State extends LocalReport['state']>(database: LocalDatabase, state: State) {
+export function getReportsByState<State extends LocalReport['state']>(
+  database: LocalDatabase,
+  state: State,
+) {
   const rows = getStatements(database).selectByState.all({state});
   return rows.map(row => row.item as Extract<LocalReport, {state: State}>);
 }
 
 /** Returns the newest first. */
 export function getListedReports(database: LocalDatabase): ListedReport[] {
-  return getStatements(database).selectListed.all().map(row => row.item as ListedReport);
+  return getStatements(database)
+    .selectListed.all()
+    .map(row => row.item as ListedReport);
 }
 
 interface ReportChanges {

@@ -4,7 +4,12 @@ import {createAppServices} from '../../../services/appServices';
 import {runBackgroundTask} from '../../../services/runBackgroundTask';
 import {buildErrorResponse} from '../../../testing/stubServer';
 import {createTestServices} from '../../../testing/testPlatform';
-import {buildReportValues, getListedStates, getUploadedReport, stubAcceptedUploads} from '../testing/reportFixtures';
+import {
+  buildReportValues,
+  getListedStates,
+  getUploadedReport,
+  stubAcceptedUploads,
+} from '../testing/reportFixtures';
 import {getReportQueue} from './reportQueue';
 
 async function createQueueWithReport(values = buildReportValues()) {
@@ -52,17 +57,19 @@ it.each([
   expect(queue.getStatus()).toBe('sendFailed');
 });
 
-it.each(['daily_limit_reached', 'validation_failed', 'invalid_image', 'payload_too_large'])(
-  'makes a report a draft after %s',
-  async code => {
-    const {services, server, queue} = await createQueueWithReport();
-    server.stubRoute('POST /reports', buildErrorResponse(code));
+it.each([
+  'daily_limit_reached',
+  'validation_failed',
+  'invalid_image',
+  'payload_too_large',
+])('makes a report a draft after %s', async code => {
+  const {services, server, queue} = await createQueueWithReport();
+  server.stubRoute('POST /reports', buildErrorResponse(code));
 
-    await queue.send();
+  await queue.send();
 
-    expect(getListedStates(services)).toEqual(['draft']);
-  },
-);
+  expect(getListedStates(services)).toEqual(['draft']);
+});
 
 it('sends the next report when an earlier one fails', async () => {
   const {services, server, queue} = await createQueueWithReport();
@@ -88,7 +95,9 @@ it('keeps a report queued when its response cannot be stored', async () => {
 });
 
 it('sends a report whose photo file is missing', async () => {
-  const {services, queue} = await createQueueWithReport(buildReportValues({photoPaths: ['missing.jpg']}));
+  const {services, queue} = await createQueueWithReport(
+    buildReportValues({photoPaths: ['missing.jpg']}),
+  );
 
   await queue.send();
 
@@ -100,7 +109,9 @@ it('repeats the localId after a restart', async () => {
 
   await getReportQueue(createAppServices(platform)).send();
 
-  expect(server.getRequests('POST /reports').map(getUploadedReport)).toMatchObject([{localId}]);
+  expect(
+    server.getRequests('POST /reports').map(getUploadedReport),
+  ).toMatchObject([{localId}]);
 });
 
 it('sends in the background task', async () => {

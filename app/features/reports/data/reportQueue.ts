@@ -27,7 +27,9 @@ function createReportQueue(services: AppServices) {
   }
 
   async function sendQueuedReports(): Promise<void> {
-    const reports = connectivity.isConnected() ? getReportsByState(database, 'queued') : [];
+    const reports = connectivity.isConnected()
+      ? getReportsByState(database, 'queued')
+      : [];
     let finalStatus: QueueStatus = 'idle';
     for (const report of reports) {
       status.set('sending');
@@ -45,7 +47,9 @@ function createReportQueue(services: AppServices) {
       const storedState = getLocalReport(database, localId)?.state;
       if (storedState === 'queued' || storedState === 'sent') return;
       const listedAt = clock.getNow().toISOString();
-      writeReports(services, {saved: [{state: 'queued', localId, listedAt, values}]});
+      writeReports(services, {
+        saved: [{state: 'queued', localId, listedAt, values}],
+      });
       // Restarts the backoff.
       status.set('idle');
     },

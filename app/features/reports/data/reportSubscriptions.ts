@@ -5,9 +5,16 @@ import type {ListedReport, SentReport} from './localReport';
 import {getReportMutex} from './reportMutex';
 import {writeReports} from './reportQueries';
 
-export function subscribeToReport(services: AppServices, reportId: string): Promise<void> {
+export function subscribeToReport(
+  services: AppServices,
+  reportId: string,
+): Promise<void> {
   return getReportMutex(services)(async () => {
-    const report = await services.deviceApi.post(`/reports/${reportId}/subscription`, {}, publicReportSchema);
+    const report = await services.deviceApi.post(
+      `/reports/${reportId}/subscription`,
+      {},
+      publicReportSchema,
+    );
     const subscription: SentReport = {
       state: 'sent',
       localId: reportId,
@@ -19,9 +26,14 @@ export function subscribeToReport(services: AppServices, reportId: string): Prom
   });
 }
 
-export function unsubscribeFromReport(services: AppServices, subscription: ListedReport): Promise<void> {
+export function unsubscribeFromReport(
+  services: AppServices,
+  subscription: ListedReport,
+): Promise<void> {
   return getReportMutex(services)(async () => {
-    await services.deviceApi.delete(`/reports/${subscription.localId}/subscription`);
+    await services.deviceApi.delete(
+      `/reports/${subscription.localId}/subscription`,
+    );
     writeReports(services, {deleted: [subscription]});
   });
 }

@@ -31,7 +31,8 @@ export function startReportRetries(services: AppServices): Unsubscribe {
     if (status === 'idle') resetBackoff();
     else if (status !== 'sending' && timer === undefined) scheduleRetry();
   });
-  const unsubscribeFromConnectivity = services.platform.connectivity.subscribe(resetBackoff);
+  const unsubscribeFromConnectivity =
+    services.platform.connectivity.subscribe(resetBackoff);
 
   return () => {
     unsubscribeFromQueue();

@@ -1,5 +1,9 @@
 import {useLocalQuery} from '../../../services/query/useLocalQuery';
-import {getListedReports, getLocalReport, REPORTS_QUERY_KEY} from './reportQueries';
+import {
+  getListedReports,
+  getLocalReport,
+  REPORTS_QUERY_KEY,
+} from './reportQueries';
 
 export function useListedReports() {
   return useLocalQuery(REPORTS_QUERY_KEY, getListedReports);

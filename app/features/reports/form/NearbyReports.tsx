@@ -29,7 +29,10 @@ interface NearbyReportsProps {
 }
 
 /** Offers to subscribe to an open report in place of sending a duplicate. */
-export function NearbyReports({query, formState: {form, discard, onFinish}}: NearbyReportsProps) {
+export function NearbyReports({
+  query,
+  formState: {form, discard, onFinish},
+}: NearbyReportsProps) {
   const {t} = useTranslation();
   const {formatDistance, formatRelativeDate} = useFormatter();
   const services = useServices();
@@ -66,18 +69,24 @@ export function NearbyReports({query, formState: {form, discard, onFinish}}: Nea
   }
 
   function renderAction(reportId: string) {
-    const listedReport = listedReports.find(listed => listed.state === 'sent' && listed.report.id === reportId);
+    const listedReport = listedReports.find(
+      listed => listed.state === 'sent' && listed.report.id === reportId,
+    );
     return listedReport ? (
       <Button
         variant="text"
         label={t('reports.nearby.alreadyListed')}
-        onPress={() => navigation.navigate('MyReportDetail', {localId: listedReport.localId})}
+        onPress={() =>
+          navigation.navigate('MyReportDetail', {localId: listedReport.localId})
+        }
       />
     ) : (
       <Button
         variant="tinted"
         label={t('reports.nearby.sameProblem')}
-        isPending={subscription.isPending && subscription.variables === reportId}
+        isPending={
+          subscription.isPending && subscription.variables === reportId
+        }
         isDisabled={subscription.isPending}
         onPress={() => void confirmSubscription(reportId)}
       />
@@ -99,7 +108,9 @@ export function NearbyReports({query, formState: {form, discard, onFinish}}: Nea
             status={report.status}
             subtitle={joinDetails(
               formatRelativeDate(report.createdAt),
-              t('reports.nearby.distance', {distance: formatDistance(getDistanceM(query, report))}),
+              t('reports.nearby.distance', {
+                distance: formatDistance(getDistanceM(query, report)),
+              }),
             )}
           />
           {renderAction(report.id)}

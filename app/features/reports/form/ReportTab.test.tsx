@@ -3,10 +3,18 @@ import {TOWN_CENTER} from '@townbell/domain/testing/builders';
 
 import {renderScreen} from '../../../testing/renderScreen';
 import {deleteReportData} from '../data/deleteReportData';
-import {createEmptyReport, getComposingReport, saveReportValues} from '../data/reportDrafts';
+import {
+  createEmptyReport,
+  getComposingReport,
+  saveReportValues,
+} from '../data/reportDrafts';
 import {REPORT_PHOTO_DIRECTORY} from '../data/reportPhotos';
 import {DESCRIPTION, renderReportForm} from '../testing/renderReportForm';
-import {buildReportValues, getListedStates, getUploadedReport} from '../testing/reportFixtures';
+import {
+  buildReportValues,
+  getListedStates,
+  getUploadedReport,
+} from '../testing/reportFixtures';
 
 it('asks for the first download on a fresh install', async () => {
   await renderScreen('Report', undefined, {content: null, isConnected: false});
@@ -21,8 +29,17 @@ it('sends the entered report and lists it with its reference number', async () =
 
   await pressButton('Send report');
 
-  expect(server.getRequests('POST /reports').map(getUploadedReport)).toMatchObject([
-    {...TOWN_CENTER, category: 'street_lighting', description: DESCRIPTION, contactName: null, contactEmail: 'resident@example.org', locale: 'en'},
+  expect(
+    server.getRequests('POST /reports').map(getUploadedReport),
+  ).toMatchObject([
+    {
+      ...TOWN_CENTER,
+      category: 'street_lighting',
+      description: DESCRIPTION,
+      contactName: null,
+      contactEmail: 'resident@example.org',
+      locale: 'en',
+    },
   ]);
   expect(screen.getByText('No. 2027-0142')).toBeVisible();
 });
@@ -74,10 +91,16 @@ it('saves each change on the phone', async () => {
 it('restores the saved form at launch', async () => {
   await renderReportForm({
     setUp: ({services, platform}) =>
-      saveReportValues(services, createEmptyReport(platform), buildReportValues({description: 'Half a senten'})),
+      saveReportValues(
+        services,
+        createEmptyReport(platform),
+        buildReportValues({description: 'Half a senten'}),
+      ),
   });
 
-  expect(screen.getByLabelText('Description')).toHaveDisplayValue('Half a senten');
+  expect(screen.getByLabelText('Description')).toHaveDisplayValue(
+    'Half a senten',
+  );
   expect(screen.getByRole('radio', {name: 'Street lighting'})).toBeChecked();
 });
 
@@ -116,7 +139,9 @@ it('deletes the file of a removed photo', async () => {
 
   await pressButton('Remove photo 1');
 
-  expect(await platform.files.listFiles(REPORT_PHOTO_DIRECTORY)).toHaveLength(1);
+  expect(await platform.files.listFiles(REPORT_PHOTO_DIRECTORY)).toHaveLength(
+    1,
+  );
 });
 
 it('shows that a photo could not be stored', async () => {
@@ -129,13 +154,17 @@ it('shows that a photo could not be stored', async () => {
 });
 
 it('sends a gallery photo when the camera is denied', async () => {
-  const {server, fillForm, addPhotos, pressButton} = await renderReportForm({permissions: {camera: 'blocked'}});
+  const {server, fillForm, addPhotos, pressButton} = await renderReportForm({
+    permissions: {camera: 'blocked'},
+  });
   await fillForm();
   await addPhotos(1);
 
   await pressButton('Send report');
 
-  expect(server.getRequests('POST /reports')[0].body.getAll('photos')).toHaveLength(1);
+  expect(
+    server.getRequests('POST /reports')[0].body.getAll('photos'),
+  ).toHaveLength(1);
 });
 
 it('discards the form and its photos after a confirmation', async () => {

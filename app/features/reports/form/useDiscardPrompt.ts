@@ -5,7 +5,10 @@ import {showToast} from '../../../ui/showToast';
 import type {ReportFormState} from './useReportForm';
 
 /** Returns a function that asks, discards the form's report, and then calls `onDiscard`. */
-export function useDiscardPrompt({discard}: ReportFormState, onDiscard: () => void): () => void {
+export function useDiscardPrompt(
+  {discard}: ReportFormState,
+  onDiscard: () => void,
+): () => void {
   const {t} = useTranslation();
   const confirm = useConfirm();
 

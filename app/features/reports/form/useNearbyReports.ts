@@ -1,6 +1,9 @@
 import {skipToken, useQuery} from '@tanstack/react-query';
 import {isWithinMunicipality} from '@townbell/domain/geo/boundingBox';
-import {type NearbyReportQuery, nearbyReportPageSchema} from '@townbell/domain/reports/publicReport';
+import {
+  type NearbyReportQuery,
+  nearbyReportPageSchema,
+} from '@townbell/domain/reports/publicReport';
 
 import {useMunicipality} from '../../../services/content/useMunicipality';
 import {useIsConnected} from '../../../services/device/useIsConnected';
@@ -11,10 +14,19 @@ export function useNearbyReports(query: NearbyReportQuery) {
   const {deviceApi} = useServices();
   const municipality = useMunicipality();
   const isConnected = useIsConnected();
-  const isEnabled = isConnected && municipality !== null && isWithinMunicipality(query, municipality.boundingBox);
+  const isEnabled =
+    isConnected &&
+    municipality !== null &&
+    isWithinMunicipality(query, municipality.boundingBox);
   const {data, refetch} = useQuery({
     queryKey: ['nearbyReports', query],
-    queryFn: isEnabled ? ({signal}) => deviceApi.get('/reports/nearby', nearbyReportPageSchema, {query, signal}) : skipToken,
+    queryFn: isEnabled
+      ? ({signal}) =>
+          deviceApi.get('/reports/nearby', nearbyReportPageSchema, {
+            query,
+            signal,
+          })
+      : skipToken,
   });
   return {reports: isEnabled && data ? data.items : [], refetch};
 }

@@ -6,7 +6,11 @@ import {useServices} from '../../../services/ServicesContext';
 import {useFormSubmit} from '../../../ui/forms/useFormSubmit';
 import {useSchemaForm} from '../../../ui/forms/useSchemaForm';
 import {showToast} from '../../../ui/showToast';
-import {createReportValuesSchema, type EditableReport, type ValidReportValues} from '../data/localReport';
+import {
+  createReportValuesSchema,
+  type EditableReport,
+  type ValidReportValues,
+} from '../data/localReport';
 import {discardReport, saveReportValues} from '../data/reportDrafts';
 import {getLocalReport} from '../data/reportQueries';
 import {getReportQueue} from '../data/reportQueue';
@@ -20,11 +24,18 @@ export interface ReportFormOptions {
 }
 
 /** Saves each change on the phone. Submitting queues the report and does not wait for the network. */
-export function useReportForm({report, boundingBox, onFinish}: ReportFormOptions) {
+export function useReportForm({
+  report,
+  boundingBox,
+  onFinish,
+}: ReportFormOptions) {
   const {t} = useTranslation();
   const services = useServices();
   const queue = getReportQueue(services);
-  const schema = useMemo(() => createReportValuesSchema(boundingBox), [boundingBox]);
+  const schema = useMemo(
+    () => createReportValuesSchema(boundingBox),
+    [boundingBox],
+  );
   const form = useSchemaForm(schema, report.values);
   const photos = useReportPhotos(form, report.localId);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
@@ -58,7 +69,10 @@ export function useReportForm({report, boundingBox, onFinish}: ReportFormOptions
 
   async function sendAndShowResult() {
     await queue.send();
-    const state = getLocalReport(services.platform.database, report.localId)?.state;
+    const state = getLocalReport(
+      services.platform.database,
+      report.localId,
+    )?.state;
     if (state === 'sent') showToast(t('reports.toasts.sent'));
     else if (state === 'draft') showToast(t('reports.toasts.refused'), 'error');
     else showToast(t('reports.toasts.queued'), 'info');
@@ -91,7 +105,9 @@ export function useReportForm({report, boundingBox, onFinish}: ReportFormOptions
     submission: {
       submit: submission.submit,
       isPending: submission.isPending || photos.isAdding,
-      errorMessage: hasWriteFailed ? t('reports.writeFailed') : submission.errorMessage,
+      errorMessage: hasWriteFailed
+        ? t('reports.writeFailed')
+        : submission.errorMessage,
     },
   };
 }

@@ -8,7 +8,10 @@ import type {ReportValues, ValidReportValues} from '../data/localReport';
 import {storeReportPhoto} from '../data/reportPhotos';
 
 export function useReportPhotos(
-  {getValues, setValue}: UseFormReturn<ReportValues, unknown, ValidReportValues>,
+  {
+    getValues,
+    setValue,
+  }: UseFormReturn<ReportValues, unknown, ValidReportValues>,
   localId: string,
 ) {
   const {platform, jobs} = useServices();
@@ -28,7 +31,8 @@ export function useReportPhotos(
     const photos = await pickPhotos(freeCount).catch(markAsFailed);
     setIsAdding(true);
     // An older Android gallery ignores the selection limit.
-    for (const {uri} of photos?.slice(0, freeCount) ?? []) await storePhoto(uri).catch(markAsFailed);
+    for (const {uri} of photos?.slice(0, freeCount) ?? [])
+      await storePhoto(uri).catch(markAsFailed);
     setIsAdding(false);
   }
 
@@ -36,7 +40,10 @@ export function useReportPhotos(
     const paths = getValues('photoPaths');
     const removedPath = paths[index];
     if (removedPath === undefined) return;
-    setValue('photoPaths', paths.filter(path => path !== removedPath));
+    setValue(
+      'photoPaths',
+      paths.filter(path => path !== removedPath),
+    );
     void jobs.run(() => platform.files.remove(removedPath));
   }
 

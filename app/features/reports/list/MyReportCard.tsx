@@ -21,13 +21,25 @@ function QueueMessage() {
 export function MyReportCard({report}: {report: ListedReport}) {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
-  const {fields, privateFields, ownReport, status, subtitle} = useReportSummary(report);
-  const screenName = report.state === 'draft' ? 'ReportDraftEditor' : 'MyReportDetail';
+  const {fields, privateFields, ownReport, status, subtitle} =
+    useReportSummary(report);
+  const screenName =
+    report.state === 'draft' ? 'ReportDraftEditor' : 'MyReportDetail';
 
   return (
-    <Card padding="lg" onPress={() => navigation.navigate(screenName, {localId: report.localId})}>
-      <ReportHeading category={fields.category} status={status} subtitle={subtitle} />
-      {privateFields && <Text numberOfLines={3}>{privateFields.description}</Text>}
+    <Card
+      padding="lg"
+      onPress={() =>
+        navigation.navigate(screenName, {localId: report.localId})
+      }>
+      <ReportHeading
+        category={fields.category}
+        status={status}
+        subtitle={subtitle}
+      />
+      {privateFields && (
+        <Text numberOfLines={3}>{privateFields.description}</Text>
+      )}
       {ownReport && <ReportProgress report={ownReport} />}
       {report.state === 'queued' && <QueueMessage />}
       {report.state === 'draft' && <RefusalBanner refusal={report.refusal} />}

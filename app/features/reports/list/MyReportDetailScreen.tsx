@@ -15,7 +15,11 @@ import {FallbackScreen} from '../../../ui/screens/FallbackScreen';
 import {ScrollContent} from '../../../ui/screens/ScrollContent';
 import {StackScreen} from '../../../ui/screens/StackScreen';
 import {Text} from '../../../ui/Text';
-import {getPhotoPaths, isSubscription, type ListedReport} from '../data/localReport';
+import {
+  getPhotoPaths,
+  isSubscription,
+  type ListedReport,
+} from '../data/localReport';
 import {useListedReport} from '../data/useLocalReports';
 import {ReportHeading} from '../ReportHeading';
 import {ReportHistory} from '../ReportHistory';
@@ -29,19 +33,23 @@ function MyReportDetails({report}: {report: ListedReport}) {
   const {files} = usePlatform();
   const navigation = useRootNavigation();
   const {refetch} = useReportRefresh();
-  const {fields, privateFields, ownReport, status, subtitle} = useReportSummary(report);
+  const {fields, privateFields, ownReport, status, subtitle} =
+    useReportSummary(report);
   const location = usePinDescription(fields);
   const images = getPhotoPaths(report).map(path => ({uri: files.getUri(path)}));
   const {contactName, contactEmail} = privateFields ?? {};
 
   function renderAction() {
-    if (isSubscription(report)) return <UnsubscribeButton subscription={report} />;
+    if (isSubscription(report))
+      return <UnsubscribeButton subscription={report} />;
     if (report.state !== 'draft') return null;
     return (
       <Button
         fill
         label={t('reports.form.editTitle')}
-        onPress={() => navigation.navigate('ReportDraftEditor', {localId: report.localId})}
+        onPress={() =>
+          navigation.navigate('ReportDraftEditor', {localId: report.localId})
+        }
       />
     );
   }
@@ -50,7 +58,11 @@ function MyReportDetails({report}: {report: ListedReport}) {
     <StackScreen title={t('reports.detail.title')} bottomBar={renderAction()}>
       <ScrollContent onRefresh={refetch}>
         <Panel>
-          <ReportHeading category={fields.category} status={status} subtitle={subtitle} />
+          <ReportHeading
+            category={fields.category}
+            status={status}
+            subtitle={subtitle}
+          />
           {privateFields && <Text selectable>{privateFields.description}</Text>}
           {images.length > 0 && <PhotoTiles images={images} />}
         </Panel>
@@ -60,14 +72,28 @@ function MyReportDetails({report}: {report: ListedReport}) {
             <ReportHistory entries={ownReport.history} />
           </Panel>
         )}
-        <Panel title={t(privateFields ? 'reports.detail.location' : 'reports.detail.approximateLocation')}>
-          <MapPreview center={fields} accessibilityLabel={t('reports.detail.map')} />
-          {location.description && <IconText icon="location-outline" text={location.description} />}
+        <Panel
+          title={t(
+            privateFields
+              ? 'reports.detail.location'
+              : 'reports.detail.approximateLocation',
+          )}>
+          <MapPreview
+            center={fields}
+            accessibilityLabel={t('reports.detail.map')}
+          />
+          {location.description && (
+            <IconText icon="location-outline" text={location.description} />
+          )}
         </Panel>
         {contactName || contactEmail ? (
           <MenuSection title={t('reports.detail.contact')}>
-            {contactName ? <InfoRow icon="person-outline" text={contactName} /> : null}
-            {contactEmail ? <InfoRow icon="mail-outline" text={contactEmail} /> : null}
+            {contactName ? (
+              <InfoRow icon="person-outline" text={contactName} />
+            ) : null}
+            {contactEmail ? (
+              <InfoRow icon="mail-outline" text={contactEmail} />
+            ) : null}
           </MenuSection>
         ) : null}
       </ScrollContent>
@@ -75,7 +101,9 @@ function MyReportDetails({report}: {report: ListedReport}) {
   );
 }
 
-export function MyReportDetailScreen({route}: RootScreenProps<'MyReportDetail'>) {
+export function MyReportDetailScreen({
+  route,
+}: RootScreenProps<'MyReportDetail'>) {
   const reportQuery = useListedReport(route.params.localId);
 
   if (!reportQuery.data) return <FallbackScreen query={reportQuery} />;

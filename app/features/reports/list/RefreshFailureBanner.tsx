@@ -9,15 +9,28 @@ interface RefreshFailureBannerProps {
   onRetry: () => void;
 }
 
-export function RefreshFailureBanner({error, onRetry}: RefreshFailureBannerProps) {
+export function RefreshFailureBanner({
+  error,
+  onRetry,
+}: RefreshFailureBannerProps) {
   const {t} = useTranslation();
   const isConnected = useIsConnected();
 
-  if (!isConnected) return <Banner icon="cloud-offline-outline" message={t('reports.list.offline')} />;
+  if (!isConnected)
+    return (
+      <Banner
+        icon="cloud-offline-outline"
+        message={t('reports.list.offline')}
+      />
+    );
   return (
     <Banner
       tone="warning"
-      message={t(error instanceof ApiError ? 'reports.list.refreshFailed' : 'reports.writeFailed')}
+      message={t(
+        error instanceof ApiError
+          ? 'reports.list.refreshFailed'
+          : 'reports.writeFailed',
+      )}
       action={{label: t('common.retry'), onPress: onRetry}}
     />
   );

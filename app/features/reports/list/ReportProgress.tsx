@@ -10,11 +10,17 @@ import {Text} from '../../../ui/Text';
 const MAX_STEP_COUNT = 4;
 
 /** The latest status changes and the latest reply, for a card. */
-export function ReportProgress({report: {history, staffReply}}: {report: OwnReport}) {
+export function ReportProgress({
+  report: {history, staffReply},
+}: {
+  report: OwnReport;
+}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatRelativeDate} = useFormatter();
-  const steps = history.filter(entry => entry.type === 'status').slice(-MAX_STEP_COUNT);
+  const steps = history
+    .filter(entry => entry.type === 'status')
+    .slice(-MAX_STEP_COUNT);
 
   return (
     <>
@@ -49,5 +55,10 @@ export function ReportProgress({report: {history, staffReply}}: {report: OwnRepo
 }
 
 const useStyles = createThemedStyles(({colors, radius, spacing}) => ({
-  reply: {marginTop: spacing.xs, padding: spacing.md, borderRadius: radius.card, backgroundColor: colors.background},
+  reply: {
+    marginTop: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.background,
+  },
 }));

@@ -10,7 +10,11 @@ import {showToast} from '../../../ui/showToast';
 import type {ListedReport} from '../data/localReport';
 import {unsubscribeFromReport} from '../data/reportSubscriptions';
 
-export function UnsubscribeButton({subscription}: {subscription: ListedReport}) {
+export function UnsubscribeButton({
+  subscription,
+}: {
+  subscription: ListedReport;
+}) {
   const {t} = useTranslation();
   const services = useServices();
   const navigation = useRootNavigation();

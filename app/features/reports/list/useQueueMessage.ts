@@ -14,9 +14,17 @@ export function useQueueMessage() {
   const isConnected = useIsConnected();
 
   if (!isConnected) return {message: t('reports.queue.offline')};
-  if (status === 'idle' || status === 'sending') return {message: t('reports.queue.sending')};
+  if (status === 'idle' || status === 'sending')
+    return {message: t('reports.queue.sending')};
   return {
-    message: t(status === 'writeFailed' ? 'reports.writeFailed' : 'reports.queue.sendFailed'),
-    retry: {label: t('common.retry'), onPress: () => void services.jobs.run(queue.send)},
+    message: t(
+      status === 'writeFailed'
+        ? 'reports.writeFailed'
+        : 'reports.queue.sendFailed',
+    ),
+    retry: {
+      label: t('common.retry'),
+      onPress: () => void services.jobs.run(queue.send),
+    },
   };
 }

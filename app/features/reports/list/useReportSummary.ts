@@ -28,6 +28,9 @@ export function useReportSummary(listedReport: ListedReport) {
     status: report.status,
     subtitle: ownReport
       ? t('reports.referenceNumber', {number: ownReport.referenceNumber})
-      : joinDetails(t('reports.subscription.label'), formatRelativeDate(report.createdAt)),
+      : joinDetails(
+          t('reports.subscription.label'),
+          formatRelativeDate(report.createdAt),
+        ),
   };
 }

@@ -1,14 +1,27 @@
-import type {DeviceReport, OwnReport, SubscribedReport} from '@townbell/domain/reports/report';
+import type {
+  DeviceReport,
+  OwnReport,
+  SubscribedReport,
+} from '@townbell/domain/reports/report';
 import type {ReportInput} from '@townbell/domain/reports/reportInput';
 import {TEST_NOW, TOWN_CENTER} from '@townbell/domain/testing/builders';
-import {buildOwnReport, buildUuid} from '@townbell/domain/testing/reportBuilders';
+import {
+  buildOwnReport,
+  buildUuid,
+} from '@townbell/domain/testing/reportBuilders';
 
 import type {AppServices} from '../../../services/appServices';
 import type {StubRequest, StubServer} from '../../../testing/stubServer';
-import type {DraftReport, SentReport, ValidReportValues} from '../data/localReport';
+import type {
+  DraftReport,
+  SentReport,
+  ValidReportValues,
+} from '../data/localReport';
 import {getListedReports} from '../data/reportQueries';
 
-export function buildReportValues(overrides: Partial<ValidReportValues> = {}): ValidReportValues {
+export function buildReportValues(
+  overrides: Partial<ValidReportValues> = {},
+): ValidReportValues {
   return {
     ...TOWN_CENTER,
     category: 'street_lighting',
@@ -20,7 +33,9 @@ export function buildReportValues(overrides: Partial<ValidReportValues> = {}): V
   };
 }
 
-export function buildDraftReport(overrides: Partial<DraftReport> = {}): DraftReport {
+export function buildDraftReport(
+  overrides: Partial<DraftReport> = {},
+): DraftReport {
   return {
     state: 'draft',
     localId: buildUuid(),
@@ -31,7 +46,9 @@ export function buildDraftReport(overrides: Partial<DraftReport> = {}): DraftRep
   };
 }
 
-export function buildSubscribedReport(overrides: Partial<SubscribedReport> = {}): SubscribedReport {
+export function buildSubscribedReport(
+  overrides: Partial<SubscribedReport> = {},
+): SubscribedReport {
   return {
     ...TOWN_CENTER,
     relation: 'subscriber',
@@ -43,9 +60,18 @@ export function buildSubscribedReport(overrides: Partial<SubscribedReport> = {})
   };
 }
 
-export function buildSentReport(report: DeviceReport, photoPaths: string[] = []): SentReport {
+export function buildSentReport(
+  report: DeviceReport,
+  photoPaths: string[] = [],
+): SentReport {
   const localId = report.relation === 'reporter' ? report.localId : report.id;
-  return {state: 'sent', localId, listedAt: report.createdAt, report, photoPaths};
+  return {
+    state: 'sent',
+    localId,
+    listedAt: report.createdAt,
+    report,
+    photoPaths,
+  };
 }
 
 export function getUploadedReport({body}: StubRequest): ReportInput {
@@ -59,7 +85,10 @@ export function stubAcceptedUploads(server: StubServer): void {
   });
 }
 
-export function stubReportList(server: StubServer, items: DeviceReport[]): void {
+export function stubReportList(
+  server: StubServer,
+  items: DeviceReport[],
+): void {
   server.stubRoute('GET /reports', {body: {items, nextCursor: null}});
 }
 
