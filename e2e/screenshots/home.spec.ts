@@ -70,6 +70,9 @@ test('a town without content', async ({phone, capture}) => {
 
   await phone.openTab('Events');
   await capture('events-empty');
+
+  await phone.navigate('NewsList');
+  await capture('news-list-empty');
 });
 
 test('first download', async ({phone, page, capture}) => {
@@ -79,4 +82,12 @@ test('first download', async ({phone, page, capture}) => {
   await page.getByText('Downloading town data').waitFor();
 
   await capture('first-download');
+});
+
+test('failed first download', async ({phone, capture}) => {
+  await phone.open({isConnected: false});
+  await phone.network.drop('/sync');
+  await phone.goOnline();
+
+  await capture('first-download-unreachable');
 });

@@ -27,4 +27,17 @@ test('offer detail', async ({phone, capture}) => {
   await phone.goBack();
   await phone.navigate('OfferDetail', {offerId: 'evening-bread'});
   await capture('offer-detail-scheduled');
+  await phone.goBack();
+  await phone.navigate('OfferDetail', {offerId: 'deleted-offer'});
+  await capture('offer-detail-unavailable');
+});
+
+test.describe('town without content', () => {
+  test.use({townContent: 'empty'});
+
+  test('no offers', async ({phone, capture}) => {
+    await phone.open({permissions: {location: 'granted'}});
+    await phone.navigate('OffersNearby');
+    await capture('offers-nearby-empty');
+  });
 });

@@ -9,7 +9,7 @@ import {Banner} from '../../ui/Banner';
 import {ItemList} from '../../ui/lists/ItemList';
 import {EmptyState} from '../../ui/states/EmptyState';
 import {usePermissionAction} from '../../ui/states/PermissionState';
-import {Text} from '../../ui/Text';
+import {LiveText} from '../../ui/LiveText';
 import {PlaceRow} from '../places/PlaceRow';
 import {useManualSync} from '../sync/useManualSync';
 import type {MapPlace} from './placeFilter';
@@ -61,14 +61,11 @@ function ListHeader({placeCount}: {placeCount: number}) {
           action={permissionAction}
         />
       )}
-      <Text
-        variant="small"
-        color="textSecondary"
-        accessibilityLiveRegion="polite">
+      <LiveText variant="small" color="textSecondary">
         {t(position ? 'map.list.nearestFirst' : 'map.list.alphabetical', {
           count: placeCount,
         })}
-      </Text>
+      </LiveText>
     </>
   );
 }

@@ -2,11 +2,12 @@ import {MAX_OFFER_RADIUS_KM} from '@townbell/domain/offers/nearbyOffers';
 import {useTranslation} from 'react-i18next';
 
 import type {RootScreenProps} from '../../navigation/routes';
+import {EntryTransition} from '../../ui/EntryTransition';
 import {useFormatter} from '../../ui/format/useFormatter';
 import {ItemList} from '../../ui/lists/ItemList';
 import {StackScreen} from '../../ui/screens/StackScreen';
 import {EmptyState} from '../../ui/states/EmptyState';
-import {Text} from '../../ui/Text';
+import {LiveText} from '../../ui/LiveText';
 import {useManualSync} from '../sync/useManualSync';
 import {useSyncAction} from '../sync/useSyncAction';
 import {LocationBanner} from './LocationBanner';
@@ -43,14 +44,11 @@ export function OffersNearbyScreen({
         />
       )}
       {count > 0 && (
-        <Text
-          variant="small"
-          color="textSecondary"
-          accessibilityLiveRegion="polite">
+        <LiveText variant="small" color="textSecondary">
           {location.position
             ? t('offers.countByDistance', {count})
             : t('offers.countByEnd', {count})}
-        </Text>
+        </LiveText>
       )}
     </>
   );
@@ -93,13 +91,15 @@ export function OffersNearbyScreen({
         emptyState={emptyState}
         onRefresh={runSync}
         renderItem={({offer, distanceM}) => (
-          <OfferCard
-            offer={offer}
-            distanceM={distanceM}
-            onPress={() =>
-              navigation.navigate('OfferDetail', {offerId: offer.id})
-            }
-          />
+          <EntryTransition>
+            <OfferCard
+              offer={offer}
+              distanceM={distanceM}
+              onPress={() =>
+                navigation.navigate('OfferDetail', {offerId: offer.id})
+              }
+            />
+          </EntryTransition>
         )}
       />
     </StackScreen>

@@ -12,6 +12,7 @@ import {Card} from '../../ui/Card';
 import {useFormatter} from '../../ui/format/useFormatter';
 import {IconButton} from '../../ui/IconButton';
 import {Row} from '../../ui/Stack';
+import {LiveText} from '../../ui/LiveText';
 import {Text} from '../../ui/Text';
 
 const RADIUS_STEP_KM = 0.5;
@@ -31,13 +32,9 @@ export function RadiusCard({radiusKm, onChange}: RadiusCardProps) {
     <Card padding="lg" gap="none">
       <Row justify="space-between" wrap>
         <Text variant="bodyStrong">{t('offers.radius.label')}</Text>
-        <Text
-          variant="heading"
-          headingLevel={null}
-          color="primary"
-          accessibilityLiveRegion="polite">
+        <LiveText variant="heading" headingLevel={null} color="primary">
           {formatKilometers(radiusKm)}
-        </Text>
+        </LiveText>
       </Row>
       <Row gap="none" style={styles.controls}>
         <IconButton

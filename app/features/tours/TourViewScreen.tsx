@@ -11,6 +11,7 @@ import {FloatingHeader} from '../../ui/screens/FloatingHeader';
 import {Screen} from '../../ui/screens/Screen';
 import {StatusBarScrim} from '../../ui/screens/StatusBarScrim';
 import {Stack} from '../../ui/Stack';
+import {LiveText} from '../../ui/LiveText';
 import {Text} from '../../ui/Text';
 import {PanoramaViewer} from './PanoramaViewer';
 import {SceneButton} from './SceneButton';
@@ -56,12 +57,9 @@ function TourView({tour: {name, scenes}}: {tour: PanoramaTour}) {
       />
       <BottomPanel>
         <Stack gap="xxs" gutter>
-          <Text
-            variant="title"
-            headingLevel={1}
-            accessibilityLiveRegion="polite">
+          <LiveText variant="title" headingLevel={1}>
             {title}
-          </Text>
+          </LiveText>
           <Text variant="small" color="textSecondary">
             {name}
           </Text>
