@@ -79,7 +79,7 @@ it('applies the radius once location is enabled from the prompt', async () => {
 it('explains why it lists all offers when there is no position', async () => {
   await renderOffers({position: null});
 
-  expect(screen.getByText(/position is not available/)).toBeVisible();
+  expect(screen.getByText(/location is not available/)).toBeVisible();
 });
 
 it('shows an empty state when the town has no current offer', async () => {
