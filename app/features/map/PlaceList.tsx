@@ -3,7 +3,7 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FlatList} from 'react-native';
 
-import {usePosition} from '../../services/device/usePosition';
+import {useCoarsePosition} from '../../services/device/usePosition';
 import {useAppSelector} from '../../services/store/useAppSelector';
 import {Banner} from '../../ui/Banner';
 import {ItemList} from '../../ui/lists/ItemList';
@@ -48,7 +48,7 @@ export function PlaceList({places, placesQuery}: PlaceListProps) {
 
 function ListHeader({placeCount}: {placeCount: number}) {
   const {t} = useTranslation();
-  const {position, permission} = usePosition();
+  const {position, permission} = useCoarsePosition();
   const permissionAction = usePermissionAction('location');
 
   return (

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView} from 'react-native';
 import {useDispatch} from 'react-redux';
 
-import {usePosition} from '../../services/device/usePosition';
+import {useCoarsePosition} from '../../services/device/usePosition';
 import {useAppSelector} from '../../services/store/useAppSelector';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {Divider} from '../../ui/Divider';
@@ -74,7 +74,7 @@ const SuggestionRow = memo(function SuggestionRow({
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDistance} = useFormatter();
-  const {position} = usePosition();
+  const {position} = useCoarsePosition();
 
   return (
     <Touchable onPress={() => onSelect(place)} style={styles.row}>

@@ -3,7 +3,7 @@ import {getNearbyOffers} from '@townbell/domain/offers/nearbyOffers';
 import {useMemo} from 'react';
 
 import {useNow} from '../../services/device/useNow';
-import {usePosition} from '../../services/device/usePosition';
+import {useCoarsePosition} from '../../services/device/usePosition';
 import {useLocalQuery} from '../../services/query/useLocalQuery';
 import {useSetting} from '../../services/settings/useSetting';
 import {getOfferListings} from './offerQueries';
@@ -12,7 +12,7 @@ import {getOfferListings} from './offerQueries';
 export function useNearbyOffers() {
   const query = useLocalQuery(['offerListings'], getOfferListings);
   const now = useNow();
-  const location = usePosition();
+  const location = useCoarsePosition();
   const [radiusKm, setRadiusKm] = useSetting('offerRadiusKm');
   const {data: listings} = query;
   const {position} = location;

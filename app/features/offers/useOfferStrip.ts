@@ -1,7 +1,7 @@
 import {getNearbyOffers} from '@townbell/domain/offers/nearbyOffers';
 
 import {useNow} from '../../services/device/useNow';
-import {usePosition} from '../../services/device/usePosition';
+import {useCoarsePosition} from '../../services/device/usePosition';
 import {useLocalQuery} from '../../services/query/useLocalQuery';
 import {useSetting} from '../../services/settings/useSetting';
 import {getNearestOfferListings} from './offerQueries';
@@ -11,7 +11,7 @@ const MAX_TILE_COUNT = 5;
 /** Reads only the offers that Home can show, and never waits for a position. */
 export function useOfferStrip() {
   const now = useNow();
-  const {position} = usePosition();
+  const {position} = useCoarsePosition();
   const [radiusKm] = useSetting('offerRadiusKm');
   const {data} = useLocalQuery(
     ['offerStrip', now.toISOString(), position],

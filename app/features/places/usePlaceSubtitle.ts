@@ -1,7 +1,7 @@
 import {getDistanceM} from '@townbell/domain/geo/coordinates';
 import {useTranslation} from 'react-i18next';
 
-import {usePosition} from '../../services/device/usePosition';
+import {useCoarsePosition} from '../../services/device/usePosition';
 import {joinDetails} from '../../ui/format/joinDetails';
 import {useFormatter} from '../../ui/format/useFormatter';
 import type {PlaceListing} from './placeListing';
@@ -10,7 +10,7 @@ import type {PlaceListing} from './placeListing';
 export function usePlaceSubtitle(place: PlaceListing): string {
   const {t} = useTranslation();
   const {formatDistance} = useFormatter();
-  const {position} = usePosition();
+  const {position} = useCoarsePosition();
   return joinDetails(
     t(`common.placeCategories.${place.category}`),
     position && formatDistance(getDistanceM(position, place)),
