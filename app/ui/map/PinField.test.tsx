@@ -19,7 +19,7 @@ async function renderPinField(value = null, options = {}) {
         pin,
       ),
     );
-  return {...context, onChange, pressButton, tapMap};
+  return {...context, onChange, tapMap};
 }
 
 it('cannot be confirmed before a pin is set', async () => {
@@ -33,7 +33,7 @@ it('cannot be confirmed before a pin is set', async () => {
 });
 
 it('confirms a tapped position', async () => {
-  const {onChange, pressButton, tapMap} = await renderPinField();
+  const {onChange, tapMap} = await renderPinField();
   await pressButton('Set pin on map');
 
   await tapMap({lat: 48.401, lon: 9.201});
