@@ -55,7 +55,8 @@ describe('JobQueue', () => {
 
     await queue.stop();
 
-    expect(pool.idleCount).toBe(pool.totalCount);
+    const activeCount = pool.totalCount - pool.idleCount;
+    expect(pool.waitingCount + activeCount).toBe(0);
   });
 
   it('drops and logs a job after three retries', async () => {
