@@ -8,6 +8,8 @@ const VALID_BUNDLE = {
     'index.js',
     'app/services/device/useNow.ts',
     'node_modules/library/testing/index.js',
+    'node_modules/date-fns/locale/de.js',
+    'node_modules/date-fns/locale/de/_lib/match.js',
   ],
   assetPaths: [
     'raw/node_modules_expo_vectoricons_fonts_ionicons.ttf',
@@ -29,6 +31,7 @@ it.each([
   'dev/demo/testLogins.ts',
   'domain/testing/builders.ts',
   'app/App.test.tsx',
+  'node_modules/date-fns/locale/de-AT.js',
 ])('rejects the module %s', modulePath => {
   expect(
     findBundleViolations({...VALID_BUNDLE, modulePaths: [modulePath]}),

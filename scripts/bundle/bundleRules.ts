@@ -3,6 +3,8 @@ export const MAX_BYTECODE_BYTES = 6_000_000;
 const ICON_FONT_NAME = 'Ionicons.ttf';
 const DEVELOPMENT_MODULE =
   /^(dev|e2e|benchmarks|scripts|server)\/|(^|\/)testing\/|\.(test|spec)\.[jt]sx?$/;
+/** date-fns itself imports en-US, as its default. */
+const UNUSED_DATE_LOCALE = /\/date-fns\/locale\/(?!de\.|en-GB\.|en-US\.)[^/]+$/;
 
 export interface BundleContents {
   bytecodeBytes: number;
@@ -38,6 +40,12 @@ export function findBundleViolations({
     ...developmentModules.map(
       modulePath => `The module ${modulePath} is for development only`,
     ),
+    ...modulePaths
+      .filter(modulePath => UNUSED_DATE_LOCALE.test(modulePath))
+      .map(
+        modulePath =>
+          `The locale ${modulePath} is unused; import each locale from 'date-fns/locale/<code>'`,
+      ),
     ...unusedFonts.map(
       assetPath =>
         `The font ${assetPath} is unused; import icons from '@expo/vector-icons/Ionicons'`,
