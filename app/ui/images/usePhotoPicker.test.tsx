@@ -1,10 +1,8 @@
-import {screen} from '@testing-library/react-native';
-
 import {renderHookWithProviders} from '../../testing/renderWithProviders';
 import {usePhotoPicker} from './usePhotoPicker';
 
 async function openPickerWithBlockedCamera() {
-  const {platform, user, pressButton, getResult} =
+  const {platform, pressButton, runAndSettle, getResult} =
     await renderHookWithProviders(usePhotoPicker, {
       permissions: {camera: 'blocked'},
     });

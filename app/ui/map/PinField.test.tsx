@@ -33,7 +33,7 @@ it('cannot be confirmed before a pin is set', async () => {
 });
 
 it('confirms a tapped position', async () => {
-  const {onChange, tapMap} = await renderPinField();
+  const {onChange, pressButton, tapMap} = await renderPinField();
   await pressButton('Set pin on map');
 
   await tapMap({lat: 48.401, lon: 9.201});
