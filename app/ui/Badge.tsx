@@ -30,7 +30,7 @@ export function Badge({label, tone = 'neutral', icon}: BadgeProps) {
   return (
     <View style={styles.row}>
       <View style={[styles.pill, {backgroundColor: colors[container]}]}>
-        {icon && <Icon name={icon} size={13} color={content} />}
+        {icon && <Icon isInline name={icon} size={13} color={content} />}
         <Text variant="captionStrong" color={content}>
           {label}
         </Text>

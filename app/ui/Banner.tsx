@@ -45,7 +45,7 @@ export function Banner({
   return (
     <Card tone={tone} onPress={onPress}>
       <Row align="flex-start">
-        <Icon name={icon} color={tone} />
+        <Icon isInline name={icon} color={tone} />
         <Stack gap="xxs" align="flex-start" fill>
           {title ? (
             <Text variant="smallStrong" color={tone}>

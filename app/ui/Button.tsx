@@ -60,7 +60,7 @@ export function Button({
         style,
       ]}>
       {isPending && <Spinner color={color} />}
-      {!isPending && icon && <Icon name={icon} color={color} />}
+      {!isPending && icon && <Icon isInline name={icon} color={color} />}
       <Text
         variant={container ? 'bodyStrong' : 'smallStrong'}
         color={color}
@@ -80,11 +80,11 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_TARGET,
     maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: spacing.sm,
   },
   pill: {
     minHeight: 50,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
     borderRadius: radius.pill,
   },
   fill: {flexGrow: 1},

@@ -50,6 +50,7 @@ export function Chip({
         ]}>
         {icon && (
           <Icon
+            isInline
             name={icon}
             size={16}
             color={color}

@@ -32,11 +32,13 @@ export function FloatingPill({
   const pillStyle = [styles.pill, styles[variant], style];
   const content = (
     <>
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {icon && <Icon isInline name={icon} size={18} color={color} />}
       <Text variant="smallStrong" color={color}>
         {label}
       </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+      {trailingIcon && (
+        <Icon isInline name={trailingIcon} size={16} color={color} />
+      )}
     </>
   );
 

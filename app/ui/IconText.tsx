@@ -6,7 +6,7 @@ import {Text} from './Text';
 export function IconText({icon, text}: {icon: IconName; text: string}) {
   return (
     <Row gap="xs">
-      <Icon name={icon} size={15} color="textSecondary" />
+      <Icon isInline name={icon} size={15} color="textSecondary" />
       <Text variant="small" color="textSecondary" numberOfLines={2}>
         {text}
       </Text>

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import {Card, type CardProps} from './Card';
 import {Icon} from './Icon';
@@ -34,6 +35,9 @@ export function RowCard({
   footer,
   ...cardProps
 }: RowCardProps) {
+  // Larger text gets more lines, so that it shows as many words.
+  const lineFactor = Math.ceil(useWindowDimensions().fontScale);
+
   return (
     <Card {...cardProps}>
       <Row gap="md">
@@ -41,11 +45,14 @@ export function RowCard({
         <Stack gap="xs" fill>
           {overline}
           <Stack gap="xxs">
-            <Text variant="bodyStrong" numberOfLines={3}>
+            <Text variant="bodyStrong" numberOfLines={3 * lineFactor}>
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="small" color="textSecondary" numberOfLines={2}>
+              <Text
+                variant="small"
+                color="textSecondary"
+                numberOfLines={2 * lineFactor}>
                 {subtitle}
               </Text>
             ) : null}

@@ -33,7 +33,7 @@ export function SegmentedControl<Value extends OptionValue>({
             style={styles.target}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.icon && (
-                <Icon name={option.icon} size={16} color={color} />
+                <Icon isInline name={option.icon} size={16} color={color} />
               )}
               <Text variant="smallStrong" color={color} align="center">
                 {option.label}

@@ -1,6 +1,8 @@
 import {View} from 'react-native';
+import Animated, {LinearTransition} from 'react-native-reanimated';
 
 import {createThemedStyles} from '../styles/createThemedStyles';
+import {TRANSITION_DURATION_MS} from '../styles/tokens';
 import {MenuRow, type MenuRowProps} from './MenuRow';
 
 interface SwitchRowProps extends Pick<
@@ -22,7 +24,10 @@ export function SwitchRow({value, onChange, ...rowProps}: SwitchRowProps) {
       onPress={() => onChange(!value)}
       trailing={
         <View style={[styles.track, value && styles.checkedTrack]}>
-          <View style={styles.thumb} />
+          <Animated.View
+            layout={LinearTransition.duration(TRANSITION_DURATION_MS)}
+            style={styles.thumb}
+          />
         </View>
       }
     />

@@ -13,6 +13,13 @@ const HEADING_LEVELS: Partial<Record<TextVariant, number>> = {
   heading: 2,
 };
 
+/** As in the systems' own type scales, large headings grow less, so that long words still fit a line. */
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.45,
+  title: 1.65,
+  heading: 1.85,
+};
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -39,7 +46,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
       {...headingProps}
       {...textProps}
       style={[

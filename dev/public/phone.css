@@ -38,10 +38,17 @@ body > div[style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-/* react-native-web gives each outermost Text and each TextInput a dir attribute. Icons keep their font and size. */
+/* react-native-web gives each outermost Text and each TextInput a dir attribute. */
+[dir='auto'] {
+  --text-scale: min(
+    var(--font-scale),
+    var(--max-font-scale, var(--font-scale))
+  );
+  zoom: var(--text-scale);
+}
+
 [dir='auto']:not([style*='ionicons' i]) {
   font-family: var(--system-font) !important;
-  zoom: min(var(--font-scale), var(--max-font-scale, var(--font-scale)));
 }
 
 [dir='auto'] [dir='auto'] {
@@ -52,8 +59,8 @@ body > div[style*='safe-area-inset'] {
 input[dir='auto'],
 textarea[dir='auto'] {
   outline: none;
-  zoom: 1 !important;
-  font-size: calc(1rem * var(--font-scale)) !important;
+  zoom: 1;
+  font-size: calc(var(--font-size) * var(--text-scale) * 1px) !important;
   line-height: 1.375 !important;
 }
 

@@ -26,7 +26,10 @@ export function TabScreen({
     <Row gutter justify="space-between" style={styles.header}>
       <Stack gap="none" style={styles.titles}>
         {overline ? (
-          <Text variant="small" color="textSecondary">
+          <Text
+            variant="small"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {overline}
           </Text>
         ) : null}

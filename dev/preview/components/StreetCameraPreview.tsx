@@ -81,7 +81,7 @@ export function StreetCameraPreview({isActive}: CameraPreviewProps) {
   const offsetY = (rotation.beta - Math.PI / 2) * FOCAL_LENGTH;
   return (
     <svg
-      className={isActive ? 'fill dark-surface' : 'fill'}
+      className="fill"
       viewBox="0 0 390 844"
       preserveAspectRatio="xMidYMid slice"
       aria-hidden>
