@@ -10,7 +10,6 @@ import {Banner} from '../../../ui/Banner';
 import {Button} from '../../../ui/Button';
 import {Card} from '../../../ui/Card';
 import {getErrorMessage} from '../../../ui/format/getErrorMessage';
-import {GlyphTile} from '../../../ui/GlyphTile';
 import {Panel} from '../../../ui/Panel';
 import {ScrollContent} from '../../../ui/screens/ScrollContent';
 import {StackScreen} from '../../../ui/screens/StackScreen';
@@ -61,7 +60,6 @@ export function AccessCodeScreen({
           message={t('staff.accessCode.onceMessage')}
         />
         <Panel gap="md" style={styles.panel}>
-          <GlyphTile icon="key-outline" tone="success" size={56} isRound />
           <Text variant="bodyStrong" align="center">
             {name}
           </Text>
