@@ -20,7 +20,7 @@ export function TurnButtons({hint, onTurn}: TurnButtonsProps) {
     <Row gutter justify="space-between" style={styles.row}>
       <IconButton
         variant="floating"
-        icon="arrow-undo-outline"
+        icon="arrow-back"
         accessibilityLabel={t('tours.turnLeft')}
         onPress={() => onTurn('left')}
       />
@@ -31,7 +31,7 @@ export function TurnButtons({hint, onTurn}: TurnButtonsProps) {
       ) : null}
       <IconButton
         variant="floating"
-        icon="arrow-redo-outline"
+        icon="arrow-forward"
         accessibilityLabel={t('tours.turnRight')}
         onPress={() => onTurn('right')}
       />
