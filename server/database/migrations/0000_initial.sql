@@ -128,6 +128,11 @@ CREATE TABLE "report_photos" (
 	CONSTRAINT "report_photos_report_id_photo_index_pk" PRIMARY KEY("report_id","photo_index")
 );
 --> statement-breakpoint
+CREATE TABLE "report_status_counts" (
+	"status" text PRIMARY KEY NOT NULL,
+	"report_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "report_subscriptions" (
 	"report_id" uuid NOT NULL,
 	"device_secret_hash" text NOT NULL,

@@ -8,6 +8,7 @@ import {eq} from 'drizzle-orm';
 import type {Transaction} from '../../database/database';
 import {getReport} from './reportQueries';
 import {reportHistory, type ReportRow, reports} from './schema';
+import {updateStatusCounts} from './statusCounts';
 
 export interface HistoryAuthorship {
   authorName: string | null;
@@ -49,6 +50,7 @@ export async function applyReportChange(
     await transaction
       .insert(reportHistory)
       .values({...entry, type: 'status', status: newStatus});
+    await updateStatusCounts(transaction, newStatus, previousReport.status);
   }
   if (newReply !== null) {
     await transaction

@@ -53,6 +53,36 @@ it('counts every status whatever the status filter', async () => {
   });
 });
 
+it('counts only the reports that match the search', async () => {
+  expect((await getInbox('search=anna')).counts).toMatchObject({
+    submitted: 0,
+    resolved: 1,
+  });
+});
+
+it('keeps the counts exact under concurrent opposite status changes', async () => {
+  const {items} = await getInbox('');
+  const statuses = [
+    'received',
+    'resolved',
+    'in_progress',
+    'resolved',
+    'received',
+  ];
+
+  const responses = await Promise.all(
+    statuses.flatMap(status =>
+      items.map(({id}) => staff.patch(`/reports/${id}`, {status})),
+    ),
+  );
+
+  expect(responses.filter(response => response.statusCode !== 200)).toEqual([]);
+  // Every reference number matches this search, which counts the reports themselves.
+  expect((await getInbox('')).counts).toEqual(
+    (await getInbox('search=2027')).counts,
+  );
+});
+
 it('lists the positions of the matching reports for the map', async () => {
   const response = await staff.get('/staff/reports/map?status=resolved');
 

@@ -15,7 +15,7 @@ import {createKeyset} from '../../database/keyset';
 import {createSearchCondition} from '../../database/searchCondition';
 import {getHistory, getReport} from './reportQueries';
 import {toInboxReport, toStaffReport} from './reportViews';
-import {reports, reportSubscriptions} from './schema';
+import {reports, reportStatusCounts, reportSubscriptions} from './schema';
 
 const REFERENCE_NUMBER = /^\d{4}-\d{4,}$/;
 
@@ -39,11 +39,14 @@ async function countByStatus(
   database: Queryable,
   search: string | undefined,
 ): Promise<InboxPage['counts']> {
-  const rows = await database
-    .select({status: reports.status, reportCount: count()})
-    .from(reports)
-    .where(createInboxSearchCondition(search))
-    .groupBy(reports.status);
+  const searchCondition = createInboxSearchCondition(search);
+  const rows = searchCondition
+    ? await database
+        .select({status: reports.status, reportCount: count()})
+        .from(reports)
+        .where(searchCondition)
+        .groupBy(reports.status)
+    : await database.select().from(reportStatusCounts);
   const counts = {
     submitted: 0,
     received: 0,

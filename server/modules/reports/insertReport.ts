@@ -17,6 +17,7 @@ import {
   type ReportRow,
   reports,
 } from './schema';
+import {updateStatusCounts} from './statusCounts';
 
 const THUMBNAIL_MAX_SIDE_PX = 400;
 /** Anyone can send a report, and an interlaced file of a few kilobytes decodes to as much as 8 bytes a pixel. */
@@ -109,5 +110,6 @@ export async function insertReport(
       .insert(reportPhotos)
       .values({reportId: report.id, photoIndex, ...photo});
   }
+  await updateStatusCounts(transaction, report.status);
   return report;
 }

@@ -102,5 +102,11 @@ export const reportCounters = pgTable('report_counters', {
   serialNumber: integer().notNull(),
 });
 
+/** The number of reports in each status, so that an inbox page does not count all reports. */
+export const reportStatusCounts = pgTable('report_status_counts', {
+  status: text().$type<ReportStatus>().primaryKey(),
+  reportCount: integer().notNull(),
+});
+
 export type ReportRow = typeof reports.$inferSelect;
 export type HistoryRow = typeof reportHistory.$inferSelect;
