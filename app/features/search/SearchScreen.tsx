@@ -1,5 +1,5 @@
 import {getSearchTerms} from '@townbell/domain/search/searchText';
-import {useDeferredValue, useState} from 'react';
+import {memo, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
@@ -17,7 +17,6 @@ export function SearchScreen() {
   const [text, setText] = useState('');
   // Rendering the results must not delay the echo of a keystroke.
   const query = useDeferredValue(text);
-  const {groups, indexQuery} = useContentSearch(query);
 
   return (
     <Screen
@@ -34,19 +33,32 @@ export function SearchScreen() {
           </Stack>
         </Row>
       }>
-      {getSearchTerms(query).length === 0 ? (
-        <SearchSuggestions onSelect={setText} />
-      ) : (
-        <SearchResults
-          query={query}
-          groups={groups}
-          indexQuery={indexQuery}
-          onClear={() => setText('')}
-        />
-      )}
+      <SearchBody query={query} onTextChange={setText} />
     </Screen>
   );
 }
+
+/** Memoized, or each keystroke would first render the previous results again. */
+const SearchBody = memo(function SearchBody({
+  query,
+  onTextChange,
+}: {
+  query: string;
+  onTextChange: (text: string) => void;
+}) {
+  const {groups, indexQuery} = useContentSearch(query);
+
+  if (getSearchTerms(query).length === 0)
+    return <SearchSuggestions onSelect={onTextChange} />;
+  return (
+    <SearchResults
+      query={query}
+      groups={groups}
+      indexQuery={indexQuery}
+      onClear={() => onTextChange('')}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   header: {
