@@ -58,7 +58,8 @@ export function PortalListScreen<Item>({
     query: {...query, search: search || undefined},
   });
   // The error state has the screen's one filled button.
-  const addVariant = listQuery.error && !items?.length ? 'tinted' : 'filled';
+  const addVariant =
+    listQuery.error && items.length === 0 ? 'tinted' : 'filled';
 
   return (
     <StackScreen
