@@ -21,7 +21,7 @@ interface PlaceListProps {
   placesQuery: UseQueryResult<MapPlace[]>;
 }
 
-/** The map's results as a list, which is also the way in for screen readers. */
+/** The map's results as a list, which is also its alternative for screen readers. */
 export function PlaceList({places, placesQuery}: PlaceListProps) {
   const listRef = useRef<FlatList<MapPlace>>(null);
   const filter = useAppSelector(state => state.map.filter);
