@@ -1,6 +1,7 @@
 import type {PushSender} from '@townbell/domain/push/pushGateway';
 
 import type {CoreContext, ServerContext} from './context';
+import {awaitHandlersOnClose} from './http/awaitHandlersOnClose';
 import {type Api, createApi} from './http/createApi';
 import {registerOpenApi} from './http/openApi';
 import {JobQueue} from './jobs/JobQueue';
@@ -48,6 +49,7 @@ export async function createServer({
 
   await context.jobQueue.install();
   api.addHook('onClose', () => context.jobQueue.stop());
+  awaitHandlersOnClose(api);
   await publishMunicipality(context);
 
   registerAccessControl(api, context);

@@ -3,8 +3,8 @@ import PgBoss from 'pg-boss';
 import type {CoreContext, ServerContext} from '../context';
 import {runWithAdvisoryLock} from '../database/advisoryLocks';
 import type {Transaction} from '../database/database';
+import {PromiseTracker} from '../PromiseTracker';
 import type {Job, QueuedJob} from './Job';
-import {QueryTracker} from './QueryTracker';
 import {Worker} from './Worker';
 
 const QUEUE_OPTIONS = {
@@ -26,7 +26,8 @@ const MAINTENANCE_OPTIONS = {
  * completion query, whose rejection after a lost connection would end the process.
  */
 export class JobQueue {
-  private readonly queries: QueryTracker;
+  /** The `stop` of pg-boss does not wait for the queries of its scheduler. */
+  private readonly queries = new PromiseTracker();
   private readonly boss: PgBoss;
   private readonly workers = new Map<string, Worker>();
   private scheduler?: PgBoss;
@@ -35,7 +36,6 @@ export class JobQueue {
     private readonly context: CoreContext,
     private readonly jobs: readonly Job[],
   ) {
-    this.queries = new QueryTracker(context.database.$client);
     this.boss = this.createBoss({supervise: false, schedule: false});
   }
 
@@ -114,7 +114,10 @@ export class JobQueue {
   private createBoss(options: PgBoss.ConstructorOptions): PgBoss {
     const boss = new PgBoss({
       ...options,
-      db: this.queries,
+      db: {
+        executeSql: (text, values) =>
+          this.queries.track(this.context.database.$client.query(text, values)),
+      },
     });
     boss.on('error', error =>
       this.context.logger.warn({err: error}, 'Job queue maintenance failed'),
