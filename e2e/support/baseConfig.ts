@@ -11,7 +11,7 @@ export const baseConfig = defineConfig({
   globalSetup: path.join(PROJECT_DIRECTORY, 'e2e/support/globalSetup.ts'),
   outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
   reporter: 'list',
-  workers: 2,
+  workers: '75%',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
