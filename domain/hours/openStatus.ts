@@ -21,22 +21,28 @@ interface OpeningDay {
   nextDay: TownDay;
 }
 
-/** Returns the latest end of the intervals that contain `instantMs`, or `instantMs` when none does. */
+/**
+ * Returns the latest end of the intervals that contain `instantMs`, or `instantMs` when none does. The search stops at
+ * the first end after `limitMs`.
+ */
 function getIntervalEndMs(
   intervals: OpeningHours[],
   openingDaysByWeekday: (OpeningDay | undefined)[],
   instantMs: number,
+  limitMs: number,
 ): number {
   let latestEndMs = instantMs;
-  // Without a JIT, for-of more than doubles the time of this loop, which runs for every place within one frame.
+  // Without a JIT, for-of calls an iterator at each step, and this loop runs for every place within one frame.
   for (let index = 0, interval; (interval = intervals[index]); index += 1) {
     const openingDay = openingDaysByWeekday[interval.weekday];
     if (!openingDay) continue;
     const {opens, closes} = interval;
     const closingDay = closes > opens ? openingDay.day : openingDay.nextDay;
+    if (closingDay.endMs <= instantMs) continue;
     const endMs = closingDay.getInstantMs(closes);
     if (endMs > latestEndMs && openingDay.day.getInstantMs(opens) <= instantMs)
       latestEndMs = endMs;
+    if (latestEndMs > limitMs) break;
   }
   return latestEndMs;
 }
@@ -87,8 +93,9 @@ export function createOpenStatusEvaluator(
         intervals,
         openingDaysByWeekday,
         closingMs,
+        closingSoonLimitMs,
       );
-      if (intervalEndMs === nowMs) return {state: 'closed'};
+      if (intervalEndMs === nowMs) return CLOSED_STATUS;
       if (intervalEndMs === closingMs) {
         return {
           state: 'closingSoon',
@@ -97,7 +104,7 @@ export function createOpenStatusEvaluator(
       }
       closingMs = intervalEndMs;
     }
-    return {state: 'open'};
+    return OPEN_STATUS;
   };
 }
 

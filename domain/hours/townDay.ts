@@ -11,6 +11,8 @@ import {getTownInstant, getTownMidnight, getTownTime} from '../time/townTime';
 export interface TownDay {
   date: string;
   weekday: number;
+  /** The following midnight. */
+  endMs: number;
   /** Returns the first instant at which the clocks show `time` (00:00 to 24:00) or a later time. */
   getInstantMs(time: string): number;
 }
@@ -45,6 +47,7 @@ export function createTownDay(date: string, timeZone: string): TownDay {
   return {
     date,
     weekday: getWeekday(date),
+    endMs,
     getInstantMs: time => (instantsMsByTime[time] ??= convertTime(time)),
   };
 }
