@@ -13,6 +13,9 @@ type OpenStatus =
   | {state: 'closed'}
   | {state: 'unknown'};
 
+const OPEN_STATUS: OpenStatus = {state: 'open'};
+const CLOSED_STATUS: OpenStatus = {state: 'closed'};
+
 type OpenStatusEvaluator = (schedule: OpeningSchedule) => OpenStatus;
 
 /** A date on which intervals begin, and the date on which those past midnight end. */
