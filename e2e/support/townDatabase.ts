@@ -5,8 +5,8 @@ import {closeDatabase, openDatabase} from '../../server/database/database';
 import {migrateDatabase} from '../../server/database/migrateDatabase';
 import {createLogger} from '../../server/logger';
 import {
+  cloneTemplateDatabase,
   createTemporaryDatabase,
-  runWithMaintenanceClient,
   type TemporaryDatabase,
 } from '../../server/testing/temporaryDatabase';
 
@@ -22,32 +22,12 @@ async function seedDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
-/** The first worker that needs the template seeds it. It gets its name only when it is complete. */
-function ensureDemoTemplate(templateName: string): Promise<void> {
-  return runWithMaintenanceClient(async client => {
-    await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
-    const {rowCount} = await client.query(
-      'select from pg_database where datname = $1',
-      [templateName],
-    );
-    if (rowCount === 1) return;
-    const draft = await createTemporaryDatabase();
-    try {
-      await seedDatabase(draft.url);
-      await client.query(
-        `alter database ${draft.name} rename to ${templateName}`,
-      );
-    } finally {
-      await draft.drop();
-    }
-  });
-}
-
-export async function createTownDatabase(
+export function createTownDatabase(
   content: TownContent,
 ): Promise<TemporaryDatabase> {
   if (content === 'empty') return createTemporaryDatabase();
-  const templateName = String(process.env.DEMO_TEMPLATE_NAME);
-  await ensureDemoTemplate(templateName);
-  return createTemporaryDatabase(templateName);
+  return cloneTemplateDatabase(
+    String(process.env.DEMO_TEMPLATE_NAME),
+    seedDatabase,
+  );
 }

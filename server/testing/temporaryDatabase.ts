@@ -70,3 +70,29 @@ export async function createTemporaryDatabase(
     drop: () => dropDatabase(name),
   };
 }
+
+/** Creates a copy of `templateName`. The first caller builds that template, which gets its name only when it is complete. */
+export async function cloneTemplateDatabase(
+  templateName: string,
+  populateTemplate: (databaseUrl: string) => Promise<void>,
+): Promise<TemporaryDatabase> {
+  await runWithMaintenanceClient(async client => {
+    // Test files run in parallel. The lock ends with the connection.
+    await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
+    const {rowCount} = await client.query(
+      'select from pg_database where datname = $1',
+      [templateName],
+    );
+    if (rowCount === 1) return;
+    const draft = await createTemporaryDatabase();
+    try {
+      await populateTemplate(draft.url);
+      await client.query(
+        `alter database ${draft.name} rename to ${templateName}`,
+      );
+    } finally {
+      await draft.drop();
+    }
+  });
+  return createTemporaryDatabase(templateName);
+}

@@ -7,18 +7,13 @@ import {createLogger} from '../logger';
 import {SERVER_MODULES} from '../modules/serverModules';
 import {buildMunicipalityConfig, FakeClock} from './fakes';
 import {
-  createTemporaryDatabase,
-  getDevelopmentDatabaseUrl,
-  runWithMaintenanceClient,
+  cloneTemplateDatabase,
   type TemporaryDatabase,
 } from './temporaryDatabase';
 
-async function migrateTemplate(templateName: string): Promise<void> {
+async function migrateTemplate(databaseUrl: string): Promise<void> {
   const logger = createLogger('silent');
-  const database = openDatabase(
-    getDevelopmentDatabaseUrl(templateName),
-    logger,
-  );
+  const database = openDatabase(databaseUrl, logger);
   const jobQueue = new JobQueue(
     {
       database,
@@ -37,25 +32,12 @@ async function migrateTemplate(templateName: string): Promise<void> {
   }
 }
 
-function ensureTemplate(templateName: string): Promise<void> {
-  return runWithMaintenanceClient(async client => {
-    // Test files run in parallel. The lock ends with the connection.
-    await client.query('select pg_advisory_lock(hashtext($1))', [templateName]);
-    const {rowCount} = await client.query(
-      'select from pg_database where datname = $1',
-      [templateName],
-    );
-    if (rowCount === 1) return;
-    await client.query(`create database ${templateName} template template0`);
-    await migrateTemplate(templateName);
-  });
-}
-
 /** Returns a migrated database that is dropped when the current test finishes. */
 export async function createTestDatabase(): Promise<TemporaryDatabase> {
-  const templateName = inject('templateDatabaseName');
-  await ensureTemplate(templateName);
-  const database = await createTemporaryDatabase(templateName);
+  const database = await cloneTemplateDatabase(
+    inject('templateDatabaseName'),
+    migrateTemplate,
+  );
   onTestFinished(() => database.drop());
   return database;
 }

@@ -26,7 +26,7 @@ async function hashCode(code: string, salt: string): Promise<string> {
 
 /**
  * Looks up the account and generates the code when it runs. The queue therefore never holds a code, and a request for
- * an unknown address takes as long as any other.
+ * an unknown address takes as long as a known one.
  */
 export const sendSignInCodeJob: QueuedJob<{email: string}> = {
   name: 'send-sign-in-code',

@@ -50,7 +50,7 @@ type PlaceTextField =
   | 'description'
   | 'hours';
 
-/** A place as any of the formats describes it, before cleaning and validation. */
+/** A place as one of the formats describes it, before cleaning and validation. */
 export interface PlaceRecord {
   /** The id that the source guarantees to be globally unique, if any. */
   globalId: string | null;
