@@ -8,9 +8,8 @@ import {SectionHeader} from '../../ui/SectionHeader';
 import {EmptyState} from '../../ui/states/EmptyState';
 import type {QueryState} from '../../ui/states/queryState';
 import {useAnnouncement} from '../../ui/useAnnouncement';
-import {ContentRow} from '../content/ContentRow';
-import {useOpenContent} from '../content/useOpenContent';
 import type {SearchEntry, SearchGroup} from './searchContent';
+import {SearchResultRow} from './SearchResultRow';
 
 /** The entries that each group shows when there are several groups. */
 const GROUP_PREVIEW_COUNT = 3;
@@ -33,7 +32,6 @@ export function SearchResults({
   onClear,
 }: SearchResultsProps) {
   const {t} = useTranslation();
-  const openContent = useOpenContent();
   const [selectedType, setSelectedType] = useState<ContentType | null>(null);
   const selectedGroup = groups.find(group => group.type === selectedType);
   const shownGroups = selectedGroup ? [selectedGroup] : groups;
@@ -49,12 +47,7 @@ export function SearchResults({
   function renderItem(item: SearchGroup | SearchEntry) {
     if (!('entries' in item)) {
       return (
-        <ContentRow
-          type={item.type}
-          id={item.id}
-          title={item.title}
-          onPress={() => openContent(item.type, item.id)}
-        />
+        <SearchResultRow type={item.type} id={item.id} title={item.title} />
       );
     }
     const title = t(`search.groups.${item.type}`);
