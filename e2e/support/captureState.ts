@@ -5,6 +5,7 @@ import {expect} from '@playwright/test';
 
 import {PROJECT_DIRECTORY} from '../../dev/expoCli';
 import {loadEnvironment} from '../../server/config';
+import {setColorScheme} from './colorScheme';
 import type {Phone} from './Phone';
 import {
   DARK_VARIANT,
@@ -28,9 +29,8 @@ async function applyVariant(
 ) {
   const {colorScheme, viewport, languageTag, fontScale} = variant;
   const {settings} = await phone.getState();
-  // A render that reads the colour scheme before Chromium has dispatched its change event suppresses that event.
   await phone.waitUntilIdle();
-  await phone.page.emulateMedia({colorScheme});
+  await setColorScheme(phone.page, colorScheme);
   await phone.waitUntilIdle();
   await phone.page.setViewportSize({width: viewport.width, height});
   await phone.updateSettings({

@@ -12,6 +12,7 @@ import {
   checkAccessibility,
   writeScreenshots,
 } from './captureState';
+import {enableColorSchemeChanges} from './colorScheme';
 import {collectPageErrors} from './collectPageErrors';
 import {Phone} from './Phone';
 import {startPageServer} from './startPageServer';
@@ -83,6 +84,7 @@ export const test = base.extend<TestOptions & TestFixtures, WorkerFixtures>({
     await provide(async () => {
       const context = await browser.newContext();
       const page = await context.newPage();
+      await enableColorSchemeChanges(page);
       const proxy = await startNetworkProxy({apiUrl: town.server.url, port: 0});
       resources.push(context, proxy);
       collectPageErrors(page, pageErrors);
