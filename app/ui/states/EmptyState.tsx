@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
 import type {Tone} from '../../styles/colors';
 import {spacing} from '../../styles/tokens';
@@ -10,6 +10,9 @@ import type {IconName} from '../Icon';
 import {Stack} from '../Stack';
 import {Text} from '../Text';
 import {TownIllustration} from './TownIllustration';
+
+/** Below this height, the full-size icon would push the action out of view on a screen with filters and a bottom bar. */
+const COMPACT_WINDOW_HEIGHT = 700;
 
 interface EmptyStateProps {
   title: string;
@@ -34,14 +37,21 @@ export function EmptyState({
   actionVariant,
   children,
 }: EmptyStateProps) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       contentContainerStyle={styles.content}>
-      <Stack gap="xl" align="center" style={styles.column}>
+      <Stack gap={isCompact ? 'lg' : 'xl'} align="center" style={styles.column}>
         {icon ? (
-          <GlyphTile icon={icon} tone={tone} size={104} isRound />
+          <GlyphTile
+            icon={icon}
+            tone={tone}
+            size={isCompact ? 64 : 104}
+            isRound
+          />
         ) : (
           <TownIllustration />
         )}
