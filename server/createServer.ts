@@ -49,10 +49,10 @@ export async function createServer({
 
   await context.jobQueue.install();
   api.addHook('onClose', () => context.jobQueue.stop());
-  awaitHandlersOnClose(api);
   await publishMunicipality(context);
 
   registerAccessControl(api, context);
+  awaitHandlersOnClose(api);
   await registerOpenApi(api);
   for (const serverModule of SERVER_MODULES) {
     await api.register(async (scope: Api) =>
